@@ -5,12 +5,12 @@ const typescriptEslint = require('typescript-eslint');
 const TEST_FILES = ['**/__tests__/**', 'src/testing/**', 'e2e/**'];
 
 const BASE_LAYERS = ['theme', 'i18n', 'utils'];
-const SHARED_LAYERS = ['contexts', 'components', 'sync', 'device', 'api', ...BASE_LAYERS];
+const SHARED_LAYERS = ['components', 'sync', 'device', 'api', ...BASE_LAYERS];
 
 /** For each directory of src/, the other paths of src/ that it may import. */
 const ALLOWED_IMPORTS = {
-  navigation: ['features', ...SHARED_LAYERS],
-  features: SHARED_LAYERS,
+  navigation: ['features', 'contexts', ...SHARED_LAYERS],
+  features: ['contexts', ...SHARED_LAYERS],
   contexts: SHARED_LAYERS,
   components: ['sync', 'api/ApiError.ts', ...BASE_LAYERS],
   sync: ['device', 'api', 'utils'],
