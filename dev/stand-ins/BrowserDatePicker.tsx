@@ -1,0 +1,17 @@
+import type { DatePickerProps } from '../../src/device/DeviceServices';
+
+export function BrowserDatePicker({ value, onChange }: DatePickerProps) {
+  return (
+    <input
+      type="date"
+      aria-label="Date"
+      data-testid="date-picker"
+      // While the year is being typed, the input reports years such as 0002.
+      min="1000-01-01"
+      max="9999-12-31"
+      required
+      defaultValue={value ?? ''}
+      onChange={({ target }) => target.validity.valid && onChange(target.value)}
+    />
+  );
+}

@@ -1,0 +1,18 @@
+import { asyncNoop, noop } from 'es-toolkit';
+
+import type { Notifications } from '../../src/device/DeviceServices';
+import { getPermissionStatus } from './browserPermissions';
+
+/** Prints to the console what a device would show. A browser tab has no background task. */
+export const browserNotifications: Notifications = {
+  getPermissionStatus: () => getPermissionStatus('notifications'),
+  requestPermission: () => getPermissionStatus('notifications'),
+  showNotification: async ({ title, body }) => console.info(`[notification] ${title}: ${body}`),
+  replaceScheduledNotifications: async (notifications) =>
+    console.info(`[scheduled notifications] ${notifications.length}`),
+  dismissAllNotifications: asyncNoop,
+  setBadgeCount: async (count) => console.info(`[badge] ${count}`),
+  addPressListener: () => noop,
+  defineBackgroundTask: noop,
+  setBackgroundTaskEnabled: asyncNoop,
+};

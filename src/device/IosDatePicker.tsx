@@ -1,0 +1,15 @@
+import DateTimePicker from '@react-native-community/datetimepicker';
+import { formatISO, parseISO } from 'date-fns';
+
+import type { DatePickerProps } from './DeviceServices';
+
+export function IosDatePicker({ value, onChange }: DatePickerProps) {
+  return (
+    <DateTimePicker
+      mode="date"
+      display="inline"
+      value={value ? parseISO(value) : new Date()}
+      onValueChange={(_event, date) => onChange(formatISO(date, { representation: 'date' }))}
+    />
+  );
+}
