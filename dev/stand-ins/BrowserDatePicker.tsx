@@ -1,6 +1,8 @@
+import type { ReactNode } from 'react';
+
 import type { DatePickerProps } from '../../src/device/DeviceServices';
 
-export function BrowserDatePicker({ value, onChange }: DatePickerProps) {
+export function BrowserDatePicker({ value, onChange }: DatePickerProps): ReactNode {
   return (
     <input
       type="date"

@@ -8,9 +8,10 @@ export const browserNotifications: Notifications = {
   getPermissionStatus: () => getPermissionStatus('notifications'),
   requestPermission: () => getPermissionStatus('notifications'),
   showNotification: async ({ title, body }) => console.info(`[notification] ${title}: ${body}`),
-  replaceScheduledNotifications: async (notifications) =>
+  replaceScheduledNotifications: async (_groupId, notifications) =>
     console.info(`[scheduled notifications] ${notifications.length}`),
-  dismissAllNotifications: asyncNoop,
+  dismissNotification: asyncNoop,
+  clearNotifications: asyncNoop,
   setBadgeCount: async (count) => console.info(`[badge] ${count}`),
   addPressListener: () => noop,
   defineBackgroundTask: noop,

@@ -8,7 +8,7 @@ import type { DatePickerProps } from './DeviceServices';
  * Opens the system dialog while mounted. The library's component is not used, because it reopens
  * the dialog and resets the selection whenever the identity of a callback changes.
  */
-export function AndroidDatePicker({ value, onChange, onDismiss }: DatePickerProps) {
+export function AndroidDatePicker({ value, onChange, onDismiss }: DatePickerProps): null {
   const handleValueChange = useEffectEvent((date: Date) =>
     onChange(formatISO(date, { representation: 'date' })),
   );

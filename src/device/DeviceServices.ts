@@ -111,10 +111,15 @@ export interface Notifications {
   getPermissionStatus(): Promise<PermissionStatus>;
   requestPermission(): Promise<PermissionStatus>;
   showNotification(notification: LocalNotification): Promise<void>;
-  /** Cancels every scheduled notification, then schedules the earliest 64, which is iOS's limit. */
-  replaceScheduledNotifications(notifications: ScheduledNotification[]): Promise<void>;
-  dismissAllNotifications(): Promise<void>;
+  dismissNotification(id: string): Promise<void>;
+  /** Cancels those scheduled under `groupId`, then schedules the earliest 64 (iOS's limit). */
+  replaceScheduledNotifications(
+    groupId: string,
+    notifications: ScheduledNotification[],
+  ): Promise<void>;
   setBadgeCount(count: number): Promise<void>;
+  /** Removes the shown notifications, the scheduled ones and the badge. */
+  clearNotifications(): Promise<void>;
   /** Also reports, once, the press that launched the app. Returns the unsubscribe function. */
   addPressListener(listener: (url: string) => void): () => void;
   /** Must run at module scope of the entry point: a background launch renders no component. */

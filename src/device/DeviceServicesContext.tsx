@@ -9,7 +9,10 @@ interface DeviceServicesProviderProps {
   children: ReactNode;
 }
 
-export function DeviceServicesProvider({ services, children }: DeviceServicesProviderProps) {
+export function DeviceServicesProvider({
+  services,
+  children,
+}: DeviceServicesProviderProps): ReactNode {
   return <DeviceServicesContext value={services}>{children}</DeviceServicesContext>;
 }
 

@@ -34,24 +34,37 @@ async function createChannel(): Promise<void> {
 async function scheduleNotification(
   { id, title, body, url }: LocalNotification,
   trigger: ExpoNotifications.NotificationTriggerInput,
+  groupId?: string,
 ): Promise<void> {
   await ExpoNotifications.scheduleNotificationAsync({
     identifier: id,
-    content: { title, body, data: { url }, sound: true },
+    content: { title, body, data: { url, groupId }, sound: true },
     trigger,
   });
 }
 
-async function replaceScheduledNotifications(notifications: ScheduledNotification[]) {
+async function cancelGroup(groupId: string): Promise<void> {
+  for (const request of await ExpoNotifications.getAllScheduledNotificationsAsync()) {
+    if (request.content.data?.groupId === groupId) {
+      await ExpoNotifications.cancelScheduledNotificationAsync(request.identifier);
+    }
+  }
+}
+
+async function replaceScheduledNotifications(
+  groupId: string,
+  notifications: ScheduledNotification[],
+): Promise<void> {
   await createChannel();
-  await ExpoNotifications.cancelAllScheduledNotificationsAsync();
+  await cancelGroup(groupId);
   const earliestNotifications = sortBy(notifications, ['date']).slice(0, MAX_SCHEDULED_COUNT);
   for (const notification of earliestNotifications) {
-    await scheduleNotification(notification, {
+    const trigger: ExpoNotifications.DateTriggerInput = {
       type: ExpoNotifications.SchedulableTriggerInputTypes.DATE,
       date: notification.date,
       channelId: CHANNEL_ID,
-    });
+    };
+    await scheduleNotification(notification, trigger, groupId);
   }
 }
 
@@ -92,10 +105,15 @@ export const nativeNotifications: Notifications = {
     await createChannel();
     await scheduleNotification(notification, { channelId: CHANNEL_ID });
   },
+  dismissNotification: (id) => ExpoNotifications.dismissNotificationAsync(id),
   replaceScheduledNotifications,
-  dismissAllNotifications: () => ExpoNotifications.dismissAllNotificationsAsync(),
   async setBadgeCount(count) {
     await ExpoNotifications.setBadgeCountAsync(count);
+  },
+  async clearNotifications() {
+    await ExpoNotifications.cancelAllScheduledNotificationsAsync();
+    await ExpoNotifications.dismissAllNotificationsAsync();
+    await ExpoNotifications.setBadgeCountAsync(0);
   },
   addPressListener,
   defineBackgroundTask,
