@@ -1,0 +1,69 @@
+"""Settings, read from environment variables of the same name in upper case."""
+
+from pathlib import Path
+from typing import cast
+
+from flask import current_app
+from pydantic import HttpUrl, NonNegativeInt, PositiveInt
+from pydantic_settings import BaseSettings, SettingsConfigDict
+from sqlalchemy import make_url
+
+MEBIBYTE = 1024 * 1024
+MAX_UPLOAD_BYTES = 100 * MEBIBYTE
+MAX_MULTIPART_ENVELOPE_BYTES = 64 * 1024
+MAX_JSON_BODY_BYTES = 2 * MEBIBYTE
+MAX_SOCKET_FRAME_BYTES = 64 * 1024
+# A half-open socket is closed after two intervals.
+SOCKET_PING_INTERVAL_SECONDS = 25
+
+
+class Settings(BaseSettings):
+    # The input holds passwords, which a validation error must not print.
+    model_config = SettingsConfigDict(env_ignore_empty=True, hide_input_in_errors=True)
+
+    database_url: str
+    database_pool_size: PositiveInt = 10
+    public_url: HttpUrl
+    upload_directory: Path
+    app_download_url: HttpUrl | None = None
+    trusted_proxy_count: NonNegativeInt = 0
+    mail_server: str
+    mail_port: PositiveInt = 25
+    mail_use_tls: bool = False
+    mail_use_ssl: bool = False
+    mail_username: str | None = None
+    mail_password: str | None = None
+    mail_default_sender: str
+
+
+def build_flask_config(settings: Settings) -> dict[str, object]:
+    return {
+        **{name.upper(): value for name, value in settings},
+        "SETTINGS": settings,
+        "MAX_CONTENT_LENGTH": MAX_UPLOAD_BYTES + MAX_MULTIPART_ENVELOPE_BYTES,
+        "SOCK_SERVER_OPTIONS": {
+            "max_message_size": MAX_SOCKET_FRAME_BYTES,
+            "ping_interval": SOCKET_PING_INTERVAL_SECONDS,
+        },
+        "SQLALCHEMY_DATABASE_URI": make_url(settings.database_url).set(
+            drivername="postgresql+psycopg"
+        ),
+        "SQLALCHEMY_ENGINE_OPTIONS": {
+            "pool_size": settings.database_pool_size,
+            "max_overflow": 0,
+            "pool_pre_ping": True,
+            # Parameters hold message text and token hashes, which must stay out of logs.
+            "hide_parameters": True,
+            # A prepared statement's generic plan ignores the selectivity of a LIKE pattern.
+            "connect_args": {"prepare_threshold": None},
+        },
+    }
+
+
+def get_settings() -> Settings:
+    return cast(Settings, current_app.config["SETTINGS"])
+
+
+def build_public_url(path: str) -> str:
+    """Return the absolute URL of `path`, which starts with a slash."""
+    return str(get_settings().public_url).rstrip("/") + path

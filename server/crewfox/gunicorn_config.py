@@ -1,0 +1,43 @@
+"""Usage: `gunicorn -c python:crewfox.gunicorn_config`.
+
+The master process imports this module, so it must not import the application: psycopg blocks the
+event loop unless it is first imported after gevent has patched the worker.
+"""
+
+import gc
+import os
+import time
+from threading import Thread
+from typing import Any
+
+SHUTDOWN_POLL_INTERVAL_SECONDS = 0.2
+
+wsgi_app = "crewfox.app:create_app()"
+worker_class = "gevent"
+workers = int(os.environ.get("WEB_CONCURRENCY", "3"))
+# Each open socket occupies a connection, and the default of 1,000 would starve HTTP requests.
+worker_connections = 10_000
+# Longer than a proxy's usual idle timeout, so the proxy never reuses a closed connection.
+keepalive = 75
+# Its default path is shared by all instances of one system user, and nothing here uses it.
+control_socket_disable = True
+
+
+def post_worker_init(worker: Any) -> None:
+    from crewfox.jobs import start_scheduler
+    from crewfox.realtime.connections import connection_registry
+    from crewfox.realtime.listener import start_listener
+
+    start_listener(worker.wsgi)
+    scheduler = start_scheduler(worker.wsgi)
+
+    def stop_on_shutdown() -> None:
+        while worker.alive:
+            time.sleep(SHUTDOWN_POLL_INTERVAL_SECONDS)
+        # The worker waits for running requests, and an open socket counts as one.
+        connection_registry.suspend()
+        scheduler.shutdown()
+
+    Thread(target=stop_on_shutdown, daemon=True).start()
+    # Start-up objects are permanent; excluding them shortens every garbage collection.
+    gc.freeze()

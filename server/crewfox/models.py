@@ -1,0 +1,54 @@
+"""The declarative base, and the column types that features share."""
+
+from datetime import datetime
+from enum import StrEnum
+from typing import Annotated
+from uuid import UUID, uuid4
+
+from sqlalchemy import Computed, DateTime, Enum, Index, MetaData, Text
+from sqlalchemy.orm import DeclarativeBase, MappedColumn, mapped_column, registry
+
+from crewfox.clock import get_current_time
+
+NAMING_CONVENTION = {
+    "pk": "pk_%(table_name)s",
+    "fk": "fk_%(table_name)s_%(column_0_N_name)s",
+    "uq": "uq_%(table_name)s_%(column_0_N_name)s",
+    "ix": "ix_%(table_name)s_%(column_0_N_name)s",
+    "ck": "ck_%(table_name)s_%(constraint_name)s",
+}
+
+UuidPrimaryKey = Annotated[UUID, mapped_column(primary_key=True, default=uuid4)]
+Timestamp = Annotated[datetime, mapped_column(default=get_current_time)]
+
+
+class Base(DeclarativeBase):
+    registry = registry(
+        metadata=MetaData(naming_convention=NAMING_CONVENTION),
+        type_annotation_map={
+            str: Text,
+            datetime: DateTime(timezone=True),
+            # Stored as VARCHAR, so a new enum member needs no migration.
+            StrEnum: Enum(
+                StrEnum,
+                native_enum=False,
+                length=32,
+                values_callable=lambda members: [member.value for member in members],
+            ),
+        },
+    )
+
+
+def build_search_column(*column_names: str) -> MappedColumn[str]:
+    """Return a generated column that holds the normalized text of NOT NULL `column_names`."""
+    source = " || ' ' || ".join(column_names)
+    return mapped_column(
+        Computed(f"normalize_search_text({source})", persisted=True), deferred=True
+    )
+
+
+def build_search_index() -> Index:
+    """Return the trigram index of a table's `search_text` column."""
+    return Index(
+        None, "search_text", postgresql_using="gin", postgresql_ops={"search_text": "gin_trgm_ops"}
+    )

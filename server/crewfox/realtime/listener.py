@@ -1,0 +1,89 @@
+"""Receives PostgreSQL notifications and delivers their events to this process's sockets."""
+
+import json
+import logging
+import time
+from collections.abc import Iterable
+from threading import Thread
+from uuid import UUID
+
+import psycopg
+from flask import Flask
+from psycopg import Notify
+
+from crewfox.realtime.connections import connection_registry
+from crewfox.realtime.publishing import CHANNELS, EVENT_CHANNEL, TOKEN_CHANNEL
+from crewfox.realtime.registry import ScopeChange, change_set_loaders
+
+logger = logging.getLogger(__name__)
+
+RECONNECT_DELAY_SECONDS = 1
+CONNECT_TIMEOUT_SECONDS = 5
+
+
+def start_listener(app: Flask) -> None:
+    Thread(target=_run_listener, args=(app,), daemon=True).start()
+    connection_registry.accepting.wait(CONNECT_TIMEOUT_SECONDS)
+
+
+def open_listen_connection(app: Flask) -> psycopg.Connection:
+    connection = psycopg.connect(
+        app.config["DATABASE_URL"],
+        autocommit=True,
+        connect_timeout=CONNECT_TIMEOUT_SECONDS,
+        # This connection only reads, so only TCP keepalives detect an unreachable server.
+        keepalives_idle=15,
+        keepalives_interval=5,
+        keepalives_count=3,
+    )
+    for channel in CHANNELS:
+        connection.execute(f"LISTEN {channel}")
+    return connection
+
+
+def deliver_notifications(app: Flask, notifications: Iterable[Notify]) -> None:
+    """Deliver a batch of `notifications`, all of which were received before this call."""
+    delivered_changes: set[tuple[str, str]] = set()
+    for notification in notifications:
+        if notification.channel == TOKEN_CHANNEL:
+            connection_registry.close_token_connections(UUID(notification.payload))
+        elif notification.channel == EVENT_CHANNEL:
+            recipient_ids, frame = json.loads(notification.payload)
+            _send_frame(frame, map(UUID, recipient_ids))
+        else:
+            event_type, scope_id, revision = json.loads(notification.payload)
+            # A change set extends to the current revision, so it covers the rest of the batch.
+            if (event_type, scope_id) not in delivered_changes:
+                delivered_changes.add((event_type, scope_id))
+                _deliver_change_set(app, event_type, UUID(scope_id), revision - 1)
+
+
+def _run_listener(app: Flask) -> None:
+    while True:
+        try:
+            with open_listen_connection(app) as connection:
+                connection_registry.accepting.set()
+                while True:
+                    batch = [*connection.notifies(stop_after=1), *connection.notifies(timeout=0)]
+                    deliver_notifications(app, batch)
+        except Exception:
+            # Events may have been lost. Each client syncs again when it reconnects.
+            logger.exception("The listener failed; closing all sockets and reconnecting")
+            connection_registry.suspend()
+            time.sleep(RECONNECT_DELAY_SECONDS)
+
+
+def _deliver_change_set(app: Flask, event_type: str, scope_id: UUID, since_revision: int) -> None:
+    connected_user_ids = connection_registry.get_user_ids()
+    if not connected_user_ids:
+        return
+    change = ScopeChange(event_type, scope_id, since_revision, connected_user_ids)
+    with app.app_context():
+        for delivery in change_set_loaders[event_type](change):
+            _send_frame(delivery.event.model_dump_json(), delivery.recipient_ids)
+
+
+def _send_frame(frame: str, recipient_ids: Iterable[UUID]) -> None:
+    connection_registry.send_frame(frame, recipient_ids)
+    # Yield to the writers, so that a large batch does not overflow a healthy client's queue.
+    time.sleep(0)

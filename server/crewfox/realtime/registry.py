@@ -1,0 +1,77 @@
+"""The registration points through which features extend the socket protocol."""
+
+from collections.abc import Callable, Iterable, Set
+from dataclasses import dataclass
+from typing import Any, TypeVar, get_args
+from uuid import UUID
+
+from crewfox.schemas import Schema
+
+EventT = TypeVar("EventT", bound=Schema)
+
+
+@dataclass(frozen=True)
+class ScopeChange:
+    """Committed changes to a scope, from `since_revision` (exclusive) on."""
+
+    event_type: str
+    scope_id: UUID
+    since_revision: int
+    # The users with a socket on this process. A loader may skip all others.
+    connected_user_ids: Set[UUID]
+
+
+@dataclass(frozen=True)
+class Delivery:
+    recipient_ids: Iterable[UUID]
+    event: Schema
+
+
+@dataclass(frozen=True)
+class ClientEventHandler:
+    schema: type[Schema]
+    handle_event: Callable[[UUID, Any], int | None]
+
+
+ChangeSetLoader = Callable[[ScopeChange], Iterable[Delivery]]
+EventCallback = Callable[[UUID, EventT], int | None]
+
+server_event_schemas: list[type[Schema]] = []
+client_event_handlers: dict[str, ClientEventHandler] = {}
+change_set_loaders: dict[str, ChangeSetLoader] = {}
+
+
+def register_server_event(schema: type[EventT]) -> type[EventT]:
+    """Add `schema` to the `ServerEvent` union of the OpenAPI document."""
+    server_event_schemas.append(schema)
+    return schema
+
+
+def register_client_event_handler(
+    schema: type[EventT],
+) -> Callable[[EventCallback[EventT]], EventCallback[EventT]]:
+    """Call the decorated `(user_id, event)` function for frames with the `type` of `schema`.
+
+    It runs in its own transaction, and returns the revision to acknowledge, if any.
+    """
+
+    def decorate(callback: EventCallback[EventT]) -> EventCallback[EventT]:
+        (event_type,) = get_args(schema.model_fields["type"].annotation)
+        client_event_handlers[event_type] = ClientEventHandler(schema, callback)
+        return callback
+
+    return decorate
+
+
+def register_change_set_loader(*event_types: str) -> Callable[[ChangeSetLoader], ChangeSetLoader]:
+    """Call the decorated function in each process after a scope write with one of `event_types`.
+
+    It must read the revision, then the rows, then the recipients, so that a user never receives
+    a row that was written after they lost access. It yields nothing for a deleted scope.
+    """
+
+    def decorate(loader: ChangeSetLoader) -> ChangeSetLoader:
+        change_set_loaders.update(dict.fromkeys(event_types, loader))
+        return loader
+
+    return decorate

@@ -1,0 +1,37 @@
+from threading import Thread
+
+from flask import Blueprint, request
+from simple_websocket import Server
+
+from crewfox.caller import get_caller
+from crewfox.errors import ServiceUnavailableError
+from crewfox.extensions import sock
+from crewfox.realtime.connections import Connection, connection_registry
+from crewfox.realtime.dispatch import dispatch_frame
+
+blueprint = Blueprint("realtime", __name__)
+
+
+@blueprint.before_request
+def prepare_handshake() -> None:
+    if not connection_registry.accepting.is_set():
+        raise ServiceUnavailableError("This process is not accepting sockets. Reconnect later.")
+    # Per-message compression keeps a zlib context for each socket and doubles the delivery time.
+    request.environ.pop("HTTP_SEC_WEBSOCKET_EXTENSIONS", None)
+
+
+def serve_socket(websocket: Server) -> None:
+    caller = get_caller()
+    connection = Connection(websocket, caller)
+    connection_registry.add_connection(connection)
+    try:
+        Thread(target=connection.write_frames, daemon=True).start()
+        while (frame := websocket.receive()) is not None:
+            if reply := dispatch_frame(caller.user_id, frame):
+                connection.enqueue_frame(reply.model_dump_json())
+    finally:
+        connection_registry.remove_connection(connection)
+        connection.close()
+
+
+sock.route("/socket", bp=blueprint)(serve_socket)

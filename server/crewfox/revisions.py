@@ -1,0 +1,74 @@
+"""Revisions of scopes: a project's tasks, a conversation's messages, a doc space's pages."""
+
+from functools import cache
+
+from sqlalchemy import Executable, Text, bindparam, case, cast, func, select, update
+from sqlalchemy.orm import Mapped, mapped_column
+
+from crewfox.errors import NotFoundError
+from crewfox.extensions import db
+from crewfox.models import Base, UuidPrimaryKey
+from crewfox.realtime.publishing import SCOPE_CHANNEL
+
+
+class Scope(Base):
+    """The base of the models that sync by change set."""
+
+    __abstract__ = True
+
+    id: Mapped[UuidPrimaryKey] = mapped_column(sort_order=-1)
+    revision: Mapped[int] = mapped_column(default=0, server_default="0")
+    # Identifies the transaction that last incremented `revision`.
+    revision_transaction: Mapped[str | None] = mapped_column(deferred=True)
+
+
+def increment_revision(scope: Scope, event_type: str) -> int:
+    """Lock and reload `scope`, and return the revision to set on the rows that the caller changes.
+
+    Call this before reading those rows. To avoid deadlocks, lock projects, then conversations,
+    then doc spaces, each by ascending id. The commit publishes a change set as `event_type`.
+
+    Repeated calls in one transaction return the same revision. All state is in PostgreSQL, so a
+    savepoint rollback undoes both the increment and its notification.
+    """
+    model = type(scope)
+    reloaded_scope = db.session.scalar(
+        _build_increment_statement(model), {"scope_id": scope.id, "event_type": event_type}
+    )
+    if reloaded_scope is None:
+        raise NotFoundError(f"{model.__name__} {scope.id} does not exist.")
+    return scope.revision
+
+
+def lock_scope(scope: Scope) -> None:
+    """Lock and reload `scope` like `increment_revision`, but keep its revision."""
+    model = type(scope)
+    reloaded_scope = db.session.scalar(
+        select(model)
+        .where(model.id == scope.id)
+        .with_for_update(key_share=True, of=model)
+        .execution_options(populate_existing=True)
+    )
+    if reloaded_scope is None:
+        raise NotFoundError(f"{model.__name__} {scope.id} does not exist.")
+
+
+@cache
+def _build_increment_statement(model: type[Scope]) -> Executable:
+    # A transaction id alone can recur after a restore into another cluster.
+    transaction = func.concat(func.pg_current_xact_id(), "@", func.transaction_timestamp())
+    payload = func.json_build_array(cast(bindparam("event_type"), Text), model.id, model.revision)
+    return (
+        update(model)
+        .where(model.id == bindparam("scope_id"))
+        .values(
+            revision=case(
+                (model.revision_transaction == transaction, model.revision),
+                else_=model.revision + 1,
+            ),
+            revision_transaction=transaction,
+        )
+        # PostgreSQL delivers identical notifications of one transaction once.
+        .returning(model, func.pg_notify(SCOPE_CHANNEL, cast(payload, Text)))
+        .execution_options(populate_existing=True, synchronize_session=False)
+    )

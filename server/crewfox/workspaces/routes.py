@@ -1,0 +1,43 @@
+from http import HTTPStatus
+from uuid import UUID
+
+from flask import Blueprint
+
+from crewfox.api import operation
+from crewfox.caller import get_current_user_id
+from crewfox.workspaces import queries, service
+from crewfox.workspaces.models import Role
+from crewfox.workspaces.permissions import load_membership
+from crewfox.workspaces.schemas import (
+    WorkspaceCreate,
+    WorkspaceList,
+    WorkspacePatch,
+    WorkspaceSchema,
+)
+
+blueprint = Blueprint("workspaces", __name__)
+
+
+@blueprint.get("/workspaces")
+@operation()
+def list_workspaces() -> WorkspaceList:
+    """List the caller's workspaces."""
+    return WorkspaceList(items=queries.list_workspaces(get_current_user_id()))
+
+
+@blueprint.post("/workspaces")
+@operation(status=HTTPStatus.CREATED)
+def create_workspace(json: WorkspaceCreate) -> WorkspaceSchema:
+    """Create a workspace that the caller owns."""
+    user_id = get_current_user_id()
+    workspace = service.create_workspace(user_id, json.name, json.time_zone)
+    return queries.get_workspace(user_id, workspace.id)
+
+
+@blueprint.patch("/workspaces/<uuid:workspace_id>")
+@operation()
+def update_workspace(workspace_id: UUID, json: WorkspacePatch) -> WorkspaceSchema:
+    """Change a workspace's name or time zone."""
+    membership = load_membership(get_current_user_id(), workspace_id, Role.ADMIN)
+    service.update_workspace(membership.workspace, json)
+    return queries.get_workspace(membership.user_id, workspace_id)

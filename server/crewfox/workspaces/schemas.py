@@ -1,0 +1,61 @@
+from datetime import datetime
+from typing import Annotated
+from uuid import UUID
+from zoneinfo import available_timezones
+
+from pydantic import MISSING, AfterValidator, Field
+
+from crewfox.schemas import Schema, TrimmedText
+from crewfox.workspaces.models import Role
+
+TIME_ZONES_BY_LOWERCASE_NAME = {name.lower(): name for name in available_timezones()}
+
+
+def normalize_time_zone(name: str) -> str:
+    time_zone = TIME_ZONES_BY_LOWERCASE_NAME.get(name.lower().replace(" ", "_"))
+    if time_zone is None:
+        raise ValueError("expected an IANA time zone name such as Europe/Lisbon")
+    return time_zone
+
+
+WorkspaceName = Annotated[TrimmedText, Field(min_length=2, max_length=50)]
+TimeZoneName = Annotated[TrimmedText, AfterValidator(normalize_time_zone)]
+
+
+class WorkspacePermissions(Schema):
+    can_manage_members: bool
+    can_manage_workspace: bool
+    can_delete_workspace: bool
+    can_create_projects: bool
+    can_use_channels: bool
+    can_use_docs: bool
+
+
+class WorkspaceSchema(Schema):
+    id: UUID
+    name: str
+    owner_id: UUID
+    time_zone: str
+    sync_epoch: UUID
+    role: Role
+    permissions: WorkspacePermissions
+    member_count: int
+    created_at: datetime
+
+
+class WorkspaceList(Schema):
+    items: list[WorkspaceSchema]
+
+
+class WorkspaceQuery(Schema):
+    workspace_id: UUID
+
+
+class WorkspaceCreate(Schema):
+    name: WorkspaceName
+    time_zone: TimeZoneName = "UTC"
+
+
+class WorkspacePatch(Schema):
+    name: WorkspaceName | MISSING = MISSING
+    time_zone: TimeZoneName | MISSING = MISSING

@@ -1,0 +1,85 @@
+import os
+from contextlib import contextmanager
+from uuid import uuid4
+
+import psycopg
+from flask import current_app
+from sqlalchemy import event, func, inspect, make_url, select, text
+
+from crewfox import jobs
+from crewfox.extensions import db
+from crewfox.models import Base
+
+SERVER_URL = make_url(os.environ.get("DATABASE_URL", "postgresql:///crewfox"))
+
+
+def build_database_url(database_name):
+    return SERVER_URL.set(database=database_name).render_as_string(hide_password=False)
+
+
+def execute_on_server(statement):
+    with psycopg.connect(build_database_url("postgres"), autocommit=True) as connection:
+        connection.execute(statement)
+
+
+@contextmanager
+def create_temporary_database():
+    """Yield the URL of a new, empty database on the server at DATABASE_URL."""
+    database_name = f"crewfox_test_{uuid4().hex}"
+    execute_on_server(f"CREATE DATABASE {database_name}")
+    try:
+        # Commits stay real and visible to other connections; they only skip the disk flush.
+        execute_on_server(f"ALTER DATABASE {database_name} SET synchronous_commit = off")
+        yield build_database_url(database_name)
+    finally:
+        execute_on_server(f"DROP DATABASE {database_name} WITH (FORCE)")
+
+
+def delete_all_rows():
+    """Empty every table in one statement, at whose end the foreign keys are checked."""
+    deletions = ", ".join(
+        f'deleted_{name} AS (DELETE FROM "{name}")' for name in Base.metadata.tables
+    )
+    db.session.execute(text(f"WITH {deletions} SELECT"))
+    db.session.commit()
+
+
+def count_rows(model, *conditions):
+    return db.session.scalar(select(func.count()).select_from(model).where(*conditions))
+
+
+@contextmanager
+def record_queries():
+    """Yield a list that receives the SQL of each statement executed in the block."""
+    statements = []
+
+    def record_statement(statement, **_arguments):
+        statements.append(statement)
+
+    event.listen(db.engine, "before_cursor_execute", record_statement, named=True)
+    try:
+        yield statements
+    finally:
+        event.remove(db.engine, "before_cursor_execute", record_statement)
+
+
+@contextmanager
+def isolate_session():
+    """Run the block in its own session, as in production.
+
+    The test's session commits first, and its instances reload afterwards. Primary keys stay
+    loaded, so that a test can still read the id of a deleted row.
+    """
+    db.session.commit()
+    with current_app.app_context():
+        yield
+    for instance in db.session:
+        mapper = inspect(instance).mapper
+        key_names = {column.name for column in mapper.primary_key}
+        if attribute_names := set(mapper.attrs.keys()) - key_names:
+            db.session.expire(instance, attribute_names)
+
+
+def run_job(job):
+    with isolate_session():
+        jobs.run_job(current_app, job)

@@ -1,0 +1,80 @@
+import json
+import os
+import socket
+import subprocess
+import sys
+from contextlib import contextmanager
+from dataclasses import dataclass
+
+import httpx
+from websockets.sync.client import connect
+
+from tests.support.api_client import build_authorization_header
+
+TIMEOUT_SECONDS = 60
+
+
+@dataclass
+class LiveServer:
+    process: subprocess.Popen
+    port: int
+
+    @property
+    def url(self):
+        return f"http://127.0.0.1:{self.port}"
+
+    def request(self, method, path, token=None, headers=None, **options):
+        headers = build_authorization_header(token) | (headers or {})
+        return httpx.request(
+            method,
+            self.url + path,
+            headers=headers,
+            timeout=TIMEOUT_SECONDS,
+            trust_env=False,
+            **options,
+        )
+
+    def open_socket(self, token, **options):
+        return connect(
+            f"ws://127.0.0.1:{self.port}/socket",
+            additional_headers=build_authorization_header(token),
+            open_timeout=TIMEOUT_SECONDS,
+            proxy=None,
+            **options,
+        )
+
+
+def receive_event(websocket, event_type):
+    """Return the next event of `event_type`, discarding the events before it."""
+    while True:
+        event = json.loads(websocket.recv(TIMEOUT_SECONDS))
+        if event["type"] == event_type:
+            return event
+
+
+@contextmanager
+def run_live_server(settings, worker_count=2, **popen_options):
+    """Run the production gunicorn configuration on a free loopback port."""
+    variables = {name.upper(): str(value) for name, value in settings if value is not None}
+    with socket.create_server(("127.0.0.1", 0)) as server_socket:
+        descriptor = server_socket.fileno()
+        process = subprocess.Popen(
+            [
+                sys.executable,
+                "-m",
+                "gunicorn",
+                "--config=python:crewfox.gunicorn_config",
+                f"--bind=fd://{descriptor}",
+                f"--workers={worker_count}",
+            ],
+            env=os.environ | variables,
+            pass_fds=[descriptor],
+            **popen_options,
+        )
+        server = LiveServer(process, server_socket.getsockname()[1])
+    try:
+        server.request("GET", "/health").raise_for_status()
+        yield server
+    finally:
+        process.terminate()
+        process.wait(TIMEOUT_SECONDS)
