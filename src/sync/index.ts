@@ -1,0 +1,21 @@
+export { useIsOnline } from './connectivity';
+export { useListQuery, useRefreshList } from './hooks/useListQuery';
+export {
+  type LocalMessageScope,
+  useMessageScope,
+  usePendingMessageChanges,
+} from './hooks/useMessageScope';
+export { useMyTasks } from './hooks/useMyTasks';
+export { useOutbox, useOutboxEntries, useUploadProgress } from './hooks/useOutbox';
+export { type LocalPageScope, usePageContent, usePageScope } from './hooks/usePageScope';
+export { useDraft, useIsStorageFull, usePreference } from './hooks/usePersistedValue';
+export type { LocalQueryResult } from './hooks/useScopeQuery';
+export { useSendSocketEvent, useSocketEvent } from './hooks/useSocket';
+export { type LocalTaskScope, useScopedTask, useTaskScope } from './hooks/useTaskScope';
+export type { ListItems, ListName, PersistedListName } from './lists/listQueries';
+export type { Mutation, NewTaskValues, OutboxEntry } from './outbox/Mutation';
+export { type LocalMessage, UNSENT_SEQUENCE } from './pending/pendingMessages';
+export type { LocalPage, LocalPageContent } from './pending/pendingPages';
+export type { PendingState } from './pending/PendingRows';
+export type { LocalTask } from './pending/pendingTasks';
+export { listQueryKey, messageQueryKey } from './queryKeys';

@@ -1,0 +1,101 @@
+import type { QueryKey } from '@tanstack/react-query';
+import { limitAsync } from 'es-toolkit';
+
+import { messageQueryKey } from '../queryKeys';
+import type { SyncEnvironment } from '../SyncEnvironment';
+import type { ChangeSet, ScopeDefinition, ScopeState } from './ScopeDefinition';
+import { ScopeReplica } from './ScopeReplica';
+
+const MAX_CONCURRENT_FETCH_COUNT = 2;
+
+export interface ListedScope {
+  id: string;
+  revision: number;
+}
+
+interface CollectionAddress {
+  workspaceId: string;
+  storageKeyPrefix: string;
+  getQueryKey: (scopeId: string) => QueryKey;
+}
+
+/** The replicas of one kind of scope, kept in step with the list that names them. */
+export class ScopeCollection<
+  State extends ScopeState = ScopeState,
+  Changes extends ChangeSet = ChangeSet,
+> {
+  private readonly replicas = new Map<string, ScopeReplica<State, Changes>>();
+  private readonly queueFetch = limitAsync(
+    (replica: { fetchIfStale: () => Promise<void> }) => replica.fetchIfStale(),
+    MAX_CONCURRENT_FETCH_COUNT,
+  );
+  private isStopped = false;
+
+  constructor(
+    private readonly environment: SyncEnvironment,
+    private readonly definition: ScopeDefinition<State, Changes>,
+    private readonly address: CollectionAddress,
+  ) {}
+
+  hasReplica(scopeId: string): boolean {
+    return this.replicas.has(scopeId);
+  }
+
+  getReplica(scopeId: string): ScopeReplica<State, Changes> {
+    const { workspaceId, storageKeyPrefix, getQueryKey } = this.address;
+    const replica =
+      this.replicas.get(scopeId) ??
+      new ScopeReplica(this.environment, this.definition, {
+        workspaceId,
+        scopeId,
+        queryKey: getQueryKey(scopeId),
+        storageKey: `${storageKeyPrefix}${scopeId}/state`,
+      });
+    this.replicas.set(scopeId, replica);
+    if (this.isStopped) {
+      replica.stop();
+    }
+    return replica;
+  }
+
+  /** Fetches the stale scopes a few at a time. One that a screen shows skips the queue. */
+  async fetchStaleScopes(listedScopes: ListedScope[]): Promise<void> {
+    const fetches = listedScopes.map(async ({ id, revision }) => {
+      const replica = this.getReplica(id);
+      replica.recordRevision(revision);
+      if (replica.isStale) {
+        await (replica.isObserved ? replica.fetchIfStale() : this.queueFetch(replica));
+      }
+    });
+    await Promise.all(fetches);
+  }
+
+  /** Removes every scope that is not listed from memory, storage and the file cache. */
+  async purgeUnlistedScopes(listedScopes: ListedScope[]): Promise<void> {
+    const { queryClient, storage, fileStore } = this.environment;
+    const { storageKeyPrefix, getQueryKey } = this.address;
+    const getScopeId = (key: string): string => key.slice(storageKeyPrefix.length).split('/')[0]!;
+    const storedIds = storage.getKeys(storageKeyPrefix).map(getScopeId);
+    const unlistedIds = new Set([...this.replicas.keys(), ...storedIds]);
+    listedScopes.forEach(({ id }) => unlistedIds.delete(id));
+    if (unlistedIds.size === 0) {
+      return;
+    }
+    // Queued first, so that a screen that refetches after the reset cannot read the old record.
+    const removal = storage.removeRecords(
+      (key) => key.startsWith(storageKeyPrefix) && unlistedIds.has(getScopeId(key)),
+    );
+    for (const scopeId of unlistedIds) {
+      this.replicas.get(scopeId)?.stop();
+      this.replicas.delete(scopeId);
+      void queryClient.resetQueries({ queryKey: getQueryKey(scopeId) });
+      void queryClient.resetQueries({ queryKey: messageQueryKey(scopeId) });
+    }
+    await Promise.all([removal, ...[...unlistedIds].map((id) => fileStore.deleteScopeFiles(id))]);
+  }
+
+  stop(): void {
+    this.isStopped = true;
+    this.replicas.forEach((replica) => replica.stop());
+  }
+}

@@ -1,0 +1,28 @@
+import type { QueryClient } from '@tanstack/react-query';
+
+export interface ScopeState {
+  revision: number;
+  items: unknown[];
+}
+
+export interface ChangeSet {
+  scopeId: string;
+  sinceRevision: number;
+  revision: number;
+}
+
+/** What differs between a project's tasks, a conversation's messages and a space's pages. */
+export interface ScopeDefinition<State extends ScopeState, Changes extends ChangeSet> {
+  fetchChangeSet(scopeId: string, sinceRevision: number, signal: AbortSignal): Promise<Changes>;
+  /** `state` is undefined for the first change set, which starts at revision 0. */
+  mergeChangeSet(state: State | undefined, changeSet: Changes): State;
+  /** Returns the part of `state` to persist. The default is all of it. */
+  trimForStorage?(state: State): State;
+  /** Updates other queries that hold rows of this scope. */
+  updateRelatedQueries?(
+    queryClient: QueryClient,
+    workspaceId: string,
+    state: State,
+    changeSet: Changes,
+  ): void;
+}

@@ -1,0 +1,116 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { limitAsync, noop } from 'es-toolkit';
+
+import {
+  type ChunkedRecord,
+  getRecordKey,
+  readChunkedRecord,
+  writeChunkedRecord,
+} from './chunkedRecord';
+import { listKeys } from './storageKeys';
+
+const WRITE_DELAY_MS = 1_000;
+const REVISION_INDEX_KEY = 'revisions';
+
+export interface CacheRecord extends ChunkedRecord {
+  revision?: number;
+}
+
+/** Refetchable server data in AsyncStorage: written in batches, loaded on demand. */
+export class CacheStorage {
+  /** Tells whether a stored record is stale without loading it. */
+  private revisions = new Map<string, number>();
+  private readonly unwrittenRecords = new Map<string, CacheRecord>();
+  private flushTimer: ReturnType<typeof setTimeout> | undefined;
+  /** A record spans several entries, so storage operations must not interleave. */
+  private readonly runExclusively = limitAsync(<Result>(run: () => Promise<Result>) => run(), 1);
+
+  constructor(private readonly keyPrefix: string) {}
+
+  async loadRevisions(): Promise<void> {
+    const index = await this.readRecord<{ items: [string, number][] }>(REVISION_INDEX_KEY);
+    this.revisions = new Map(index?.items);
+  }
+
+  getRevision(key: string): number | undefined {
+    return this.unwrittenRecords.get(key)?.revision ?? this.revisions.get(key);
+  }
+
+  /** Returns the keys under `keyPrefix` of the stored records that have a revision. */
+  getKeys(keyPrefix: string): string[] {
+    return [...this.revisions.keys()].filter((key) => key.startsWith(keyPrefix));
+  }
+
+  readRecord<Record extends CacheRecord>(key: string): Promise<Record | undefined> {
+    return this.runExclusively(async () => {
+      const record =
+        this.unwrittenRecords.get(key) ?? (await readChunkedRecord(this.keyPrefix + key));
+      if (!record) {
+        this.revisions.delete(key);
+      }
+      return record as Record | undefined;
+    });
+  }
+
+  writeRecord(key: string, record: CacheRecord): void {
+    this.unwrittenRecords.set(key, record);
+    // A record that cannot be written stays in memory for the next flush.
+    this.flushTimer ??= setTimeout(() => this.flush().catch(noop), WRITE_DELAY_MS);
+  }
+
+  /** Resolves once every record passed to `writeRecord` so far is in storage. */
+  async flush(): Promise<void> {
+    clearTimeout(this.flushTimer);
+    this.flushTimer = undefined;
+    if (this.unwrittenRecords.size === 0) {
+      return;
+    }
+    for (const key of [...this.unwrittenRecords.keys()]) {
+      await this.runExclusively(() => this.flushRecord(key));
+    }
+    await this.runExclusively(() => this.writeRevisions());
+  }
+
+  removeRecords(isObsolete: (key: string) => boolean): Promise<void> {
+    deleteMapKeys(this.unwrittenRecords, isObsolete);
+    return this.runExclusively(async () => {
+      deleteMapKeys(this.revisions, isObsolete);
+      const storedKeys = await listKeys(this.keyPrefix);
+      const obsoleteKeys = storedKeys.filter((key) =>
+        isObsolete(getRecordKey(key).slice(this.keyPrefix.length)),
+      );
+      if (obsoleteKeys.length > 0) {
+        await AsyncStorage.multiRemove(obsoleteKeys);
+        await this.writeRevisions().catch(noop);
+      }
+    });
+  }
+
+  /** Frees space. The lists stay, because they are small and the app cannot open without them. */
+  evictScopes(): Promise<void> {
+    const scopeKeys = new Set(this.revisions.keys());
+    return this.removeRecords((key) => scopeKeys.has(key));
+  }
+
+  private async flushRecord(key: string): Promise<void> {
+    const record = this.unwrittenRecords.get(key);
+    if (!record) {
+      return;
+    }
+    await writeChunkedRecord(this.keyPrefix + key, record);
+    if (record.revision !== undefined) {
+      this.revisions.set(key, record.revision);
+    }
+    if (this.unwrittenRecords.get(key) === record) {
+      this.unwrittenRecords.delete(key);
+    }
+  }
+
+  private writeRevisions(): Promise<void> {
+    return writeChunkedRecord(this.keyPrefix + REVISION_INDEX_KEY, { items: [...this.revisions] });
+  }
+}
+
+function deleteMapKeys(map: Map<string, unknown>, shouldDelete: (key: string) => boolean): void {
+  [...map.keys()].filter(shouldDelete).forEach((key) => map.delete(key));
+}

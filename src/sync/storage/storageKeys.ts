@@ -1,0 +1,25 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+
+/** Raising the version needs a migration of the outbox and drafts; the cache can be refetched. */
+const KEY_PREFIX = 'crewfox/v1/';
+
+export const ACCOUNT_KEY = `${KEY_PREFIX}account`;
+
+type StorageArea = 'cache' | 'outbox' | 'drafts' | 'preferences';
+
+export function getUserKeyPrefix(userId: string): string {
+  return `${KEY_PREFIX}users/${userId}/`;
+}
+
+export function getAreaKeyPrefix(userId: string, area: StorageArea): string {
+  return `${getUserKeyPrefix(userId)}${area}/`;
+}
+
+export async function listKeys(keyPrefix: string): Promise<string[]> {
+  const keys = await AsyncStorage.getAllKeys();
+  return keys.filter((key) => key.startsWith(keyPrefix));
+}
+
+export async function removeKeys(keyPrefix: string): Promise<void> {
+  await AsyncStorage.multiRemove(await listKeys(keyPrefix));
+}
