@@ -1,0 +1,54 @@
+import type { ReactNode } from 'react';
+import { useController, type Control, type FieldPath, type FieldValues } from 'react-hook-form';
+
+import { getLengthError, type TextSchema } from '../utils/validation';
+import { TextField, type TextFieldProps } from './TextField';
+
+export interface FormTextFieldProps<Values extends FieldValues> extends Omit<
+  TextFieldProps,
+  'value' | 'onChangeText' | 'ref'
+> {
+  control: Control<Values>;
+  name: FieldPath<Values>;
+  /** The source of the length rules and the counter: `ProjectCreateSchema.properties.name`. */
+  schema?: TextSchema;
+  /** Returns the user's error text, or undefined for a valid `text`. */
+  validate?: (text: string) => string | undefined;
+  /** Rewrites `text` as it is typed. */
+  transform?: (text: string) => string;
+}
+
+export function FormTextField<Values extends FieldValues>({
+  control,
+  name,
+  schema = {},
+  validate,
+  transform,
+  error,
+  ...fieldProps
+}: FormTextFieldProps<Values>): ReactNode {
+  const isPassword = fieldProps.secureTextEntry;
+  const {
+    field: { ref, value, onChange, onBlur },
+    fieldState,
+  } = useController({
+    control,
+    name,
+    rules: {
+      validate: (text: string) =>
+        validate?.(text) ?? getLengthError(isPassword ? text : text.trim(), schema),
+    },
+  });
+
+  return (
+    <TextField
+      ref={ref}
+      value={value}
+      onChangeText={(text) => onChange(transform ? transform(text) : text)}
+      onBlur={onBlur}
+      error={fieldState.error?.message ?? error}
+      characterLimit={isPassword ? undefined : schema.maxLength}
+      {...fieldProps}
+    />
+  );
+}

@@ -1,0 +1,20 @@
+import { Ionicons, type IoniconsIconName } from '@react-native-vector-icons/ionicons';
+import type { ReactNode } from 'react';
+import type { StyleProp, TextStyle } from 'react-native';
+
+import { useTheme, type ColorName } from '../theme';
+
+export type IconName = IoniconsIconName;
+
+interface IconProps {
+  name: IconName;
+  size?: number;
+  color?: ColorName;
+  style?: StyleProp<TextStyle>;
+}
+
+/** Decorative: the control or text beside it carries the accessible name. */
+export function Icon({ name, size = 20, color = 'textBody', style }: IconProps): ReactNode {
+  const { colors } = useTheme();
+  return <Ionicons aria-hidden name={name} size={size} color={colors[color]} style={style} />;
+}

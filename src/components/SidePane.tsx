@@ -1,0 +1,66 @@
+import { useEffect, type ReactNode } from 'react';
+import { Pressable, StyleSheet } from 'react-native';
+import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
+
+import { applyOpacity, durations, useLayout, useTheme } from '../theme';
+import { useBackHandler } from '../utils/useBackHandler';
+import { SurfaceContext } from './SurfaceContext';
+
+const FLOATING_WIDTH = 420;
+
+interface SidePaneProps {
+  /** The width when docked. */
+  width?: number;
+  onClose: () => void;
+  children: ReactNode;
+}
+
+/**
+ * The last child of a row, such as Screen's `pane`. It docks when the layout is expanded and slides
+ * over the row otherwise; `children` keep their state across that change.
+ */
+export function SidePane({
+  isVisible = true,
+  ...props
+}: SidePaneProps & { isVisible?: boolean }): ReactNode {
+  return isVisible ? <SidePaneFrame {...props} /> : null;
+}
+
+function SidePaneFrame({ width = 352, onClose, children }: SidePaneProps): ReactNode {
+  const { colors, shadows } = useTheme();
+  const { isCompact, isExpanded } = useLayout();
+  const offset = useSharedValue(isExpanded ? 0 : FLOATING_WIDTH);
+  const slideStyle = useAnimatedStyle(() => ({ transform: [{ translateX: offset.get() }] }));
+  useEffect(() => offset.set(withTiming(0, { duration: durations.normal })), [offset]);
+  useBackHandler(true, onClose);
+
+  return (
+    <>
+      {!isExpanded && (
+        <Pressable
+          aria-hidden
+          onPress={onClose}
+          style={[StyleSheet.absoluteFill, { backgroundColor: applyOpacity(colors.backdrop, 0.3) }]}
+        />
+      )}
+      <Animated.View
+        role="complementary"
+        onAccessibilityEscape={onClose}
+        style={[
+          { width, backgroundColor: colors.surface, borderLeftColor: colors.divider },
+          !isExpanded && [styles.floating, { boxShadow: shadows.overlay }],
+          isCompact ? styles.fullWidth : styles.bordered,
+          slideStyle,
+        ]}
+      >
+        <SurfaceContext value="surface">{children}</SurfaceContext>
+      </Animated.View>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  floating: { position: 'absolute', top: 0, right: 0, bottom: 0, width: FLOATING_WIDTH },
+  fullWidth: { width: '100%' },
+  bordered: { borderLeftWidth: 1 },
+});

@@ -1,0 +1,26 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { useLayout, useTheme } from '../theme';
+
+/** Shows `list` beside `detail`, or `list` alone when the layout is compact. */
+export function SplitLayout({ list, detail }: { list: ReactNode; detail: ReactNode }): ReactNode {
+  const { colors } = useTheme();
+  const { isCompact } = useLayout();
+  return (
+    <View style={styles.row}>
+      <View
+        style={isCompact ? styles.fill : [styles.sidebar, { borderRightColor: colors.divider }]}
+      >
+        {list}
+      </View>
+      {!isCompact && <View style={styles.fill}>{detail}</View>}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flex: 1, flexDirection: 'row' },
+  fill: { flex: 1 },
+  sidebar: { width: 272, borderRightWidth: 1 },
+});

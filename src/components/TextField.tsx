@@ -1,0 +1,138 @@
+import { useState, type ReactNode, type Ref } from 'react';
+import { useTranslation } from 'react-i18next';
+import {
+  StyleSheet,
+  TextInput,
+  View,
+  type StyleProp,
+  type TextInputProps,
+  type ViewStyle,
+} from 'react-native';
+
+import { radius, sizes, spacing, typography, useTheme } from '../theme';
+import { countCodePoints } from '../utils/text';
+import { AppText } from './AppText';
+import { Icon, type IconName } from './Icon';
+import { IconButton } from './IconButton';
+import { InlineError } from './InlineError';
+import { useControlFillColor } from './SurfaceContext';
+
+export interface TextFieldProps extends TextInputProps {
+  ref?: Ref<TextInput>;
+  label: string;
+  isLabelHidden?: boolean;
+  error?: string | null;
+  /** Shows a counter. Unlike `maxLength`, it counts code points and never truncates the text. */
+  characterLimit?: number;
+  icon?: IconName;
+  trailing?: ReactNode;
+  containerStyle?: StyleProp<ViewStyle>;
+}
+
+export function TextField({
+  label,
+  isLabelHidden = false,
+  error,
+  characterLimit,
+  icon,
+  trailing,
+  containerStyle,
+  secureTextEntry = false,
+  style,
+  onFocus,
+  onBlur,
+  ...inputProps
+}: TextFieldProps): ReactNode {
+  const { t } = useTranslation();
+  const { colors, isDark } = useTheme();
+  const backgroundColor = useControlFillColor();
+  const [isFocused, setIsFocused] = useState(false);
+  const [isRevealed, setIsRevealed] = useState(false);
+  const length = countCodePoints(inputProps.value ?? '');
+  const validBorderColor = isFocused ? colors.accent : colors.border;
+
+  return (
+    <View style={[styles.container, containerStyle]}>
+      {!isLabelHidden && (
+        <View style={styles.labelRow}>
+          <AppText variant="bodyStrong" style={styles.label}>
+            {label}
+          </AppText>
+          {characterLimit !== undefined && length > 0 && (
+            <AppText variant="secondary" color={length > characterLimit ? 'danger' : 'textMuted'}>
+              {length}/{characterLimit}
+            </AppText>
+          )}
+        </View>
+      )}
+      <View
+        style={[
+          styles.frame,
+          { backgroundColor, borderColor: error ? colors.danger : validBorderColor },
+        ]}
+      >
+        {icon && <Icon name={icon} size={18} color="textMuted" style={styles.icon} />}
+        <TextInput
+          aria-label={label}
+          secureTextEntry={secureTextEntry && !isRevealed}
+          placeholderTextColor={colors.textMuted}
+          cursorColor={colors.accent}
+          keyboardAppearance={isDark ? 'dark' : 'light'}
+          maxFontSizeMultiplier={2}
+          onFocus={(event) => {
+            setIsFocused(true);
+            onFocus?.(event);
+          }}
+          onBlur={(event) => {
+            setIsFocused(false);
+            onBlur?.(event);
+          }}
+          style={[
+            styles.input,
+            inputProps.multiline && styles.multiline,
+            { color: colors.text },
+            style,
+          ]}
+          {...inputProps}
+        />
+        {secureTextEntry && (
+          <IconButton
+            icon={isRevealed ? 'eye-off-outline' : 'eye-outline'}
+            label={t(isRevealed ? 'input.hidePassword' : 'input.showPassword')}
+            size={20}
+            color="textMuted"
+            onPress={() => setIsRevealed(!isRevealed)}
+          />
+        )}
+        {trailing}
+      </View>
+      <InlineError message={error} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { gap: spacing.sm },
+  labelRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  label: { flex: 1 },
+  frame: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    borderRadius: radius.control,
+    borderWidth: 1,
+  },
+  icon: { marginLeft: spacing.md, marginRight: -spacing.xs },
+  input: {
+    ...typography.input,
+    flex: 1,
+    minWidth: 0,
+    minHeight: sizes.touchTarget,
+    paddingHorizontal: spacing.md,
+  },
+  multiline: {
+    minHeight: 76,
+    maxHeight: 180,
+    paddingVertical: spacing.md,
+    textAlignVertical: 'top',
+  },
+});

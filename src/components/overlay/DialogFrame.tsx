@@ -1,0 +1,87 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { SafeAreaView } from 'react-native-safe-area-context';
+
+import { radius, sizes, spacing, useTheme } from '../../theme';
+import { AppText } from '../AppText';
+import { IconButton } from '../IconButton';
+
+export interface DialogFrameProps {
+  title: string;
+  onClose: () => void;
+  children?: ReactNode;
+  /** Stays visible above the keyboard while `children` scroll. */
+  footer?: ReactNode;
+  /** Pass false when `children` hold a virtualized list. */
+  isScrollable?: boolean;
+}
+
+export function DialogFrame({
+  title,
+  onClose,
+  children,
+  footer,
+  isScrollable = true,
+}: DialogFrameProps): ReactNode {
+  const { t } = useTranslation();
+  const { colors, shadows } = useTheme();
+  return (
+    <SafeAreaView pointerEvents="box-none" style={styles.container}>
+      <View
+        role="dialog"
+        aria-label={title}
+        style={[
+          styles.dialog,
+          {
+            backgroundColor: colors.surface,
+            borderColor: colors.border,
+            boxShadow: shadows.overlay,
+          },
+        ]}
+      >
+        <View style={styles.titleRow}>
+          <AppText role="heading" variant="heading" numberOfLines={3} style={styles.title}>
+            {title}
+          </AppText>
+          <IconButton icon="close" label={t('close')} onPress={onClose} />
+        </View>
+        {isScrollable ? (
+          <ScrollView
+            keyboardShouldPersistTaps="handled"
+            alwaysBounceVertical={false}
+            contentContainerStyle={styles.body}
+          >
+            {children}
+          </ScrollView>
+        ) : (
+          <View style={[styles.body, styles.shrinkable]}>{children}</View>
+        )}
+        {footer ? <View style={styles.footer}>{footer}</View> : null}
+      </View>
+    </SafeAreaView>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { flex: 1, alignItems: 'center', justifyContent: 'center', padding: spacing.lg },
+  dialog: {
+    flexShrink: 1,
+    width: '100%',
+    maxWidth: sizes.formWidth,
+    paddingBottom: spacing.xxl,
+    borderRadius: radius.dialog,
+    borderWidth: 1,
+  },
+  titleRow: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    padding: spacing.md,
+    paddingTop: spacing.lg,
+    paddingLeft: spacing.xxl,
+  },
+  title: { flex: 1 },
+  body: { gap: spacing.lg, paddingHorizontal: spacing.xxl },
+  shrinkable: { flexShrink: 1 },
+  footer: { gap: spacing.md, paddingHorizontal: spacing.xxl, paddingTop: spacing.xl },
+});

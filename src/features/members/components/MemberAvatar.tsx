@@ -1,0 +1,16 @@
+import type { ReactNode } from 'react';
+
+import { Avatar } from '../../../components/Avatar';
+import { useMemberLookup } from '../hooks/useMemberLookup';
+
+export function MemberAvatar({
+  userId,
+  size,
+}: {
+  userId: string | null | undefined;
+  size?: number;
+}): ReactNode {
+  const getMember = useMemberLookup();
+  const { displayName, avatarUrl } = getMember(userId);
+  return <Avatar name={displayName} avatarUrl={avatarUrl} size={size} />;
+}

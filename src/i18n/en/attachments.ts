@@ -1,0 +1,3 @@
+export const attachments = {
+  errors: {},
+} as const;

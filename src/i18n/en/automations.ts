@@ -1,0 +1,3 @@
+export const automations = {
+  errors: {},
+} as const;

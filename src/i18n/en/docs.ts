@@ -1,0 +1,3 @@
+export const docs = {
+  errors: {},
+} as const;

@@ -1,0 +1,3 @@
+export const fields = {
+  errors: {},
+} as const;

@@ -1,0 +1,4 @@
+export const members = {
+  formerMember: 'Former member',
+  errors: {},
+} as const;

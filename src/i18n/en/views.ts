@@ -1,0 +1,3 @@
+export const views = {
+  errors: {},
+} as const;

@@ -1,0 +1,3 @@
+export const workspaces = {
+  errors: {},
+} as const;

@@ -1,0 +1,73 @@
+import type { NavigatorScreenParams } from '@react-navigation/native';
+import type { ComponentType } from 'react';
+
+type ProjectParams = { projectId: string };
+type PageParams = { spaceId: string; pageId: string };
+
+/** The routes of every tab's stack. */
+export type WorkspaceParamList = {
+  Home: undefined;
+  MyTasks: undefined;
+
+  Projects: undefined;
+  Project: ProjectParams & { taskId?: string };
+  ProjectSettings: ProjectParams;
+  ProjectStatuses: ProjectParams;
+  ProjectMembers: ProjectParams;
+  ProjectFields: ProjectParams;
+  Automations: ProjectParams;
+  DeletedTasks: ProjectParams;
+  Task: ProjectParams & { taskId: string };
+
+  Chat: { conversationId?: string } | undefined;
+  Conversation: { conversationId: string; messageId?: string };
+  Thread: { conversationId: string; parentId: string; messageId?: string };
+  ConversationDetails: { conversationId: string };
+  ChannelBrowser: undefined;
+
+  Docs: Partial<PageParams> | undefined;
+  Page: PageParams;
+  PageEditor: PageParams & { parentId?: string; isNew?: boolean };
+  PageHistory: PageParams;
+
+  Search: undefined;
+  Notifications: undefined;
+  NotificationSettings: undefined;
+  Members: { isInviting?: boolean } | undefined;
+  WorkspaceSettings: undefined;
+  Profile: undefined;
+  NoAccess: undefined;
+};
+
+export type WorkspaceRouteName = keyof WorkspaceParamList;
+
+export type TabName = 'HomeTab' | 'ProjectsTab' | 'ChatTab' | 'DocsTab';
+
+export type TabParamList = Record<TabName, NavigatorScreenParams<WorkspaceParamList> | undefined>;
+
+type EmailFlowParams = { email: string; purpose: 'signIn' | 'signUp' | 'resetPassword' };
+
+/** The routes that precede an open workspace. */
+export type EntryParamList = {
+  SignIn: undefined;
+  RequestCode: EmailFlowParams;
+  VerifyCode: EmailFlowParams;
+  WorkspacePicker: undefined;
+  Profile: undefined;
+  NoAccess: undefined;
+};
+
+export type AppParamList = WorkspaceParamList & TabParamList & EntryParamList;
+
+export type ScreenTable = {
+  [Name in WorkspaceRouteName]?: ComponentType<{ route: { params: WorkspaceParamList[Name] } }>;
+};
+
+declare global {
+  // React Navigation reads its route types from this namespace and interface.
+  // eslint-disable-next-line @typescript-eslint/no-namespace
+  namespace ReactNavigation {
+    // eslint-disable-next-line @typescript-eslint/no-empty-object-type
+    interface RootParamList extends AppParamList {}
+  }
+}

@@ -1,0 +1,20 @@
+import { createContext, use, type PropsWithChildren, type ReactNode } from 'react';
+import { useColorScheme } from 'react-native';
+
+import { darkTheme, lightTheme, type Theme } from './themes';
+import { useThemeStore } from './themeStore';
+
+const ThemeContext = createContext(darkTheme);
+
+export function ThemeProvider({ children }: PropsWithChildren): ReactNode {
+  const preference = useThemeStore((state) => state.preference);
+  const systemScheme = useColorScheme();
+  const scheme = preference === 'system' ? systemScheme : preference;
+  return (
+    <ThemeContext value={scheme === 'light' ? lightTheme : darkTheme}>{children}</ThemeContext>
+  );
+}
+
+export function useTheme(): Theme {
+  return use(ThemeContext);
+}

@@ -1,0 +1,26 @@
+/** Counts as the server does: `'🎉'.length` is 2, but it is one code point. */
+export function countCodePoints(text: string): number {
+  return Array.from(text).length;
+}
+
+/** Removes case, accents and surrounding whitespace, so that "tomas" matches "Tomás". */
+export function normalizeSearchText(text: string): string {
+  return text
+    .normalize('NFKD')
+    .replace(/[\u0300-\u036f]/g, '')
+    .toLowerCase()
+    .trim();
+}
+
+export function matchesSearchQuery(text: string, query: string): boolean {
+  return normalizeSearchText(text).includes(normalizeSearchText(query));
+}
+
+/** Returns the first code point of the first and last words of `name`. */
+export function getInitials(name: string): string {
+  const [first = '', ...rest] = name
+    .trim()
+    .split(/\s+/)
+    .map((word) => Array.from(word)[0]);
+  return (first + (rest.at(-1) ?? '')).toUpperCase();
+}
