@@ -79,6 +79,31 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_workspaces_owner_id"), "workspaces", ["owner_id"], unique=False)
     op.create_table(
+        "doc_spaces",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("workspace_id", sa.Uuid(), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("icon", sa.Text(), nullable=False),
+        sa.Column("created_by", sa.Uuid(), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("revision", sa.Integer(), server_default="0", nullable=False),
+        sa.Column("revision_transaction", sa.Text(), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["created_by"], ["users.id"], name=op.f("fk_doc_spaces_created_by"), ondelete="SET NULL"
+        ),
+        sa.ForeignKeyConstraint(
+            ["workspace_id"],
+            ["workspaces.id"],
+            name=op.f("fk_doc_spaces_workspace_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_doc_spaces")),
+    )
+    op.create_index(op.f("ix_doc_spaces_created_by"), "doc_spaces", ["created_by"], unique=False)
+    op.create_index(
+        op.f("ix_doc_spaces_workspace_id"), "doc_spaces", ["workspace_id"], unique=False
+    )
+    op.create_table(
         "invites",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("workspace_id", sa.Uuid(), nullable=False),
@@ -140,13 +165,105 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("workspace_id", "user_id", name=op.f("pk_memberships")),
     )
     op.create_index(op.f("ix_memberships_user_id"), "memberships", ["user_id"], unique=False)
+    op.create_table(
+        "doc_pages",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("space_id", sa.Uuid(), nullable=False),
+        sa.Column("parent_id", sa.Uuid(), nullable=True),
+        sa.Column("order", sa.Integer(), nullable=False),
+        sa.Column("title", sa.Text(), nullable=False),
+        sa.Column("plain_text", sa.Text(), nullable=False),
+        sa.Column(
+            "search_text",
+            sa.Text(),
+            sa.Computed("normalize_search_text(title || ' ' || plain_text)", persisted=True),
+            nullable=False,
+        ),
+        sa.Column("version", sa.Integer(), nullable=False),
+        sa.Column("revision", sa.Integer(), nullable=False),
+        sa.Column("updated_by", sa.Uuid(), nullable=True),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("deleted_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["parent_id"], ["doc_pages.id"], name=op.f("fk_doc_pages_parent_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["space_id"], ["doc_spaces.id"], name=op.f("fk_doc_pages_space_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["updated_by"], ["users.id"], name=op.f("fk_doc_pages_updated_by"), ondelete="SET NULL"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_doc_pages")),
+    )
+    op.create_index(
+        op.f("ix_doc_pages_deleted_at"),
+        "doc_pages",
+        ["deleted_at"],
+        unique=False,
+        postgresql_where=sa.text("deleted_at IS NOT NULL"),
+    )
+    op.create_index(op.f("ix_doc_pages_parent_id"), "doc_pages", ["parent_id"], unique=False)
+    op.create_index(
+        op.f("ix_doc_pages_search_text"),
+        "doc_pages",
+        ["search_text"],
+        unique=False,
+        postgresql_using="gin",
+        postgresql_ops={"search_text": "gin_trgm_ops"},
+    )
+    op.create_index(
+        op.f("ix_doc_pages_space_id_revision"), "doc_pages", ["space_id", "revision"], unique=False
+    )
+    op.create_index(op.f("ix_doc_pages_updated_by"), "doc_pages", ["updated_by"], unique=False)
+    op.create_table(
+        "page_versions",
+        sa.Column("page_id", sa.Uuid(), nullable=False),
+        sa.Column("version", sa.Integer(), nullable=False),
+        sa.Column("title", sa.Text(), nullable=False),
+        sa.Column("content_json", sa.Text(), nullable=False),
+        sa.Column("updated_by", sa.Uuid(), nullable=True),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["page_id"], ["doc_pages.id"], name=op.f("fk_page_versions_page_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["updated_by"],
+            ["users.id"],
+            name=op.f("fk_page_versions_updated_by"),
+            ondelete="SET NULL",
+        ),
+        sa.PrimaryKeyConstraint("page_id", "version", name=op.f("pk_page_versions")),
+    )
+    op.create_index(
+        op.f("ix_page_versions_updated_by"), "page_versions", ["updated_by"], unique=False
+    )
 
 
 def downgrade() -> None:
+    op.drop_index(op.f("ix_page_versions_updated_by"), table_name="page_versions")
+    op.drop_table("page_versions")
+    op.drop_index(op.f("ix_doc_pages_updated_by"), table_name="doc_pages")
+    op.drop_index(op.f("ix_doc_pages_space_id_revision"), table_name="doc_pages")
+    op.drop_index(
+        op.f("ix_doc_pages_search_text"),
+        table_name="doc_pages",
+        postgresql_using="gin",
+        postgresql_ops={"search_text": "gin_trgm_ops"},
+    )
+    op.drop_index(op.f("ix_doc_pages_parent_id"), table_name="doc_pages")
+    op.drop_index(
+        op.f("ix_doc_pages_deleted_at"),
+        table_name="doc_pages",
+        postgresql_where=sa.text("deleted_at IS NOT NULL"),
+    )
+    op.drop_table("doc_pages")
     op.drop_index(op.f("ix_memberships_user_id"), table_name="memberships")
     op.drop_table("memberships")
     op.drop_index(op.f("ix_invites_email"), table_name="invites")
     op.drop_table("invites")
+    op.drop_index(op.f("ix_doc_spaces_workspace_id"), table_name="doc_spaces")
+    op.drop_index(op.f("ix_doc_spaces_created_by"), table_name="doc_spaces")
+    op.drop_table("doc_spaces")
     op.drop_index(op.f("ix_workspaces_owner_id"), table_name="workspaces")
     op.drop_table("workspaces")
     op.drop_index(op.f("ix_session_tokens_user_id"), table_name="session_tokens")

@@ -1,0 +1,61 @@
+"""Every member of a workspace but its guests reads and writes all of its docs."""
+
+from collections.abc import Sequence
+from uuid import UUID
+
+from sqlalchemy import Select, select
+
+from crewfox.docs.models import DocPage, DocSpace
+from crewfox.errors import ForbiddenError, NotFoundError
+from crewfox.extensions import db
+from crewfox.workspaces.models import ADMIN_ROLES, Membership, Role
+from crewfox.workspaces.permissions import list_member_ids, load_membership
+
+MINIMUM_ROLE = Role.MEMBER
+
+
+def select_readable_space_ids(user_id: UUID) -> Select[UUID]:
+    roles = [role for role in Role if role.is_at_least(MINIMUM_ROLE)]
+    return (
+        select(DocSpace.id)
+        .join(Membership, Membership.workspace_id == DocSpace.workspace_id)
+        .where(Membership.user_id == user_id, Membership.role.in_(roles))
+    )
+
+
+def list_doc_reader_ids(workspace_id: UUID) -> Sequence[UUID]:
+    return list_member_ids(workspace_id, MINIMUM_ROLE)
+
+
+def can_delete_space(space: DocSpace, membership: Membership) -> bool:
+    return membership.role in ADMIN_ROLES or space.created_by == membership.user_id
+
+
+def load_space(space_id: UUID, user_id: UUID) -> DocSpace:
+    space = db.session.get(DocSpace, space_id)
+    if space is None:
+        raise NotFoundError(f"Doc space {space_id} does not exist.")
+    load_membership(user_id, space.workspace_id, MINIMUM_ROLE)
+    return space
+
+
+def load_deletable_space(space_id: UUID, user_id: UUID) -> DocSpace:
+    space = load_space(space_id, user_id)
+    if not can_delete_space(space, load_membership(user_id, space.workspace_id)):
+        raise ForbiddenError(f"Only its creator or an admin may delete doc space {space_id}.")
+    return space
+
+
+def load_page(page_id: UUID, user_id: UUID, *, include_deleted: bool = False) -> DocPage:
+    page = db.session.get(DocPage, page_id)
+    if page is None:
+        raise NotFoundError(f"Page {page_id} does not exist.")
+    load_membership(user_id, page.space.workspace_id, MINIMUM_ROLE)
+    if not include_deleted:
+        check_not_deleted(page)
+    return page
+
+
+def check_not_deleted(page: DocPage) -> None:
+    if page.deleted_at is not None:
+        raise NotFoundError(f"Page {page.id} is deleted.", code="page_deleted")
