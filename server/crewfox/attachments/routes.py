@@ -1,0 +1,42 @@
+from pathlib import Path
+from uuid import UUID
+
+from flask import Blueprint, Response, send_file
+
+from crewfox.api import operation
+from crewfox.attachments.permissions import load_readable_attachment
+from crewfox.attachments.storage import get_file_path, get_thumbnail_path
+from crewfox.caller import get_current_user_id
+from crewfox.errors import NotFoundError
+
+blueprint = Blueprint("attachments", __name__)
+
+
+@blueprint.get("/uploads/<uuid:attachment_id>")
+@operation()
+def download_attachment(attachment_id: UUID) -> Response:
+    """Return an attachment's content."""
+    attachment = load_readable_attachment(get_current_user_id(), attachment_id)
+    file = attachment.file
+    return _stream_file(get_file_path(file), attachment.name, file.mime_type)
+
+
+@blueprint.get("/uploads/<uuid:attachment_id>/thumbnail")
+@operation()
+def download_thumbnail(attachment_id: UUID) -> Response:
+    """Return an image attachment as an upright WebP of at most 1280 pixels a side."""
+    attachment = load_readable_attachment(get_current_user_id(), attachment_id)
+    return _stream_file(get_thumbnail_path(attachment.file), "thumbnail.webp", "image/webp")
+
+
+def _stream_file(path: Path, name: str, mime_type: str) -> Response:
+    try:
+        response = send_file(path, mime_type, as_attachment=True, download_name=name)
+    except FileNotFoundError as error:
+        raise NotFoundError(f"The upload directory has no content for {name!r}.") from error
+    # An uploaded HTML or SVG file must never run as a document of this origin.
+    response.headers["X-Content-Type-Options"] = "nosniff"
+    response.headers["Content-Security-Policy"] = "default-src 'none'; sandbox"
+    # Each use of a cached response is revalidated, which repeats the access check.
+    response.headers["Cache-Control"] = "private, no-cache"
+    return response
