@@ -8,6 +8,7 @@ const UNTRANSPILED_PACKAGES = [
   'rn-emoji-keyboard',
   '@shopify/flash-list',
   'marked',
+  'emoji-regex',
 ];
 
 module.exports = {
@@ -17,6 +18,7 @@ module.exports = {
   testMatch: ['**/__tests__/*.test.ts?(x)'],
   setupFiles: ['react-native-gesture-handler/jestSetup'],
   setupFilesAfterEnv: ['<rootDir>/src/testing/setup.ts'],
+  transform: { '\\.mjs$': 'babel-jest' },
   transformIgnorePatterns: [`node_modules/(?!${UNTRANSPILED_PACKAGES.join('|')})`],
   // The first render of a file transforms React Native's lazily required modules.
   testTimeout: 60_000,
