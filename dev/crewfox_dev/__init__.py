@@ -1,0 +1,1 @@
+"""Development tooling for the server. The `crewfox` package never imports it."""

@@ -1,0 +1,5 @@
+from crewfox_dev.seed.context import SeedContext
+
+
+def seed_conversations(context: SeedContext) -> None:
+    pass

@@ -1,0 +1,9 @@
+from crewfox.workspaces.models import Role
+from crewfox_dev.seed.context import SeedContext, backdate_requests
+from crewfox_dev.seed.workspace import join_workspace
+
+
+def seed_guests(context: SeedContext) -> None:
+    project_ids = [value for name, value in context.project_ids_by_name.items() if "Café" in name]
+    with backdate_requests(days=20):
+        join_workspace(context.elena, context.workspace_id, Role.GUEST, *project_ids)

@@ -1,0 +1,25 @@
+import './preview.css';
+
+import { noop } from 'es-toolkit';
+import { registerRootComponent } from 'expo';
+import { BackHandler } from 'react-native';
+
+import { App } from '../App';
+import { browserDeviceServices } from './stand-ins/browserDeviceServices';
+import { SERVER_URL_STORAGE_KEY } from './storageKeys';
+
+// A browser has no hardware back button, and react-native-web logs an error for each listener.
+BackHandler.addEventListener = () => ({ remove: noop });
+
+function getServerUrl(): string {
+  const serverUrl =
+    localStorage.getItem(SERVER_URL_STORAGE_KEY) ?? process.env.EXPO_PUBLIC_SERVER_URL;
+  if (!serverUrl) {
+    throw new Error('EXPO_PUBLIC_SERVER_URL is not set. Start the preview with `npm run dev`.');
+  }
+  return serverUrl;
+}
+
+registerRootComponent(function Preview() {
+  return <App deviceServices={browserDeviceServices} serverUrl={getServerUrl()} />;
+});

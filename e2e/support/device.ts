@@ -1,0 +1,63 @@
+import { existsSync } from 'node:fs';
+import path from 'node:path';
+
+import type { Browser, BrowserContext, Page, Route } from '@playwright/test';
+
+import { buildDeviceStorage, type StorageOptions } from './deviceStorage';
+import { PREVIEW_DIRECTORY } from './environment';
+import type { TestUser } from './users';
+
+/** Nothing listens here: servePreviewFile answers, so the app also reloads while offline. */
+const PREVIEW_ORIGIN = 'http://preview.localhost';
+
+export const VIEWPORTS = {
+  tablet: { width: 1180, height: 820 },
+  portrait: { width: 820, height: 1180 },
+  phone: { width: 390, height: 844 },
+};
+
+export type DeviceSize = keyof typeof VIEWPORTS;
+
+export interface DeviceOptions extends StorageOptions {
+  size?: DeviceSize;
+  /** A deep link's path. Without a leading slash it is relative to the user's workspace. */
+  path?: string;
+  locale?: string;
+  timeZone?: string;
+}
+
+function servePreviewFile(route: Route): Promise<void> {
+  const { pathname } = new URL(route.request().url());
+  const fileName = route.request().isNavigationRequest() ? 'index.html' : decodeURI(pathname);
+  const filePath = path.join(PREVIEW_DIRECTORY, fileName);
+  return route.fulfill(existsSync(filePath) ? { path: filePath } : { status: 404 });
+}
+
+export async function createDeviceContext(
+  browser: Browser,
+  user: TestUser | null,
+  options: DeviceOptions,
+): Promise<BrowserContext> {
+  const storageEntries = Object.entries(buildDeviceStorage(user, options));
+  const localStorage = storageEntries.map(([name, value]) => ({ name, value }));
+  const context = await browser.newContext({
+    baseURL: PREVIEW_ORIGIN,
+    viewport: VIEWPORTS[options.size ?? 'tablet'],
+    locale: options.locale ?? 'en-GB',
+    timezoneId: options.timeZone ?? 'UTC',
+    colorScheme: 'dark',
+    permissions: ['clipboard-read', 'clipboard-write', 'local-network-access'],
+    storageState: { cookies: [], origins: [{ origin: PREVIEW_ORIGIN, localStorage }] },
+  });
+  await context.route(`${PREVIEW_ORIGIN}/**`, servePreviewFile);
+  return context;
+}
+
+export function resolveAppPath(user: TestUser | null, appPath = '/'): string {
+  return appPath.startsWith('/') ? appPath : `/workspaces/${user?.workspaceId}/${appPath}`;
+}
+
+/** Switches airplane mode. `page.reload()` then restarts the app without a network. */
+export async function setOffline(page: Page, isOffline: boolean): Promise<void> {
+  await page.context().setOffline(isOffline);
+}
