@@ -2,6 +2,7 @@
 
 import sqlalchemy as sa
 from alembic import op
+from sqlalchemy.dialects import postgresql
 
 revision = "0002"
 down_revision = "0001"
@@ -250,6 +251,50 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_memberships_user_id"), "memberships", ["user_id"], unique=False)
     op.create_table(
+        "projects",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("workspace_id", sa.Uuid(), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("description", sa.Text(), nullable=False),
+        sa.Column("is_private", sa.Boolean(), nullable=False),
+        sa.Column(
+            "default_view",
+            sa.Enum(
+                "kanban",
+                "table",
+                "list",
+                "people",
+                name="projectview",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("archived", sa.Boolean(), nullable=False),
+        sa.Column("conversation_id", sa.Uuid(), nullable=False),
+        sa.Column("created_by", sa.Uuid(), nullable=True),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column(
+            "search_text",
+            sa.Text(),
+            sa.Computed("normalize_search_text(name || ' ' || description)", persisted=True),
+            nullable=False,
+        ),
+        sa.Column("revision", sa.Integer(), server_default="0", nullable=False),
+        sa.Column("revision_transaction", sa.Text(), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["created_by"], ["users.id"], name=op.f("fk_projects_created_by"), ondelete="SET NULL"
+        ),
+        sa.ForeignKeyConstraint(
+            ["workspace_id"],
+            ["workspaces.id"],
+            name=op.f("fk_projects_workspace_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_projects")),
+    )
+    op.create_index(op.f("ix_projects_workspace_id"), "projects", ["workspace_id"], unique=False)
+    op.create_table(
         "doc_pages",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("space_id", sa.Uuid(), nullable=False),
@@ -300,6 +345,85 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_doc_pages_updated_by"), "doc_pages", ["updated_by"], unique=False)
     op.create_table(
+        "field_defs",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("project_id", sa.Uuid(), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column(
+            "type",
+            sa.Enum(
+                "text",
+                "number",
+                "date",
+                "select",
+                "checkbox",
+                "person",
+                name="fieldtype",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("options", postgresql.ARRAY(sa.Text()), nullable=False),
+        sa.Column("order", sa.Integer(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["project_id"],
+            ["projects.id"],
+            name=op.f("fk_field_defs_project_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_field_defs")),
+    )
+    op.create_index(op.f("ix_field_defs_project_id"), "field_defs", ["project_id"], unique=False)
+    op.create_table(
+        "project_members",
+        sa.Column("project_id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("added_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["project_id"],
+            ["projects.id"],
+            name=op.f("fk_project_members_project_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_project_members_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("project_id", "user_id", name=op.f("pk_project_members")),
+    )
+    op.create_index(
+        op.f("ix_project_members_user_id"), "project_members", ["user_id"], unique=False
+    )
+    op.create_table(
+        "statuses",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("project_id", sa.Uuid(), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column(
+            "color",
+            sa.Enum(
+                "gray",
+                "blue",
+                "yellow",
+                "green",
+                "red",
+                "orange",
+                "purple",
+                "pink",
+                name="statuscolor",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("order", sa.Integer(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["project_id"], ["projects.id"], name=op.f("fk_statuses_project_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_statuses")),
+    )
+    op.create_index(op.f("ix_statuses_project_id"), "statuses", ["project_id"], unique=False)
+    op.create_table(
         "page_versions",
         sa.Column("page_id", sa.Uuid(), nullable=False),
         sa.Column("version", sa.Integer(), nullable=False),
@@ -321,11 +445,140 @@ def upgrade() -> None:
     op.create_index(
         op.f("ix_page_versions_updated_by"), "page_versions", ["updated_by"], unique=False
     )
+    op.create_table(
+        "tasks",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("project_id", sa.Uuid(), nullable=False),
+        sa.Column("revision", sa.Integer(), nullable=False),
+        sa.Column("title", sa.Text(), nullable=False),
+        sa.Column("description", sa.Text(), nullable=False),
+        sa.Column("status_id", sa.Uuid(), nullable=False),
+        sa.Column("order", sa.Double(), nullable=False),
+        sa.Column("assignee_ids", postgresql.ARRAY(sa.Uuid()), nullable=False),
+        sa.Column("custom_values", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("due_date", sa.Date(), nullable=True),
+        sa.Column(
+            "priority",
+            sa.Enum("none", "low", "medium", "high", name="priority", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("reply_count", sa.Integer(), nullable=False),
+        sa.Column("source_message_id", sa.Uuid(), nullable=True),
+        sa.Column("source_conversation_id", sa.Uuid(), nullable=True),
+        sa.Column("created_by", sa.Uuid(), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("completed_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("deleted_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("is_purged", sa.Boolean(), nullable=False),
+        sa.Column(
+            "search_text",
+            sa.Text(),
+            sa.Computed("normalize_search_text(title || ' ' || description)", persisted=True),
+            nullable=False,
+        ),
+        sa.ForeignKeyConstraint(
+            ["created_by"], ["users.id"], name=op.f("fk_tasks_created_by"), ondelete="SET NULL"
+        ),
+        sa.ForeignKeyConstraint(
+            ["project_id"], ["projects.id"], name=op.f("fk_tasks_project_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(["status_id"], ["statuses.id"], name=op.f("fk_tasks_status_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_tasks")),
+    )
+    op.create_index(
+        op.f("ix_tasks_assignee_ids"),
+        "tasks",
+        ["assignee_ids"],
+        unique=False,
+        postgresql_using="gin",
+    )
+    op.create_index(
+        op.f("ix_tasks_deleted_at"),
+        "tasks",
+        ["deleted_at"],
+        unique=False,
+        postgresql_where=sa.text("deleted_at IS NOT NULL AND NOT is_purged"),
+    )
+    op.create_index(
+        op.f("ix_tasks_project_id_completed_at"),
+        "tasks",
+        ["project_id", "completed_at"],
+        unique=False,
+        postgresql_where=sa.text("deleted_at IS NULL"),
+    )
+    op.create_index(
+        op.f("ix_tasks_project_id_revision"), "tasks", ["project_id", "revision"], unique=False
+    )
+    op.create_index(
+        op.f("ix_tasks_search_text"),
+        "tasks",
+        ["search_text"],
+        unique=False,
+        postgresql_using="gin",
+        postgresql_ops={"search_text": "gin_trgm_ops"},
+    )
+    op.create_index(op.f("ix_tasks_status_id_order"), "tasks", ["status_id", "order"], unique=False)
+    op.create_table(
+        "activity_entries",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("sequence", sa.BigInteger(), sa.Identity(always=False), nullable=False),
+        sa.Column("task_id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=True),
+        sa.Column("automation_id", sa.Uuid(), nullable=True),
+        sa.Column("text", sa.Text(), nullable=False),
+        sa.Column("at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["task_id"], ["tasks.id"], name=op.f("fk_activity_entries_task_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_activity_entries_user_id"), ondelete="SET NULL"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_activity_entries")),
+    )
+    op.create_index(
+        op.f("ix_activity_entries_task_id_sequence"),
+        "activity_entries",
+        ["task_id", "sequence"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_activity_entries_user_id"), "activity_entries", ["user_id"], unique=False
+    )
 
 
 def downgrade() -> None:
+    op.drop_index(op.f("ix_activity_entries_user_id"), table_name="activity_entries")
+    op.drop_index(op.f("ix_activity_entries_task_id_sequence"), table_name="activity_entries")
+    op.drop_table("activity_entries")
+    op.drop_index(op.f("ix_tasks_status_id_order"), table_name="tasks")
+    op.drop_index(
+        op.f("ix_tasks_search_text"),
+        table_name="tasks",
+        postgresql_using="gin",
+        postgresql_ops={"search_text": "gin_trgm_ops"},
+    )
+    op.drop_index(op.f("ix_tasks_project_id_revision"), table_name="tasks")
+    op.drop_index(
+        op.f("ix_tasks_project_id_completed_at"),
+        table_name="tasks",
+        postgresql_where=sa.text("deleted_at IS NULL"),
+    )
+    op.drop_index(
+        op.f("ix_tasks_deleted_at"),
+        table_name="tasks",
+        postgresql_where=sa.text("deleted_at IS NOT NULL AND NOT is_purged"),
+    )
+    op.drop_index(op.f("ix_tasks_assignee_ids"), table_name="tasks", postgresql_using="gin")
+    op.drop_table("tasks")
     op.drop_index(op.f("ix_page_versions_updated_by"), table_name="page_versions")
     op.drop_table("page_versions")
+    op.drop_index(op.f("ix_statuses_project_id"), table_name="statuses")
+    op.drop_table("statuses")
+    op.drop_index(op.f("ix_project_members_user_id"), table_name="project_members")
+    op.drop_table("project_members")
+    op.drop_index(op.f("ix_field_defs_project_id"), table_name="field_defs")
+    op.drop_table("field_defs")
     op.drop_index(op.f("ix_doc_pages_updated_by"), table_name="doc_pages")
     op.drop_index(op.f("ix_doc_pages_space_id_revision"), table_name="doc_pages")
     op.drop_index(
@@ -341,6 +594,8 @@ def downgrade() -> None:
         postgresql_where=sa.text("deleted_at IS NOT NULL"),
     )
     op.drop_table("doc_pages")
+    op.drop_index(op.f("ix_projects_workspace_id"), table_name="projects")
+    op.drop_table("projects")
     op.drop_index(op.f("ix_memberships_user_id"), table_name="memberships")
     op.drop_table("memberships")
     op.drop_index(op.f("ix_invites_email"), table_name="invites")

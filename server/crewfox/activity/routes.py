@@ -1,0 +1,18 @@
+from flask import Blueprint
+
+from crewfox.activity import service
+from crewfox.activity.schemas import ActivityEntryList, ActivityQuery
+from crewfox.api import operation
+from crewfox.caller import get_current_user_id
+from crewfox.projects.permissions import load_readable_project, select_project_id
+from crewfox.tasks.models import Task
+
+blueprint = Blueprint("activity", __name__)
+
+
+@blueprint.get("/activity")
+@operation()
+def list_activity(query: ActivityQuery) -> ActivityEntryList:
+    """List a task's activity, newest first."""
+    load_readable_project(select_project_id(Task, query.task_id), get_current_user_id())
+    return service.list_activity(query.task_id, query.cursor)

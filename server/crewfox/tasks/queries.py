@@ -1,0 +1,88 @@
+from collections.abc import Iterator
+from uuid import UUID
+
+from sqlalchemy import Select, select
+
+from crewfox.attachments.models import OwnerKind
+from crewfox.attachments.service import load_attachments
+from crewfox.clock import get_current_time
+from crewfox.extensions import db
+from crewfox.projects.models import Project
+from crewfox.projects.permissions import list_project_reader_ids, select_readable_project_ids
+from crewfox.projects.revisions import TASK_UPDATED_EVENT_TYPE
+from crewfox.realtime.registry import Delivery, ScopeChange, register_change_set_loader
+from crewfox.tasks.models import DELETED_TASK_RETENTION, Task
+from crewfox.tasks.schemas import (
+    DeletedTaskList,
+    DeletedTaskSchema,
+    TaskChangeSet,
+    TaskList,
+    TaskUpdatedEvent,
+)
+
+COLUMN_NAMES = [name for name in DeletedTaskSchema.model_fields if name != "attachments"]
+COLUMNS = [Task.__table__.c[name] for name in COLUMN_NAMES]
+
+
+def load_change_set(project: Project, since_revision: int) -> TaskChangeSet:
+    """Return the changes after `since_revision`. `project` must be loaded before this call."""
+    changed_ids = select(Task.id).where(
+        Task.project_id == project.id, Task.revision > since_revision
+    )
+    items = _load_task_rows(changed_ids.where(Task.deleted_at.is_(None)))
+    # A client at revision 0 has no task to remove.
+    deleted_ids = (
+        db.session.scalars(changed_ids.where(Task.deleted_at.is_not(None))).all()
+        if since_revision
+        else []
+    )
+    return TaskChangeSet(
+        scope_id=project.id,
+        since_revision=since_revision,
+        revision=project.revision,
+        items=items,
+        deleted_ids=deleted_ids,
+        # These load after the tasks, so that a task never arrives before its status.
+        statuses=project.statuses,
+        fields=project.fields,
+    )
+
+
+@register_change_set_loader(TASK_UPDATED_EVENT_TYPE)
+def load_task_deliveries(change: ScopeChange) -> Iterator[Delivery]:
+    project = db.session.get(Project, change.scope_id)
+    if project:
+        event = TaskUpdatedEvent(change_set=load_change_set(project, change.since_revision))
+        yield Delivery(list_project_reader_ids(project.id), event)
+
+
+def list_assigned_tasks(user_id: UUID, workspace_id: UUID) -> TaskList:
+    """Return the user's open tasks in active projects, the earliest due date first."""
+    project_ids = select_readable_project_ids(user_id).where(
+        Project.workspace_id == workspace_id, ~Project.archived
+    )
+    task_ids = select(Task.id).where(
+        Task.project_id.in_(project_ids),
+        Task.assignee_ids.contains([user_id]),
+        Task.completed_at.is_(None),
+        Task.deleted_at.is_(None),
+    )
+    return TaskList(items=_load_task_rows(task_ids.order_by(Task.due_date, Task.created_at)))
+
+
+def list_deleted_tasks(project: Project) -> DeletedTaskList:
+    task_ids = select(Task.id).where(
+        Task.project_id == project.id,
+        Task.deleted_at > get_current_time() - DELETED_TASK_RETENTION,
+    )
+    return DeletedTaskList(items=_load_task_rows(task_ids.order_by(Task.deleted_at.desc())))
+
+
+def _load_task_rows(task_ids: Select[UUID]) -> list[dict[str, object]]:
+    """Return the selected tasks as dicts, which load and validate faster than ORM instances."""
+    rows = db.session.execute(task_ids.with_only_columns(*COLUMNS)).all()
+    attachments = load_attachments(OwnerKind.TASK, task_ids)
+    return [
+        dict(zip(COLUMN_NAMES, row, strict=True), attachments=attachments.get(row.id, []))
+        for row in rows
+    ]
