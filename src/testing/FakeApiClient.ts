@@ -68,7 +68,9 @@ export class FakeApiClient {
         throw error;
       }
       const { status, code, message, fieldErrors } = error;
-      const response = status ? { config, status, data: { code, message, fieldErrors } } : undefined;
+      const response = status
+        ? { config, status, data: { code, message, fieldErrors } }
+        : undefined;
       throw new AxiosError(message, undefined, config, undefined, response);
     }
   }

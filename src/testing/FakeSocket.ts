@@ -55,7 +55,9 @@ export class FakeSocket {
 
   rejectNextSend(status, code) {
     const error = { code, message: `Injected ${code}` };
-    this.sendOverrides.push(({ clientId }) => this.emitEvent({ type: 'error', clientId, status, error }));
+    this.sendOverrides.push(({ clientId }) =>
+      this.emitEvent({ type: 'error', clientId, status, error }),
+    );
   }
 
   dropNextSend() {
@@ -81,7 +83,14 @@ export class FakeSocket {
     }
   };
 
-  private readonly acknowledgeSend = ({ clientId, conversationId, text, parentId, taskReferences, attachmentHandles }) => {
+  private readonly acknowledgeSend = ({
+    clientId,
+    conversationId,
+    text,
+    parentId,
+    taskReferences,
+    attachmentHandles,
+  }) => {
     const message = buildMessage({
       id: clientId,
       conversationId,

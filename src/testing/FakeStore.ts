@@ -7,7 +7,12 @@ export class FakeStore {
   user = buildUser();
   workspaces = [buildWorkspace()];
   members = [
-    buildMember({ userId: USER_ID, displayName: 'Maya Okafor', email: 'maya@example.com', role: 'owner' }),
+    buildMember({
+      userId: USER_ID,
+      displayName: 'Maya Okafor',
+      email: 'maya@example.com',
+      role: 'owner',
+    }),
     buildMember(),
   ];
   invites = [];
@@ -57,7 +62,10 @@ export class FakeStore {
   }
 
   buildMessageChangeSet(conversationId) {
-    return { ...this.buildChangeSet('messages', 'conversationId', conversationId), isSnapshot: false };
+    return {
+      ...this.buildChangeSet('messages', 'conversationId', conversationId),
+      isSnapshot: false,
+    };
   }
 
   buildPageChangeSet(spaceId) {

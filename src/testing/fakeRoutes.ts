@@ -28,7 +28,8 @@ export function createFakeRoutes(store: FakeStore) {
     });
   }
 
-  const saveMessage = ({ messageId }, changes) => store.saveRow('messages', { id: messageId, ...changes });
+  const saveMessage = ({ messageId }, changes) =>
+    store.saveRow('messages', { id: messageId, ...changes });
 
   return {
     'POST /auth/password': createSession,
@@ -50,12 +51,16 @@ export function createFakeRoutes(store: FakeStore) {
     'GET /conversations': () => ({ items: store.listScopes('conversations') }),
     'GET /doc-spaces': () => ({ items: store.listScopes('docSpaces') }),
     'GET /notifications': () => ({ items: store.notifications }),
-    'GET /MYTASKS': () => ({ items: store.tasks.filter((task) => task.assigneeIds.includes(store.user.id)) }),
+    'GET /tasks/mine': () => ({
+      items: store.tasks.filter((task) => task.assigneeIds.includes(store.user.id)),
+    }),
     'GET /activity': () => ({ items: [], nextCursor: null }),
 
-    'GET /tasks': ({ query }) => store.buildTaskChangeSet(requireRow('projects', query.projectId).id),
+    'GET /tasks': ({ query }) =>
+      store.buildTaskChangeSet(requireRow('projects', query.projectId).id),
     'POST /tasks': ({ body }) => store.saveRow('tasks', buildTask(body)),
-    'PATCH /tasks/{taskId}': ({ path, body }) => store.saveRow('tasks', { id: path.taskId, ...body }),
+    'PATCH /tasks/{taskId}': ({ path, body }) =>
+      store.saveRow('tasks', { id: path.taskId, ...body }),
     'DELETE /tasks/{taskId}': ({ path }) => store.setRowDeleted(path.taskId, true),
     'POST /tasks/{taskId}/restore': ({ path }) => store.setRowDeleted(path.taskId, false),
 
@@ -65,9 +70,11 @@ export function createFakeRoutes(store: FakeStore) {
       items: store.messages.filter(({ parentId }) => parentId === path.messageId),
       hasOlder: false,
     }),
-    'PATCH /messages/{messageId}': ({ path, body }) => saveMessage(path, { ...body, editedAt: new Date().toISOString() }),
+    'PATCH /messages/{messageId}': ({ path, body }) =>
+      saveMessage(path, { ...body, editedAt: new Date().toISOString() }),
     'DELETE /messages/{messageId}': ({ path }) => saveMessage(path, { deleted: true, text: '' }),
-    'PUT /messages/{messageId}/pin': ({ path }) => saveMessage(path, { pinnedAt: new Date().toISOString() }),
+    'PUT /messages/{messageId}/pin': ({ path }) =>
+      saveMessage(path, { pinnedAt: new Date().toISOString() }),
     'DELETE /messages/{messageId}/pin': ({ path }) => saveMessage(path, { pinnedAt: null }),
     'PUT /messages/{messageId}/reactions/{emoji}': ({ path }) => setReaction(path, true),
     'DELETE /messages/{messageId}/reactions/{emoji}': ({ path }) => setReaction(path, false),
