@@ -5,6 +5,8 @@ from itertools import chain
 
 from sqlalchemy import delete, update
 
+from crewfox.attachments.models import OwnerKind
+from crewfox.attachments.service import detach_attachments
 from crewfox.clock import get_current_time
 from crewfox.docs import tree
 from crewfox.docs.change_sets import lock_page
@@ -62,3 +64,4 @@ def erase_expired_pages() -> None:
     ).all()
     for page_id in page_ids:
         db.session.execute(delete(PageVersion).where(PageVersion.page_id == page_id))
+        detach_attachments(OwnerKind.PAGE, page_id)

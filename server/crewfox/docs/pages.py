@@ -6,6 +6,7 @@ from pydantic import MISSING
 from sqlalchemy import select
 from sqlalchemy.orm import defer
 
+from crewfox.attachments.service import attach_page_images
 from crewfox.clock import get_current_time
 from crewfox.docs import tree
 from crewfox.docs.change_sets import lock_page
@@ -108,3 +109,6 @@ def _add_version(page: DocPage, title: str, content_json: str, user_id: UUID) ->
     )
     db.session.add(version)
     db.session.flush()
+    attach_page_images(
+        page.id, content.attachment_ids, user_id=user_id, workspace_id=page.space.workspace_id
+    )

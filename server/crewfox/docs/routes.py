@@ -12,7 +12,6 @@ from crewfox.docs.schemas import (
     DocPageSchema,
     DocSpaceCreate,
     DocSpaceList,
-    DocSpaceListQuery,
     DocSpacePatch,
     DocSpaceSchema,
     PageChangeSet,
@@ -27,13 +26,14 @@ from crewfox.docs.schemas import (
 )
 from crewfox.schemas import MutationResult
 from crewfox.workspaces.permissions import load_membership
+from crewfox.workspaces.schemas import WorkspaceQuery
 
 blueprint = Blueprint("docs", __name__)
 
 
 @blueprint.get("/doc-spaces")
 @operation()
-def list_doc_spaces(query: DocSpaceListQuery) -> DocSpaceList:
+def list_doc_spaces(query: WorkspaceQuery) -> DocSpaceList:
     """List a workspace's doc spaces, oldest first. A guest's list is empty."""
     membership = load_membership(get_current_user_id(), query.workspace_id)
     return DocSpaceList(items=spaces.list_spaces(membership))

@@ -39,10 +39,6 @@ class DocSpaceList(Schema):
     items: list[DocSpaceSchema]
 
 
-class DocSpaceListQuery(Schema):
-    workspace_id: UUID
-
-
 class DocSpaceCreate(Schema):
     workspace_id: UUID
     name: Name
