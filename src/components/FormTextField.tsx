@@ -12,6 +12,8 @@ export interface FormTextFieldProps<Values extends FieldValues> extends Omit<
   name: FieldPath<Values>;
   /** The source of the length rules and the counter: `ProjectCreateSchema.properties.name`. */
   schema?: TextSchema;
+  /** Accepts an empty text, whatever the `minLength` of `schema`. */
+  isOptional?: boolean;
   /** Returns the user's error text, or undefined for a valid `text`. */
   validate?: (text: string) => string | undefined;
   /** Rewrites `text` as it is typed. */
@@ -22,6 +24,7 @@ export function FormTextField<Values extends FieldValues>({
   control,
   name,
   schema = {},
+  isOptional = false,
   validate,
   transform,
   error,
@@ -35,8 +38,10 @@ export function FormTextField<Values extends FieldValues>({
     control,
     name,
     rules: {
-      validate: (text: string) =>
-        validate?.(text) ?? getLengthError(isPassword ? text : text.trim(), schema),
+      validate: (text: string) => {
+        if (isOptional && text === '') return undefined;
+        return validate?.(text) ?? getLengthError(isPassword ? text : text.trim(), schema);
+      },
     },
   });
 

@@ -75,6 +75,7 @@ export function TextField({
         <TextInput
           aria-label={label}
           secureTextEntry={secureTextEntry && !isRevealed}
+          {...(secureTextEntry && { autoCapitalize: 'none', autoCorrect: false })}
           placeholderTextColor={colors.textMuted}
           cursorColor={colors.accent}
           keyboardAppearance={isDark ? 'dark' : 'light'}

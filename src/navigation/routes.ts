@@ -45,13 +45,12 @@ export type TabName = 'HomeTab' | 'ProjectsTab' | 'ChatTab' | 'DocsTab';
 
 export type TabParamList = Record<TabName, NavigatorScreenParams<WorkspaceParamList> | undefined>;
 
-type EmailFlowParams = { email: string; purpose: 'signIn' | 'signUp' | 'resetPassword' };
-
 /** The routes that precede an open workspace. */
 export type EntryParamList = {
   SignIn: undefined;
-  RequestCode: EmailFlowParams;
-  VerifyCode: EmailFlowParams;
+  SignInLink: { token: string };
+  RequestCode: { email: string; purpose: 'signUp' | 'resetPassword' };
+  VerifyCode: { email: string };
   WorkspacePicker: undefined;
   Profile: undefined;
   NoAccess: undefined;

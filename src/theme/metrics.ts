@@ -5,6 +5,7 @@ export const radius = { small: 6, control: 10, card: 14, dialog: 20, full: 999 }
 export const sizes = {
   touchTarget: 44,
   headerHeight: 60,
+  railWidth: 80,
   formWidth: 480,
   pageWidth: 680,
   listWidth: 720,

@@ -15,6 +15,10 @@ export const useThemeStore = create(
   }),
 );
 
+export async function loadThemePreference(): Promise<void> {
+  await useThemeStore.persist.rehydrate();
+}
+
 export function setThemePreference(preference: ThemePreference): void {
   useThemeStore.setState({ preference });
 }

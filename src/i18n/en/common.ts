@@ -29,7 +29,6 @@ export const common = {
     unreadTab: '{{label}}, {{count}} unread',
     search: 'Search tasks, chat and docs',
     guestSearch: 'Search tasks and chat',
-    profile: 'Profile',
     linkFailed: 'That link can’t be opened.',
   },
   dates: {

@@ -1,3 +1,6 @@
+import { NoAccessScreen } from '../NoAccessScreen';
 import type { ScreenTable } from '../routes';
 
-export const accountScreens = {} satisfies ScreenTable;
+export const accountScreens = {
+  NoAccess: NoAccessScreen,
+} satisfies ScreenTable;

@@ -1,0 +1,24 @@
+import { useFonts } from 'expo-font';
+import { useEffect, useState, type ReactNode } from 'react';
+
+import { AppNavigator } from './src/navigation/AppNavigator';
+import { AppProviders, type AppEnvironment } from './src/navigation/AppProviders';
+import { fontAssets } from './src/theme/fontAssets';
+import { loadThemePreference } from './src/theme/themeStore';
+
+export function App(environment: AppEnvironment): ReactNode {
+  const [areFontsLoaded, fontError] = useFonts(fontAssets);
+  const [isThemeLoaded, setIsThemeLoaded] = useState(false);
+
+  useEffect(() => {
+    void loadThemePreference().then(() => setIsThemeLoaded(true));
+  }, []);
+
+  // After a font error the app still opens, in the system font.
+  if (!isThemeLoaded || !(areFontsLoaded || fontError)) return null;
+  return (
+    <AppProviders {...environment}>
+      <AppNavigator />
+    </AppProviders>
+  );
+}

@@ -1,0 +1,18 @@
+import { registerRootComponent } from 'expo';
+import { preventAutoHideAsync } from 'expo-splash-screen';
+import { createElement } from 'react';
+
+import { App } from './App';
+import { nativeDeviceServices } from './src/device/nativeDeviceServices';
+
+const serverUrl = process.env.EXPO_PUBLIC_SERVER_URL;
+if (!serverUrl) {
+  throw new Error('EXPO_PUBLIC_SERVER_URL was not set when this bundle was built');
+}
+
+nativeDeviceServices.crashReporter.startReporting();
+void preventAutoHideAsync();
+
+registerRootComponent(() =>
+  createElement(App, { deviceServices: nativeDeviceServices, serverUrl }),
+);

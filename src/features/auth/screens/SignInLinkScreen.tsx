@@ -1,0 +1,44 @@
+import { useNavigation, type StaticScreenProps } from '@react-navigation/native';
+import { useEffect, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ActivityIndicator } from 'react-native';
+
+import { ApiError } from '../../../api/ApiError';
+import { Button } from '../../../components/Button';
+import { EntryScreen } from '../../../components/EntryScreen';
+import { getErrorText } from '../../../i18n';
+import { useTheme } from '../../../theme';
+import { useAnnouncement } from '../../../utils/useAnnouncement';
+import { useMagicLinkSignIn } from '../hooks/useSignInMutations';
+
+export function SignInLinkScreen({ route }: StaticScreenProps<{ token: string }>): ReactNode {
+  const { token } = route.params;
+  const { t } = useTranslation('auth');
+  const { colors } = useTheme();
+  const navigation = useNavigation();
+  const { mutate: signIn, error } = useMagicLinkSignIn();
+  const errorText = error && getErrorText(error);
+  useAnnouncement(errorText);
+  useEffect(() => signIn({ token }), [signIn, token]);
+
+  if (!errorText) {
+    return (
+      <EntryScreen title={t('link.verifying')}>
+        <ActivityIndicator aria-label={t('loading')} color={colors.accent} />
+      </EntryScreen>
+    );
+  }
+  return (
+    <EntryScreen title={t('link.failed')} hint={errorText}>
+      {error instanceof ApiError && error.isTransient && (
+        <Button size="large" label={t('retry')} onPress={() => signIn({ token })} />
+      )}
+      <Button
+        size="large"
+        variant="secondary"
+        label={t('link.backToSignIn')}
+        onPress={() => navigation.goBack()}
+      />
+    </EntryScreen>
+  );
+}

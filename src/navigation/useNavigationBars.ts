@@ -1,0 +1,42 @@
+import { getFocusedRouteNameFromRoute, type NavigationState } from '@react-navigation/native';
+import { useWindowDimensions } from 'react-native';
+
+import { useLayout } from '../theme';
+import type { WorkspaceRouteName } from './routes';
+import { findTabByRootRoute } from './tabs';
+
+/** A window below this height is a phone in landscape. */
+const TABLET_MIN_HEIGHT = 500;
+
+/** On a phone, a composer takes the tab bar's position on these routes. */
+const COMPOSER_ROUTE_NAMES: string[] = [
+  'Conversation',
+  'Thread',
+  'Task',
+] satisfies WorkspaceRouteName[];
+
+interface NavigationBars {
+  /** A `window` app bar stays in position; a `screen` one moves with its screen. */
+  appBar: 'window' | 'screen' | null;
+  tabBar: 'left' | 'bottom' | null;
+}
+
+/** Returns undefined while the selected tab's stack has not left its root. */
+export function getFocusedRouteName(tabState: NavigationState): string | undefined {
+  const tabRoute = tabState.routes[tabState.index];
+  return tabRoute && getFocusedRouteNameFromRoute(tabRoute);
+}
+
+/** Returns the bars around `routeName`, which defaults to a tab's root, in the current window. */
+export function useNavigationBars(routeName = 'Home'): NavigationBars {
+  const { isCompact, isExpanded } = useLayout();
+  const { height } = useWindowDimensions();
+
+  if (routeName === 'PageEditor') return { appBar: null, tabBar: null };
+  const tabBar = isExpanded ? 'left' : 'bottom';
+  if (!isCompact && height >= TABLET_MIN_HEIGHT) return { appBar: 'window', tabBar };
+  return {
+    appBar: findTabByRootRoute(routeName) ? 'screen' : null,
+    tabBar: COMPOSER_ROUTE_NAMES.includes(routeName) ? null : tabBar,
+  };
+}
