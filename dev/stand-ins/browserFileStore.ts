@@ -7,6 +7,15 @@ import type { DownloadRequest, FileStore, LocalFile } from '../../src/device/Dev
 const LOCAL_CACHE_NAME = 'local-files';
 const getScopeCacheName = (scopeId: string) => `downloads-${scopeId}`;
 
+const objectUrls = new Map<string, string>();
+
+/** Returns the same URL for a file each time, as a path on a device would be. */
+function getObjectUrl(fileId: string, blob: Blob): string {
+  const objectUrl = objectUrls.get(fileId) ?? URL.createObjectURL(blob);
+  objectUrls.set(fileId, objectUrl);
+  return objectUrl;
+}
+
 async function readBlob(cacheName: string, fileId: string): Promise<Blob | undefined> {
   const response = await caches.match(`/${fileId}`, { cacheName });
   return response?.blob();
@@ -44,14 +53,14 @@ async function fetchBlob(request: DownloadRequest): Promise<Blob> {
 }
 
 export const browserFileStore: FileStore = {
-  getLocalFileUri: async (file) => URL.createObjectURL(await readLocalFile(file)),
+  getLocalFileUri: async (file) => getObjectUrl(file.id, await readLocalFile(file)),
   async deleteLocalFile(file) {
     const cache = await caches.open(LOCAL_CACHE_NAME);
     await cache.delete(`/${file.id}`);
   },
   async downloadFile(request) {
     const cachedBlob = await readBlob(getScopeCacheName(request.scopeId), request.fileId);
-    return URL.createObjectURL(cachedBlob ?? (await fetchBlob(request)));
+    return getObjectUrl(request.fileId, cachedBlob ?? (await fetchBlob(request)));
   },
   async readBase64(uri) {
     const response = await fetch(uri);

@@ -1,0 +1,39 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { Attachment } from '../../../api/generated';
+import { useShareAttachment } from '../hooks/useShareAttachment';
+import { FileCard } from './FileCard';
+
+interface AttachmentCardProps {
+  attachment: Attachment;
+  scopeId: string;
+  onRemove?: () => void;
+  onLongPress?: () => void;
+}
+
+export function AttachmentCard({
+  attachment,
+  scopeId,
+  onRemove,
+  onLongPress,
+}: AttachmentCardProps): ReactNode {
+  const { t } = useTranslation('attachments');
+  const { progress, shareAttachment, cancelDownload } = useShareAttachment(attachment, scopeId);
+  const isDownloading = progress !== undefined;
+  const { name } = attachment;
+
+  return (
+    <FileCard
+      file={attachment}
+      progress={progress}
+      primaryAction={{
+        label: t(isDownloading ? 'cancelDownload' : 'download', { name }),
+        icon: isDownloading ? 'stop-circle-outline' : 'download-outline',
+        onPress: isDownloading ? cancelDownload : shareAttachment,
+        onLongPress,
+      }}
+      removeAction={onRemove && { label: t('removeFile', { name }), onPress: onRemove }}
+    />
+  );
+}
