@@ -1,0 +1,56 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import type { Message } from '../../../../api/generated';
+import { AppText } from '../../../../components/AppText';
+import { Pill } from '../../../../components/Pill';
+import { Touchable } from '../../../../components/Touchable';
+import { sizes, spacing } from '../../../../theme';
+import { formatDateTime, formatTime, getDayOffset } from '../../../../utils/dates';
+import { MemberAvatarStack } from '../../../members/components/MemberAvatarStack';
+
+const SUMMARY_HEIGHT = 32;
+const HIT_SLOP = { bottom: sizes.touchTarget - SUMMARY_HEIGHT };
+
+interface ThreadSummaryProps {
+  message: Message;
+  hasUnreadReplies: boolean;
+  onPress: () => void;
+}
+
+export function ThreadSummary({
+  message,
+  hasUnreadReplies,
+  onPress,
+}: ThreadSummaryProps): ReactNode {
+  const { t } = useTranslation('chat');
+  const { replyCount, replySenderIds, lastReplyAt } = message;
+  return (
+    <Touchable hitSlop={HIT_SLOP} onPress={onPress} style={styles.summary}>
+      <MemberAvatarStack userIds={replySenderIds} size={20} />
+      <AppText variant="secondary" weight="semibold" color="accentText">
+        {t('thread.replyCount', { count: replyCount })}
+      </AppText>
+      {hasUnreadReplies && <Pill label={t('timeline.new')} tone="orange" style={styles.pill} />}
+      {lastReplyAt !== null && (
+        <AppText variant="secondary" numberOfLines={1} style={styles.time}>
+          {getDayOffset(lastReplyAt) === 0
+            ? t('thread.lastReplyAt', { time: formatTime(lastReplyAt) })
+            : formatDateTime(lastReplyAt)}
+        </AppText>
+      )}
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  summary: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    minHeight: SUMMARY_HEIGHT,
+  },
+  pill: { alignSelf: 'center' },
+  time: { flexShrink: 1 },
+});

@@ -1,0 +1,113 @@
+import { FlashList, type FlashListRef, type ViewToken } from '@shopify/flash-list';
+import { useEffect, useEffectEvent, useRef, useState, type ReactNode } from 'react';
+import { StyleSheet, View, type NativeScrollEvent } from 'react-native';
+
+import { useMarkAsRead, type ReadTarget } from '../../hooks/useMarkAsRead';
+import type { Timeline } from '../../hooks/useTimeline';
+import { useTimelinePaging } from '../../hooks/useTimelinePaging';
+import type { TimelineRow } from '../../services/timelineRows';
+import { JumpToLatestButton } from './JumpToLatestButton';
+import { PagingIndicator } from './PagingIndicator';
+import { TimelineItem } from './TimelineItem';
+
+/** Distances from the end of the list, as fractions of its height. */
+const AUTOSCROLL_THRESHOLD = 0.15;
+const JUMP_BUTTON_THRESHOLD = 0.6;
+/** The default of 250 ms reports no row during a fling, which would delay paging. */
+const VIEWABILITY_CONFIG = { minimumViewTime: 0 };
+
+interface MessageListProps {
+  rows: TimelineRow[];
+  timeline: Timeline;
+  /** The row to open at. Undefined opens at the end. */
+  initialIndex: number | undefined;
+  highlightedId: string | undefined;
+  /** Whether a short list rests on the composer. A thread starts at the top, with its root. */
+  isBottomAligned: boolean;
+  readTarget: ReadTarget;
+  /** What counts as read once the last row is visible; it may belong to an unlisted reply. */
+  lastSequence: number;
+  /** The list jumps to its end when the user sends a message, which changes this id. */
+  lastUnsentId: string | undefined;
+  onResetToLatest: () => void;
+}
+
+export function MessageList(props: MessageListProps): ReactNode {
+  const { rows, timeline, highlightedId, lastSequence, lastUnsentId } = props;
+  const { hasOlder, hasNewer, hasError } = timeline;
+  const listRef = useRef<FlashListRef<TimelineRow>>(null);
+  const [isFarFromEnd, setIsFarFromEnd] = useState(false);
+  // Ids rather than indexes, which a prepended page shifts.
+  const [visibleIds, setVisibleIds] = useState<string[]>([]);
+
+  const isRowVisible = (row: TimelineRow) => visibleIds.includes(row.message.id);
+  const lastVisibleIndex = rows.findLastIndex(isRowVisible);
+  const lastVisibleRow = rows[lastVisibleIndex];
+  const rowCountAbove = lastVisibleRow ? rows.findIndex(isRowVisible) : rows.length;
+  const rowCountBelow = rows.length - 1 - lastVisibleIndex;
+  useTimelinePaging(timeline, rowCountAbove, rowCountBelow);
+
+  const isEndVisible = rowCountBelow === 0 && !hasNewer;
+  const visibleSequence = Math.min(lastVisibleRow?.message.sequence ?? 0, lastSequence);
+  useMarkAsRead(props.readTarget, isEndVisible ? lastSequence : visibleSequence);
+
+  function jumpToLatest() {
+    if (hasNewer) props.onResetToLatest();
+    else listRef.current?.scrollToEnd({ animated: false });
+  }
+
+  const [initialUnsentId] = useState(lastUnsentId);
+  const handleOwnMessage = useEffectEvent(jumpToLatest);
+  useEffect(() => {
+    if (lastUnsentId && lastUnsentId !== initialUnsentId) handleOwnMessage();
+  }, [lastUnsentId, initialUnsentId]);
+
+  function handleScroll({ contentSize, contentOffset, layoutMeasurement }: NativeScrollEvent) {
+    const distanceFromEnd = contentSize.height - contentOffset.y - layoutMeasurement.height;
+    setIsFarFromEnd(distanceFromEnd > layoutMeasurement.height * JUMP_BUTTON_THRESHOLD);
+  }
+
+  function handleViewableItemsChange({
+    viewableItems,
+  }: {
+    viewableItems: ViewToken<TimelineRow>[];
+  }) {
+    setVisibleIds(viewableItems.map((token) => token.key));
+  }
+
+  return (
+    <View style={styles.container}>
+      <FlashList
+        ref={listRef}
+        testID="message-list"
+        data={rows}
+        keyExtractor={(row) => row.message.id}
+        renderItem={({ item }) => (
+          <TimelineItem {...item} isHighlighted={item.message.id === highlightedId} />
+        )}
+        initialScrollIndex={props.initialIndex ?? Math.max(rows.length - 1, 0)}
+        maintainVisibleContentPosition={{
+          startRenderingFromBottom: props.isBottomAligned,
+          // Following the end of a detached history would load every newer page in turn.
+          autoscrollToBottomThreshold: hasNewer ? undefined : AUTOSCROLL_THRESHOLD,
+          animateAutoScrollToBottom: false,
+        }}
+        ListHeaderComponent={
+          hasOlder ? <PagingIndicator hasError={hasError} onRetry={timeline.loadOlder} /> : null
+        }
+        ListFooterComponent={
+          hasNewer ? <PagingIndicator hasError={hasError} onRetry={timeline.loadNewer} /> : null
+        }
+        viewabilityConfig={VIEWABILITY_CONFIG}
+        onViewableItemsChanged={handleViewableItemsChange}
+        onScroll={(event) => handleScroll(event.nativeEvent)}
+        keyboardShouldPersistTaps="handled"
+      />
+      {(isFarFromEnd || hasNewer) && <JumpToLatestButton onPress={jumpToLatest} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { flex: 1 },
+});

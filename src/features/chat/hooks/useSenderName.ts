@@ -1,0 +1,10 @@
+import { useTranslation } from 'react-i18next';
+
+import type { Message } from '../../../api/generated';
+import { useMemberName } from './useMemberName';
+
+export function useSenderName(message: Message): string {
+  const { t } = useTranslation('chat');
+  const getName = useMemberName();
+  return message.kind === 'user' ? getName(message.senderId) : t(`message.${message.kind}`);
+}
