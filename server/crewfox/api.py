@@ -48,7 +48,7 @@ class StrictFlaskPlugin(FlaskPlugin):
             raise convert_validation_error(error) from error
         except RequestEntityTooLarge as error:
             raise PayloadTooLargeError(
-                f"The request body exceeds the limit of {request.max_content_length // MEBIBYTE} MB."
+                f"The request body exceeds {request.max_content_length // MEBIBYTE} MB."
             ) from error
 
     def validate_response(

@@ -5,7 +5,7 @@ from crewfox import health
 from crewfox.api import build_error_response
 from crewfox.auth.tokens import authenticate_request
 from crewfox.config import Settings, build_flask_config
-from crewfox.extensions import db, migrate
+from crewfox.extensions import db, mail, migrate
 from crewfox.features import load_features
 from crewfox.openapi import export_openapi
 
@@ -21,6 +21,7 @@ def create_app(settings: Settings | None = None) -> Flask:
 
     db.init_app(app)
     migrate.init_app(app)
+    mail.init_app(app)
 
     app.before_request(authenticate_request)
     app.register_error_handler(Exception, build_error_response)

@@ -2,7 +2,7 @@
 
 import logging
 from http import HTTPStatus
-from typing import TypeVar
+from typing import Self, TypeVar
 
 from pydantic import MISSING, BaseModel, ValidationError
 from sqlalchemy.exc import OperationalError
@@ -74,6 +74,11 @@ class PayloadTooLargeError(ApiError):
 class ValidationFailedError(ApiError):
     status = HTTPStatus.UNPROCESSABLE_ENTITY
     code = "validation_failed"
+
+    @classmethod
+    def for_field(cls, field_path: str, problem: str, *, code: str | None = None) -> Self:
+        message = f"{field_path} {problem}."
+        return cls(message, code=code, field_errors={field_path: message})
 
 
 class RateLimitedError(ApiError):

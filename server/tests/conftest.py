@@ -6,9 +6,10 @@ from flask import request_finished
 
 from crewfox.app import create_app
 from crewfox.config import Settings
+from crewfox.mail.delivery import send_queued_mail
 from crewfox.workspaces.models import Role
 from tests.support.api_client import ApiClient
-from tests.support.database import create_temporary_database, delete_all_rows
+from tests.support.database import create_temporary_database, delete_all_rows, run_job
 from tests.support.factories import create_member, create_token, create_user, create_workspace
 from tests.support.live_server import run_live_server
 from tests.support.smtp_server import run_smtp_server
@@ -64,6 +65,18 @@ def connect_socket(app):
         request_finished.connected_to(lambda *_args, **_kwargs: listener.deliver_pending()),
     ):
         yield listener.connect_socket
+
+
+@pytest.fixture
+def receive_mail(smtp_server):
+    """Return a function that sends the queued mail and returns all that SMTP has accepted."""
+    smtp_server.handler.reset()
+
+    def receive():
+        run_job(send_queued_mail)
+        return smtp_server.handler.messages
+
+    return receive
 
 
 @pytest.fixture(scope="module")

@@ -1,3 +1,4 @@
+from datetime import datetime
 from enum import StrEnum
 from uuid import UUID
 
@@ -38,3 +39,15 @@ class SessionToken(Base):
     sign_in_method: Mapped[SignInMethod]
     created_at: Mapped[Timestamp]
     last_used_at: Mapped[Timestamp]
+
+
+class SignInChallenge(Base):
+    """The link and the code of the latest sign-in mail to an address."""
+
+    __tablename__ = "sign_in_challenges"
+
+    email: Mapped[str] = mapped_column(primary_key=True)
+    token_hash: Mapped[str] = mapped_column(unique=True)
+    code_hash: Mapped[str]
+    failed_attempt_count: Mapped[int] = mapped_column(default=0)
+    expires_at: Mapped[datetime]

@@ -8,8 +8,8 @@ from uuid import UUID
 from flask import current_app, g, request
 from sqlalchemy import ColumnElement, bindparam, delete, select, update
 
-from crewfox.auth.models import SessionToken, SignInMethod
-from crewfox.caller import Caller, anonymous_views
+from crewfox.auth.models import SessionToken, SignInMethod, User
+from crewfox.caller import Caller, anonymous_views, get_current_user_id
 from crewfox.clock import get_current_time
 from crewfox.errors import UnauthorizedError
 from crewfox.extensions import db
@@ -55,6 +55,10 @@ def authenticate_request() -> None:
     if authorization is None or authorization.type != "bearer" or not authorization.token:
         raise UnauthorizedError("The Authorization header must hold a Bearer token.")
     g.caller = _load_caller(authorization.token)
+
+
+def load_current_user() -> User:
+    return db.session.get_one(User, get_current_user_id())
 
 
 def _load_caller(token: str) -> Caller:

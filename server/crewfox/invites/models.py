@@ -1,4 +1,4 @@
-from datetime import datetime
+from datetime import datetime, timedelta
 from enum import StrEnum
 from uuid import UUID
 
@@ -9,6 +9,8 @@ from crewfox.auth.models import User
 from crewfox.clock import get_current_time
 from crewfox.models import Base, Timestamp, UuidPrimaryKey
 from crewfox.workspaces.models import Role, Workspace
+
+INVITE_LIFETIME = timedelta(days=7)
 
 
 class InviteStatus(StrEnum):

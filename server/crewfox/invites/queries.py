@@ -18,3 +18,11 @@ def list_pending_invites(user_id: UUID) -> Sequence[Invite]:
         )
         .order_by(Invite.expires_at.desc())
     ).all()
+
+
+def list_unanswered_invites(workspace_id: UUID) -> Sequence[Invite]:
+    return db.session.scalars(
+        select(Invite)
+        .where(Invite.workspace_id == workspace_id, Invite.response.is_(None))
+        .order_by(Invite.created_at.desc())
+    ).all()

@@ -1,8 +1,10 @@
-from sqlalchemy import ColumnElement, case, select
+from sqlalchemy import ColumnElement, case, func, select
 
 from crewfox.auth.models import User
 from crewfox.extensions import db
 from crewfox.members.schemas import MemberSchema
+from crewfox.projects.models import Project
+from crewfox.tasks.models import Task
 from crewfox.workspaces.models import Membership, Role
 
 
@@ -23,3 +25,17 @@ def list_members(viewer: Membership, *conditions: ColumnElement[bool]) -> list[M
         .order_by(User.search_text, User.id)
     )
     return [MemberSchema(**row) for row in rows.mappings()]
+
+
+def count_open_tasks(membership: Membership) -> int:
+    return db.session.scalars(
+        select(func.count())
+        .select_from(Task)
+        .join(Project, Project.id == Task.project_id)
+        .where(
+            Project.workspace_id == membership.workspace_id,
+            Task.assignee_ids.contains([membership.user_id]),
+            Task.completed_at.is_(None),
+            Task.deleted_at.is_(None),
+        )
+    ).one()

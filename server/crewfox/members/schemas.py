@@ -3,6 +3,7 @@ from uuid import UUID
 
 from crewfox.schemas import Schema
 from crewfox.workspaces.models import Role
+from crewfox.workspaces.schemas import AssignableRole
 
 
 class MemberSchema(Schema):
@@ -16,3 +17,11 @@ class MemberSchema(Schema):
 
 class MemberList(Schema):
     items: list[MemberSchema]
+
+
+class MemberPatch(Schema):
+    role: AssignableRole
+
+
+class MemberRemovalImpact(Schema):
+    open_task_count: int

@@ -5,7 +5,7 @@ from sqlalchemy import select
 
 from crewfox.errors import ForbiddenError
 from crewfox.extensions import db
-from crewfox.workspaces.models import Membership, Role
+from crewfox.workspaces.models import Membership, Role, Workspace
 
 
 def load_membership(
@@ -20,6 +20,23 @@ def load_membership(
             f"The operation requires the role {minimum_role}; the caller has {membership.role}."
         )
     return membership
+
+
+def load_locked_membership(
+    user_id: UUID, workspace_id: UUID, minimum_role: Role = Role.GUEST
+) -> Membership:
+    """Lock the workspace, which serializes changes of its roles, then call `load_membership`."""
+    db.session.get(Workspace, workspace_id, with_for_update={"key_share": True})
+    return load_membership(user_id, workspace_id, minimum_role)
+
+
+def list_workspace_ids(user_id: UUID) -> Sequence[UUID]:
+    """Return the ids in ascending order, which is the order for locking them."""
+    return db.session.scalars(
+        select(Membership.workspace_id)
+        .where(Membership.user_id == user_id)
+        .order_by(Membership.workspace_id)
+    ).all()
 
 
 def list_member_ids(workspace_id: UUID, minimum_role: Role = Role.GUEST) -> Sequence[UUID]:

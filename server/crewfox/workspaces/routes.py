@@ -7,12 +7,13 @@ from crewfox.api import operation
 from crewfox.caller import get_current_user_id
 from crewfox.workspaces import queries, service
 from crewfox.workspaces.models import Role
-from crewfox.workspaces.permissions import load_membership
+from crewfox.workspaces.permissions import load_locked_membership, load_membership
 from crewfox.workspaces.schemas import (
     WorkspaceCreate,
     WorkspaceList,
     WorkspacePatch,
     WorkspaceSchema,
+    WorkspaceTransfer,
 )
 
 blueprint = Blueprint("workspaces", __name__)
@@ -41,3 +42,27 @@ def update_workspace(workspace_id: UUID, json: WorkspacePatch) -> WorkspaceSchem
     membership = load_membership(get_current_user_id(), workspace_id, Role.ADMIN)
     service.update_workspace(membership.workspace, json)
     return queries.get_workspace(membership.user_id, workspace_id)
+
+
+@blueprint.delete("/workspaces/<uuid:workspace_id>")
+@operation()
+def delete_workspace(workspace_id: UUID) -> None:
+    """Delete a workspace with all of its content."""
+    load_locked_membership(get_current_user_id(), workspace_id, Role.OWNER)
+    service.delete_workspace(workspace_id)
+
+
+@blueprint.post("/workspaces/<uuid:workspace_id>/transfer")
+@operation()
+def transfer_workspace(workspace_id: UUID, json: WorkspaceTransfer) -> WorkspaceSchema:
+    """Make another member the owner. The caller becomes an admin."""
+    membership = load_locked_membership(get_current_user_id(), workspace_id, Role.OWNER)
+    service.transfer_workspace(membership, json.user_id)
+    return queries.get_workspace(membership.user_id, workspace_id)
+
+
+@blueprint.post("/workspaces/<uuid:workspace_id>/leave")
+@operation()
+def leave_workspace(workspace_id: UUID) -> None:
+    """End the caller's membership."""
+    service.remove_member(load_locked_membership(get_current_user_id(), workspace_id))

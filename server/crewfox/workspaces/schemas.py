@@ -1,5 +1,5 @@
 from datetime import datetime
-from typing import Annotated
+from typing import Annotated, Literal
 from uuid import UUID
 from zoneinfo import available_timezones
 
@@ -18,6 +18,7 @@ def normalize_time_zone(name: str) -> str:
     return time_zone
 
 
+AssignableRole = Literal[Role.ADMIN, Role.MEMBER, Role.GUEST]
 WorkspaceName = Annotated[TrimmedText, Field(min_length=2, max_length=50)]
 TimeZoneName = Annotated[TrimmedText, AfterValidator(normalize_time_zone)]
 
@@ -59,3 +60,7 @@ class WorkspaceCreate(Schema):
 class WorkspacePatch(Schema):
     name: WorkspaceName | MISSING = MISSING
     time_zone: TimeZoneName | MISSING = MISSING
+
+
+class WorkspaceTransfer(Schema):
+    user_id: UUID

@@ -2,12 +2,14 @@ from collections.abc import Sequence
 from uuid import UUID
 
 from pydantic import MISSING
+from sqlalchemy import delete
 
 from crewfox import signals
+from crewfox.errors import ForbiddenError, ValidationFailedError
 from crewfox.extensions import db
 from crewfox.realtime.publishing import notify_list_changed
 from crewfox.workspaces.models import Membership, Role, Workspace
-from crewfox.workspaces.permissions import list_member_ids
+from crewfox.workspaces.permissions import list_member_ids, list_workspace_ids
 from crewfox.workspaces.schemas import WorkspacePatch
 
 
@@ -28,6 +30,24 @@ def update_workspace(workspace: Workspace, patch: WorkspacePatch) -> None:
     notify_list_changed("workspaces", list_member_ids(workspace.id))
 
 
+def delete_workspace(workspace_id: UUID) -> None:
+    notify_list_changed("workspaces", list_member_ids(workspace_id))
+    signals.workspace_deleted.send(workspace_id)
+    db.session.execute(delete(Workspace).where(Workspace.id == workspace_id))
+
+
+def transfer_workspace(owner: Membership, new_owner_id: UUID) -> None:
+    """Make `new_owner_id` the owner and `owner` an admin. The caller holds the workspace's lock."""
+    new_owner = db.session.get(Membership, (owner.workspace_id, new_owner_id))
+    if new_owner is None or new_owner.role not in (Role.ADMIN, Role.MEMBER):
+        raise ValidationFailedError.for_field(
+            "userId", "must have the role admin or member", code="invalid_new_owner"
+        )
+    owner.workspace.owner_id = new_owner_id
+    change_role(owner, Role.ADMIN)
+    change_role(new_owner, Role.OWNER)
+
+
 def add_member(
     workspace_id: UUID, user_id: UUID, role: Role, project_ids: Sequence[UUID] = ()
 ) -> None:
@@ -35,6 +55,37 @@ def add_member(
     db.session.flush()
     signals.member_joined.send(workspace_id, user_id=user_id, role=role, project_ids=project_ids)
     _notify_membership_changed(workspace_id, user_id)
+
+
+def change_role(membership: Membership, role: Role) -> None:
+    """The caller holds the workspace's lock."""
+    membership.role = role
+    _publish_access_change(membership, role)
+
+
+def remove_member(membership: Membership) -> None:
+    """The caller holds the workspace's lock."""
+    if membership.role is Role.OWNER:
+        raise ForbiddenError(
+            "The owner must transfer the workspace before leaving it.", code="owner_cannot_leave"
+        )
+    db.session.delete(membership)
+    _publish_access_change(membership, None)
+
+
+def notify_profile_changed(user_id: UUID) -> None:
+    """Tell the devices that show the user's name or avatar to refetch it."""
+    notify_list_changed("me", [user_id])
+    for workspace_id in list_workspace_ids(user_id):
+        notify_list_changed("members", list_member_ids(workspace_id), workspace_id)
+
+
+def _publish_access_change(membership: Membership, role: Role | None) -> None:
+    db.session.flush()
+    signals.member_access_changed.send(
+        membership.workspace_id, user_id=membership.user_id, role=role
+    )
+    _notify_membership_changed(membership.workspace_id, membership.user_id)
 
 
 def _notify_membership_changed(workspace_id: UUID, user_id: UUID) -> None:
