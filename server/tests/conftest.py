@@ -5,6 +5,7 @@ import pytest
 from flask import request_finished
 
 from crewfox.app import create_app
+from crewfox.clock import get_current_time
 from crewfox.config import Settings
 from crewfox.mail.delivery import send_queued_mail
 from crewfox.workspaces.models import Role
@@ -77,6 +78,12 @@ def receive_mail(smtp_server):
         return smtp_server.handler.messages
 
     return receive
+
+
+@pytest.fixture
+def advance_time(time_machine):
+    """Return a function that moves this process's clock forward by a timedelta."""
+    return lambda duration: time_machine.move_to(get_current_time() + duration)
 
 
 @pytest.fixture(scope="module")

@@ -40,3 +40,15 @@ def test_list_workspaces_has_constant_query_count(create_client, owner, workspac
         create_workspace(owner)
 
     assert client.get("/workspaces").query_count == expected_count
+
+
+def test_time_zone_is_normalized(create_client, owner):
+    values = {"name": "Acme", "timeZone": "america/new york"}
+
+    assert create_client(owner).post("/workspaces", values).json["timeZone"] == "America/New_York"
+
+
+def test_unknown_time_zone_is_refused(create_client, owner):
+    values = {"name": "Acme", "timeZone": "Mars/Olympus"}
+
+    assert "timeZone" in create_client(owner).post("/workspaces", values).json["fieldErrors"]

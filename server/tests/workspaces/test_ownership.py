@@ -1,0 +1,44 @@
+import pytest
+
+from tests.support.factories import create_user
+
+
+@pytest.fixture
+def transfer_workspace(create_client, owner, workspace):
+    path = f"/workspaces/{workspace.id}/transfer"
+    return lambda user: create_client(owner).post(path, {"userId": user.id})
+
+
+def test_transfer_makes_member_owner(transfer_workspace, create_client, member):
+    transfer_workspace(member)
+
+    (workspace,) = create_client(member).get("/workspaces").json["items"]
+    assert (workspace["role"], workspace["ownerId"]) == ("owner", str(member.id))
+
+
+def test_transfer_makes_previous_owner_admin(transfer_workspace, member):
+    assert transfer_workspace(member).json["role"] == "admin"
+
+
+def test_transfer_to_guest_is_refused(transfer_workspace, guest):
+    assert transfer_workspace(guest).json["code"] == "invalid_new_owner"
+
+
+def test_transfer_to_non_member_is_refused(transfer_workspace):
+    assert transfer_workspace(create_user()).json["code"] == "invalid_new_owner"
+
+
+def test_leaving_removes_workspace_from_list(create_client, workspace, member):
+    client = create_client(member)
+
+    client.post(f"/workspaces/{workspace.id}/leave")
+
+    assert client.get("/workspaces").json["items"] == []
+
+
+def test_deletion_notifies_members(create_client, connect_socket, workspace, owner, member):
+    socket = connect_socket(member)
+
+    create_client(owner).delete(f"/workspaces/{workspace.id}")
+
+    assert "workspaces" in socket.receive_changed_lists()
