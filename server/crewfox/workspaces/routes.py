@@ -9,12 +9,14 @@ from crewfox.workspaces import queries, service
 from crewfox.workspaces.models import Role
 from crewfox.workspaces.permissions import load_locked_membership, load_membership
 from crewfox.workspaces.schemas import (
+    TimeZoneList,
     WorkspaceCreate,
     WorkspaceList,
     WorkspacePatch,
     WorkspaceSchema,
     WorkspaceTransfer,
 )
+from crewfox.workspaces.time_zones import list_selectable_time_zones
 
 blueprint = Blueprint("workspaces", __name__)
 
@@ -66,3 +68,10 @@ def transfer_workspace(workspace_id: UUID, json: WorkspaceTransfer) -> Workspace
 def leave_workspace(workspace_id: UUID) -> None:
     """End the caller's membership."""
     service.remove_member(load_locked_membership(get_current_user_id(), workspace_id))
+
+
+@blueprint.get("/time-zones")
+@operation()
+def list_time_zones() -> TimeZoneList:
+    """List the time zones to offer for a workspace."""
+    return TimeZoneList(items=list_selectable_time_zones())

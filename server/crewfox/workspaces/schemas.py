@@ -1,22 +1,12 @@
 from datetime import datetime
 from typing import Annotated, Literal
 from uuid import UUID
-from zoneinfo import available_timezones
 
 from pydantic import MISSING, AfterValidator, Field
 
 from crewfox.schemas import Schema, TrimmedText
 from crewfox.workspaces.models import Role
-
-TIME_ZONES_BY_LOWERCASE_NAME = {name.lower(): name for name in available_timezones()}
-
-
-def normalize_time_zone(name: str) -> str:
-    time_zone = TIME_ZONES_BY_LOWERCASE_NAME.get(name.lower().replace(" ", "_"))
-    if time_zone is None:
-        raise ValueError("expected an IANA time zone name such as Europe/Lisbon")
-    return time_zone
-
+from crewfox.workspaces.time_zones import normalize_time_zone
 
 AssignableRole = Literal[Role.ADMIN, Role.MEMBER, Role.GUEST]
 WorkspaceName = Annotated[TrimmedText, Field(min_length=2, max_length=50)]
@@ -64,3 +54,7 @@ class WorkspacePatch(Schema):
 
 class WorkspaceTransfer(Schema):
     user_id: UUID
+
+
+class TimeZoneList(Schema):
+    items: list[str]

@@ -10,6 +10,38 @@ down_revision = "0001"
 
 def upgrade() -> None:
     op.create_table(
+        "queued_mails",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("recipient", sa.Text(), nullable=False),
+        sa.Column("subject", sa.Text(), nullable=False),
+        sa.Column("text_body", sa.Text(), nullable=False),
+        sa.Column("html_body", sa.Text(), nullable=False),
+        sa.Column("attempt_count", sa.Integer(), nullable=False),
+        sa.Column("next_attempt_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_queued_mails")),
+    )
+    op.create_index(
+        op.f("ix_queued_mails_next_attempt_at"), "queued_mails", ["next_attempt_at"], unique=False
+    )
+    op.create_table(
+        "rate_limit_counters",
+        sa.Column("key", sa.Text(), nullable=False),
+        sa.Column("hit_count", sa.Integer(), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.PrimaryKeyConstraint("key", name=op.f("pk_rate_limit_counters")),
+    )
+    op.create_table(
+        "sign_in_challenges",
+        sa.Column("email", sa.Text(), nullable=False),
+        sa.Column("token_hash", sa.Text(), nullable=False),
+        sa.Column("code_hash", sa.Text(), nullable=False),
+        sa.Column("failed_attempt_count", sa.Integer(), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.PrimaryKeyConstraint("email", name=op.f("pk_sign_in_challenges")),
+        sa.UniqueConstraint("token_hash", name=op.f("uq_sign_in_challenges_token_hash")),
+    )
+    op.create_table(
         "stored_files",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("suffix", sa.Text(), nullable=False),
@@ -630,3 +662,7 @@ def downgrade() -> None:
     op.drop_table("idempotency_records")
     op.drop_table("users")
     op.drop_table("stored_files")
+    op.drop_table("sign_in_challenges")
+    op.drop_table("rate_limit_counters")
+    op.drop_index(op.f("ix_queued_mails_next_attempt_at"), table_name="queued_mails")
+    op.drop_table("queued_mails")

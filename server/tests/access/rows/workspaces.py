@@ -16,6 +16,11 @@ def create_workspace(scenario):
     return scenario.client.post("/workspaces", {"name": "Studio"})
 
 
+@allow_operation(SIGNED_IN)
+def list_time_zones(scenario):
+    return scenario.client.get("/time-zones")
+
+
 @allow_operation(ADMINS)
 def update_workspace(scenario):
     return scenario.client.patch(f"/workspaces/{scenario.workspace.id}", {"name": "Studio"})
