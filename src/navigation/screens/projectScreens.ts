@@ -1,3 +1,4 @@
+import { ProjectListScreen } from '../../features/projects/screens/ProjectListScreen';
 import type { ScreenTable } from '../routes';
 
-export const projectScreens = {} satisfies ScreenTable;
+export const projectScreens = { Projects: ProjectListScreen } satisfies ScreenTable;
