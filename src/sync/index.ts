@@ -13,7 +13,13 @@ export type { LocalQueryResult } from './hooks/useScopeQuery';
 export { useSendSocketEvent, useSocketEvent } from './hooks/useSocket';
 export { type LocalTaskScope, useScopedTask, useTaskScope } from './hooks/useTaskScope';
 export type { ListItems, ListName, PersistedListName } from './lists/listQueries';
-export type { Mutation, NewTaskValues, OutboxEntry } from './outbox/Mutation';
+export {
+  getEntryError,
+  getLocalFiles,
+  type Mutation,
+  type NewTaskValues,
+  type OutboxEntry,
+} from './outbox/Mutation';
 export { type LocalMessage, UNSENT_SEQUENCE } from './pending/pendingMessages';
 export type { LocalPage, LocalPageContent } from './pending/pendingPages';
 export type { PendingState } from './pending/PendingRows';

@@ -21,6 +21,8 @@ export interface LocalTaskScope extends ProjectSchema {
 export interface ScopedTask extends ProjectSchema {
   /** Undefined when the task is deleted. */
   task: LocalTask | undefined;
+  /** The `updatedAt` of the server's copy. Undefined until the server has the task. */
+  serverUpdatedAt: string | undefined;
 }
 
 function useServerTasks(projectId: string): LocalQueryResult<TaskScopeState> {
@@ -55,12 +57,9 @@ export function useScopedTask(projectId: string, taskId: string): LocalQueryResu
       return undefined;
     }
     const { items, statuses, fields } = state;
-    const [task] = applyPendingTaskMutations(
-      items.filter(({ id }) => id === taskId),
-      statuses,
-      entries,
-    );
-    return { task, statuses, fields };
+    const serverTasks = items.filter(({ id }) => id === taskId);
+    const [task] = applyPendingTaskMutations(serverTasks, statuses, entries);
+    return { task, statuses, fields, serverUpdatedAt: serverTasks[0]?.updatedAt };
   }, [state, entries, taskId]);
   return { ...query, data };
 }

@@ -26,11 +26,12 @@ export function applyPendingTaskMutations(
       rows.setPendingRow(applyPatch(baseTask, patch, rows, statuses, entry.createdAt), entry);
 
     if (mutation.type === 'task.create' && !task) {
-      const { sourceMessageId = null, statusId, ...values } = mutation.values;
+      const { sourceMessageId = null, ...values } = mutation.values;
       const emptyTask = { ...createEmptyTask(entry), sourceMessageId };
-      setPatchedTask(emptyTask, { ...values, statusId: statusId ?? undefined });
+      setPatchedTask(emptyTask, values);
     } else if (mutation.type === 'task.restore' && !task) {
-      setPatchedTask(mutation.task, {});
+      // The stored copy may carry the pending state that it had when it was deleted.
+      setPatchedTask({ ...mutation.task, localState: undefined, localFiles: [] }, {});
     } else if (mutation.type === 'task.update' && task) {
       setPatchedTask(task, mutation.patch);
     } else if (mutation.type === 'task.delete' && task) {

@@ -1,0 +1,59 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { EmptyView } from '../../../../components/EmptyView';
+import { QueryView } from '../../../../components/QueryView';
+import { useScopedTask } from '../../../../sync';
+import { useProjectQuery } from '../../../projects/hooks/useProjectQuery';
+import { buildTaskProperties } from '../../services/taskProperties';
+import { TaskContent } from './TaskContent';
+
+interface TaskBodyProps {
+  projectId: string;
+  taskId: string;
+  /** The way back from "No access". */
+  onBack?: () => void;
+}
+
+/** Loads a task and shows it, or the reason that it cannot be shown. */
+export function TaskBody({ projectId, taskId, onBack }: TaskBodyProps): ReactNode {
+  const projectQuery = useProjectQuery(projectId);
+  const taskQuery = useScopedTask(projectId, taskId);
+  return (
+    <QueryView query={projectQuery} onBack={onBack}>
+      {(project) => (
+        <QueryView query={taskQuery} onBack={onBack}>
+          {({ task, statuses, fields }) =>
+            task ? (
+              <TaskContent
+                key={task.id}
+                project={project}
+                task={task}
+                properties={buildTaskProperties(projectId, statuses, fields)}
+              />
+            ) : (
+              <DeletedTaskView projectId={projectId} />
+            )
+          }
+        </QueryView>
+      )}
+    </QueryView>
+  );
+}
+
+function DeletedTaskView({ projectId }: { projectId: string }): ReactNode {
+  const { t } = useTranslation('tasks');
+  const navigation = useNavigation();
+  return (
+    <EmptyView
+      illustration="tasks"
+      title={t('detail.missingTitle')}
+      hint={t('detail.missingHint')}
+      secondaryAction={{
+        label: t('recentlyDeleted.title'),
+        onPress: () => navigation.navigate('DeletedTasks', { projectId }),
+      }}
+    />
+  );
+}

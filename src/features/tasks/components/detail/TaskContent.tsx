@@ -1,0 +1,93 @@
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Keyboard, ScrollView, StyleSheet, View } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
+
+import { AppText } from '../../../../components/AppText';
+import { IconButton } from '../../../../components/IconButton';
+import { SegmentedControl } from '../../../../components/SegmentedControl';
+import { spacing } from '../../../../theme';
+import { ThreadView } from '../../../chat/components/ThreadView';
+import { ActivityList } from './ActivityList';
+import { TaskFields, type TaskFieldsProps } from './TaskFields';
+
+type TabName = 'discussion' | 'activity';
+
+/** The fields above the Discussion and Activity tabs. Whichever is typed in gets the full height. */
+export function TaskContent(fieldsProps: TaskFieldsProps): ReactNode {
+  const { project, task } = fieldsProps;
+  const { t } = useTranslation('tasks');
+  const [tabName, setTabName] = useState<TabName>('discussion');
+  const [isTabExpanded, setIsTabExpanded] = useState(false);
+  const isEditingFields = useKeyboardState((state) => state.isVisible) && !isTabExpanded;
+  const discussionLabel =
+    task.replyCount > 0
+      ? t('detail.discussionWithCount', { count: task.replyCount })
+      : t('detail.discussion');
+
+  function toggleExpansion(): void {
+    Keyboard.dismiss();
+    setIsTabExpanded(!isTabExpanded);
+  }
+
+  return (
+    <View style={styles.fill}>
+      {isTabExpanded ? (
+        <AppText variant="section" numberOfLines={1} style={styles.collapsedTitle}>
+          {task.title}
+        </AppText>
+      ) : (
+        <ScrollView
+          keyboardShouldPersistTaps="handled"
+          keyboardDismissMode="interactive"
+          style={!isEditingFields && styles.sharedFields}
+        >
+          <TaskFields {...fieldsProps} />
+        </ScrollView>
+      )}
+      <View style={isEditingFields ? styles.hidden : styles.fill}>
+        <View style={styles.tabBar}>
+          <SegmentedControl
+            label={t('detail.tabs')}
+            options={[
+              { value: 'discussion', label: discussionLabel },
+              { value: 'activity', label: t('detail.activity') },
+            ]}
+            value={tabName}
+            onChange={setTabName}
+            style={styles.fill}
+          />
+          <IconButton
+            icon={isTabExpanded ? 'chevron-down' : 'chevron-up'}
+            label={t(isTabExpanded ? 'detail.collapse' : 'detail.expand')}
+            onPress={toggleExpansion}
+          />
+        </View>
+        {tabName === 'discussion' ? (
+          <ThreadView
+            isRootHidden
+            conversationId={project.conversationId}
+            parentId={task.id}
+            onComposerFocusChange={(isFocused) => isFocused && setIsTabExpanded(true)}
+          />
+        ) : (
+          <ActivityList task={task} />
+        )}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  hidden: { display: 'none' },
+  sharedFields: { flexGrow: 0, maxHeight: '62%' },
+  collapsedTitle: { paddingHorizontal: spacing.lg, paddingTop: spacing.md },
+  tabBar: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.xs,
+    padding: spacing.sm,
+    paddingLeft: spacing.lg,
+  },
+});

@@ -1,0 +1,38 @@
+import { getLocales } from 'expo-localization';
+
+function getDecimalSeparator(): string {
+  return getLocales()[0].decimalSeparator === ',' ? ',' : '.';
+}
+
+/** Formats a number for an input, so that `parseNumber` reads the same number back. */
+export function formatNumberInput(value: number): string {
+  return String(value).replace('.', getDecimalSeparator());
+}
+
+const numberFormat = new Intl.NumberFormat(getLocales()[0].languageTag, {
+  maximumSignificantDigits: 15,
+});
+
+export function formatNumber(value: number): string {
+  return numberFormat.format(value);
+}
+
+/**
+ * Reads a number as people type it, or returns null. The separator that is not the locale's
+ * decimal separator groups thousands where it can ("1,500"), and is a decimal point otherwise ("1,5").
+ */
+export function parseNumber(text: string, decimalSeparator = getDecimalSeparator()): number | null {
+  const groupSeparator = decimalSeparator === ',' ? '.' : ',';
+  const groupedInteger = new RegExp(
+    `^[+-]?[1-9]\\d{0,2}([${groupSeparator}]\\d{3})+(?=[${decimalSeparator}]|$)`,
+  );
+  const normalizedText = text
+    .normalize('NFKC')
+    .replace(/[\s'’]/g, '')
+    .replace('−', '-')
+    .replace(groupedInteger, (integer) => integer.replaceAll(groupSeparator, ''))
+    .replace(',', '.');
+  const isNumeric = /^[+-]?(\d+\.?\d*|\.\d+)(e[+-]?\d+)?$/i.test(normalizedText);
+  const value = Number(normalizedText);
+  return isNumeric && Number.isFinite(value) ? value : null;
+}
