@@ -6,10 +6,11 @@ import type { Attachment } from './generated';
 import { buildServerUrl, getAccessToken } from './httpClient';
 
 interface UploadOptions {
-  workspaceId: string;
+  /** Omitted for an avatar, which belongs to the account. */
+  workspaceId?: string;
   file: LocalFile;
-  onProgress: (fraction: number) => void;
-  signal: AbortSignal;
+  onProgress?: (fraction: number) => void;
+  signal?: AbortSignal;
 }
 
 /** Calls `POST /uploads` through the device's uploader, which streams outside JavaScript. */
@@ -22,7 +23,7 @@ export async function uploadFile(
       url: buildServerUrl('/uploads'),
       token: getAccessToken(),
       file,
-      parameters: { name: file.name, workspaceId },
+      parameters: { name: file.name, ...(workspaceId && { workspaceId }) },
       onProgress,
       signal,
     })

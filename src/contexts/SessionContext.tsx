@@ -1,10 +1,11 @@
 import { QueryClientProvider } from '@tanstack/react-query';
-import { createContext, type ReactNode, use, useEffect, useMemo, useState } from 'react';
+import { createContext, type ReactNode, useEffect, useMemo, useState } from 'react';
 import { useStore } from 'zustand';
 
 import type { AuthResult, User } from '../api/generated';
 import { useDeviceServices } from '../device/DeviceServicesContext';
 import { SyncContext } from '../sync/hooks/SyncContext';
+import { useRequiredContext } from '../utils/useRequiredContext';
 import { SessionManager } from './SessionManager';
 
 interface Session {
@@ -57,11 +58,7 @@ export function SessionProvider({ serverUrl, children }: SessionProviderProps): 
 }
 
 export function useSession(): Session {
-  const session = use(SessionContext);
-  if (!session) {
-    throw new Error('useSession requires a SessionProvider');
-  }
-  return session;
+  return useRequiredContext(SessionContext, 'SessionProvider');
 }
 
 export function useUser(): User {

@@ -1,9 +1,10 @@
 import type { UseQueryResult } from '@tanstack/react-query';
-import { createContext, type ReactNode, use, useMemo } from 'react';
+import { createContext, type ReactNode, useMemo } from 'react';
 
 import type { Workspace } from '../api/generated';
 import { type ListItems, type PersistedListName, useListQuery } from '../sync';
 import { useSelectedWorkspaceId } from '../sync/hooks/useSelectedWorkspaceId';
+import { useRequiredContext } from '../utils/useRequiredContext';
 
 interface WorkspaceSelection {
   /** Null while none is selected, and once the user loses access to the selected one. */
@@ -26,11 +27,7 @@ export function WorkspaceProvider({ children }: { children: ReactNode }): ReactN
 }
 
 export function useWorkspaceSelection(): WorkspaceSelection {
-  const selection = use(WorkspaceContext);
-  if (!selection) {
-    throw new Error('useWorkspaceSelection requires a WorkspaceProvider');
-  }
-  return selection;
+  return useRequiredContext(WorkspaceContext, 'WorkspaceProvider');
 }
 
 export function useWorkspace(): Workspace {
