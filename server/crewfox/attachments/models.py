@@ -59,8 +59,12 @@ class Attachment(Base):
         ForeignKey("workspaces.id", ondelete="CASCADE"), index=True
     )
     message_id: Mapped[UUID | None] = mapped_column(index=True)
-    task_id: Mapped[UUID | None] = mapped_column(index=True)
-    page_id: Mapped[UUID | None] = mapped_column(index=True)
+    task_id: Mapped[UUID | None] = mapped_column(
+        ForeignKey("tasks.id", ondelete="CASCADE"), index=True
+    )
+    page_id: Mapped[UUID | None] = mapped_column(
+        ForeignKey("doc_pages.id", ondelete="CASCADE"), index=True
+    )
     avatar_user_id: Mapped[UUID | None] = mapped_column(
         ForeignKey("users.id", ondelete="CASCADE"), index=True
     )

@@ -4,8 +4,12 @@ from uuid import UUID
 from flask import Blueprint, Response, send_file
 
 from crewfox.api import operation
+from crewfox.attachments.avatars import set_avatar
 from crewfox.attachments.permissions import load_readable_attachment
+from crewfox.attachments.schemas import AvatarUpdate
 from crewfox.attachments.storage import get_file_path, get_thumbnail_path
+from crewfox.auth.schemas import UserSchema
+from crewfox.auth.tokens import load_current_user
 from crewfox.caller import get_current_user_id
 from crewfox.errors import NotFoundError
 
@@ -27,6 +31,24 @@ def download_thumbnail(attachment_id: UUID) -> Response:
     """Return an image attachment as an upright WebP of at most 1280 pixels a side."""
     attachment = load_readable_attachment(get_current_user_id(), attachment_id)
     return _stream_file(get_thumbnail_path(attachment.file), "thumbnail.webp", "image/webp")
+
+
+@blueprint.put("/me/avatar")
+@operation()
+def update_avatar(json: AvatarUpdate) -> UserSchema:
+    """Make an uploaded image the caller's avatar."""
+    user = load_current_user()
+    set_avatar(user, json.handle)
+    return UserSchema.model_validate(user)
+
+
+@blueprint.delete("/me/avatar")
+@operation()
+def delete_avatar() -> UserSchema:
+    """Remove the caller's avatar."""
+    user = load_current_user()
+    set_avatar(user, None)
+    return UserSchema.model_validate(user)
 
 
 def _stream_file(path: Path, name: str, mime_type: str) -> Response:

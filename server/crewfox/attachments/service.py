@@ -113,18 +113,14 @@ def _lock_uploads(
     upload_ids: Collection[UUID], user_id: UUID, workspace_id: UUID | None
 ) -> list[Attachment]:
     """Lock the uploads that the user may attach, so that each one is claimed only once."""
-    return list(
-        db.session.scalars(
-            select(Attachment)
-            .where(
-                Attachment.id.in_(upload_ids),
-                IS_UNATTACHED,
-                Attachment.uploaded_by == user_id,
-                Attachment.workspace_id.is_(None) | (Attachment.workspace_id == workspace_id),
-            )
-            .with_for_update(of=Attachment)
-        )
+    statement = select(Attachment).where(
+        Attachment.id.in_(upload_ids), IS_UNATTACHED, Attachment.uploaded_by == user_id
     )
+    if workspace_id:
+        statement = statement.where(
+            Attachment.workspace_id.is_(None) | (Attachment.workspace_id == workspace_id)
+        )
+    return list(db.session.scalars(statement.with_for_update(of=Attachment)))
 
 
 def _copy_to_task(source_condition: ColumnElement[bool], task_id: UUID) -> list[Attachment]:

@@ -39,7 +39,8 @@ class UploadParser(FormDataParser):
     """Spools a file part to the upload directory, because /tmp may be backed by memory."""
 
     def __init__(self, **options: Any) -> None:
-        super().__init__(**options | {"stream_factory": _create_spool_file})
+        options["stream_factory"] = _create_spool_file
+        super().__init__(**options)
 
 
 def _create_spool_file(**_part_details: object) -> IO[bytes]:

@@ -122,80 +122,6 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_workspaces_owner_id"), "workspaces", ["owner_id"], unique=False)
     op.create_table(
-        "attachments",
-        sa.Column("id", sa.Uuid(), nullable=False),
-        sa.Column("file_id", sa.Uuid(), nullable=False),
-        sa.Column("workspace_id", sa.Uuid(), nullable=True),
-        sa.Column("message_id", sa.Uuid(), nullable=True),
-        sa.Column("task_id", sa.Uuid(), nullable=True),
-        sa.Column("page_id", sa.Uuid(), nullable=True),
-        sa.Column("avatar_user_id", sa.Uuid(), nullable=True),
-        sa.Column("position", sa.Integer(), nullable=False),
-        sa.Column("name", sa.Text(), nullable=False),
-        sa.Column("uploaded_by", sa.Uuid(), nullable=True),
-        sa.Column("uploaded_at", sa.DateTime(timezone=True), nullable=False),
-        sa.Column(
-            "search_text",
-            sa.Text(),
-            sa.Computed("normalize_search_text(name)", persisted=True),
-            nullable=False,
-        ),
-        sa.CheckConstraint(
-            "num_nonnulls(message_id, task_id, page_id, avatar_user_id) <= 1",
-            name=op.f("ck_attachments_single_owner"),
-        ),
-        sa.ForeignKeyConstraint(
-            ["avatar_user_id"],
-            ["users.id"],
-            name=op.f("fk_attachments_avatar_user_id"),
-            ondelete="CASCADE",
-        ),
-        sa.ForeignKeyConstraint(
-            ["file_id"], ["stored_files.id"], name=op.f("fk_attachments_file_id")
-        ),
-        sa.ForeignKeyConstraint(
-            ["uploaded_by"],
-            ["users.id"],
-            name=op.f("fk_attachments_uploaded_by"),
-            ondelete="SET NULL",
-        ),
-        sa.ForeignKeyConstraint(
-            ["workspace_id"],
-            ["workspaces.id"],
-            name=op.f("fk_attachments_workspace_id"),
-            ondelete="CASCADE",
-        ),
-        sa.PrimaryKeyConstraint("id", name=op.f("pk_attachments")),
-    )
-    op.create_index(
-        op.f("ix_attachments_avatar_user_id"), "attachments", ["avatar_user_id"], unique=False
-    )
-    op.create_index(op.f("ix_attachments_file_id"), "attachments", ["file_id"], unique=False)
-    op.create_index(op.f("ix_attachments_message_id"), "attachments", ["message_id"], unique=False)
-    op.create_index(op.f("ix_attachments_page_id"), "attachments", ["page_id"], unique=False)
-    op.create_index(
-        op.f("ix_attachments_search_text"),
-        "attachments",
-        ["search_text"],
-        unique=False,
-        postgresql_using="gin",
-        postgresql_ops={"search_text": "gin_trgm_ops"},
-    )
-    op.create_index(op.f("ix_attachments_task_id"), "attachments", ["task_id"], unique=False)
-    op.create_index(
-        op.f("ix_attachments_uploaded_at"),
-        "attachments",
-        ["uploaded_at"],
-        unique=False,
-        postgresql_where=sa.text("num_nonnulls(message_id, task_id, page_id, avatar_user_id) = 0"),
-    )
-    op.create_index(
-        op.f("ix_attachments_uploaded_by"), "attachments", ["uploaded_by"], unique=False
-    )
-    op.create_index(
-        op.f("ix_attachments_workspace_id"), "attachments", ["workspace_id"], unique=False
-    )
-    op.create_table(
         "doc_spaces",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("workspace_id", sa.Uuid(), nullable=False),
@@ -577,9 +503,108 @@ def upgrade() -> None:
     op.create_index(
         op.f("ix_activity_entries_user_id"), "activity_entries", ["user_id"], unique=False
     )
+    op.create_table(
+        "attachments",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("file_id", sa.Uuid(), nullable=False),
+        sa.Column("workspace_id", sa.Uuid(), nullable=True),
+        sa.Column("message_id", sa.Uuid(), nullable=True),
+        sa.Column("task_id", sa.Uuid(), nullable=True),
+        sa.Column("page_id", sa.Uuid(), nullable=True),
+        sa.Column("avatar_user_id", sa.Uuid(), nullable=True),
+        sa.Column("position", sa.Integer(), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("uploaded_by", sa.Uuid(), nullable=True),
+        sa.Column("uploaded_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column(
+            "search_text",
+            sa.Text(),
+            sa.Computed("normalize_search_text(name)", persisted=True),
+            nullable=False,
+        ),
+        sa.CheckConstraint(
+            "num_nonnulls(message_id, task_id, page_id, avatar_user_id) <= 1",
+            name=op.f("ck_attachments_single_owner"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["avatar_user_id"],
+            ["users.id"],
+            name=op.f("fk_attachments_avatar_user_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["file_id"], ["stored_files.id"], name=op.f("fk_attachments_file_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["page_id"], ["doc_pages.id"], name=op.f("fk_attachments_page_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["task_id"], ["tasks.id"], name=op.f("fk_attachments_task_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["uploaded_by"],
+            ["users.id"],
+            name=op.f("fk_attachments_uploaded_by"),
+            ondelete="SET NULL",
+        ),
+        sa.ForeignKeyConstraint(
+            ["workspace_id"],
+            ["workspaces.id"],
+            name=op.f("fk_attachments_workspace_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_attachments")),
+    )
+    op.create_index(
+        op.f("ix_attachments_avatar_user_id"), "attachments", ["avatar_user_id"], unique=False
+    )
+    op.create_index(op.f("ix_attachments_file_id"), "attachments", ["file_id"], unique=False)
+    op.create_index(op.f("ix_attachments_message_id"), "attachments", ["message_id"], unique=False)
+    op.create_index(op.f("ix_attachments_page_id"), "attachments", ["page_id"], unique=False)
+    op.create_index(
+        op.f("ix_attachments_search_text"),
+        "attachments",
+        ["search_text"],
+        unique=False,
+        postgresql_using="gin",
+        postgresql_ops={"search_text": "gin_trgm_ops"},
+    )
+    op.create_index(op.f("ix_attachments_task_id"), "attachments", ["task_id"], unique=False)
+    op.create_index(
+        op.f("ix_attachments_uploaded_at"),
+        "attachments",
+        ["uploaded_at"],
+        unique=False,
+        postgresql_where=sa.text("num_nonnulls(message_id, task_id, page_id, avatar_user_id) = 0"),
+    )
+    op.create_index(
+        op.f("ix_attachments_uploaded_by"), "attachments", ["uploaded_by"], unique=False
+    )
+    op.create_index(
+        op.f("ix_attachments_workspace_id"), "attachments", ["workspace_id"], unique=False
+    )
 
 
 def downgrade() -> None:
+    op.drop_index(op.f("ix_attachments_workspace_id"), table_name="attachments")
+    op.drop_index(op.f("ix_attachments_uploaded_by"), table_name="attachments")
+    op.drop_index(
+        op.f("ix_attachments_uploaded_at"),
+        table_name="attachments",
+        postgresql_where=sa.text("num_nonnulls(message_id, task_id, page_id, avatar_user_id) = 0"),
+    )
+    op.drop_index(op.f("ix_attachments_task_id"), table_name="attachments")
+    op.drop_index(
+        op.f("ix_attachments_search_text"),
+        table_name="attachments",
+        postgresql_using="gin",
+        postgresql_ops={"search_text": "gin_trgm_ops"},
+    )
+    op.drop_index(op.f("ix_attachments_page_id"), table_name="attachments")
+    op.drop_index(op.f("ix_attachments_message_id"), table_name="attachments")
+    op.drop_index(op.f("ix_attachments_file_id"), table_name="attachments")
+    op.drop_index(op.f("ix_attachments_avatar_user_id"), table_name="attachments")
+    op.drop_table("attachments")
     op.drop_index(op.f("ix_activity_entries_user_id"), table_name="activity_entries")
     op.drop_index(op.f("ix_activity_entries_task_id_sequence"), table_name="activity_entries")
     op.drop_table("activity_entries")
@@ -635,25 +660,6 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_doc_spaces_workspace_id"), table_name="doc_spaces")
     op.drop_index(op.f("ix_doc_spaces_created_by"), table_name="doc_spaces")
     op.drop_table("doc_spaces")
-    op.drop_index(op.f("ix_attachments_workspace_id"), table_name="attachments")
-    op.drop_index(op.f("ix_attachments_uploaded_by"), table_name="attachments")
-    op.drop_index(
-        op.f("ix_attachments_uploaded_at"),
-        table_name="attachments",
-        postgresql_where=sa.text("num_nonnulls(message_id, task_id, page_id, avatar_user_id) = 0"),
-    )
-    op.drop_index(op.f("ix_attachments_task_id"), table_name="attachments")
-    op.drop_index(
-        op.f("ix_attachments_search_text"),
-        table_name="attachments",
-        postgresql_using="gin",
-        postgresql_ops={"search_text": "gin_trgm_ops"},
-    )
-    op.drop_index(op.f("ix_attachments_page_id"), table_name="attachments")
-    op.drop_index(op.f("ix_attachments_message_id"), table_name="attachments")
-    op.drop_index(op.f("ix_attachments_file_id"), table_name="attachments")
-    op.drop_index(op.f("ix_attachments_avatar_user_id"), table_name="attachments")
-    op.drop_table("attachments")
     op.drop_index(op.f("ix_workspaces_owner_id"), table_name="workspaces")
     op.drop_table("workspaces")
     op.drop_index(op.f("ix_session_tokens_user_id"), table_name="session_tokens")
