@@ -91,6 +91,24 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_table(
+        "notification_settings",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("mention", sa.Boolean(), nullable=False),
+        sa.Column("direct_message", sa.Boolean(), nullable=False),
+        sa.Column("thread_reply", sa.Boolean(), nullable=False),
+        sa.Column("assignment", sa.Boolean(), nullable=False),
+        sa.Column("guest_message", sa.Boolean(), nullable=False),
+        sa.Column("due_date", sa.Boolean(), nullable=False),
+        sa.Column("email", sa.Boolean(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"],
+            ["users.id"],
+            name=op.f("fk_notification_settings_user_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("user_id", name=op.f("pk_notification_settings")),
+    )
+    op.create_table(
         "session_tokens",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("user_id", sa.Uuid(), nullable=False),
@@ -253,6 +271,61 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_projects_workspace_id"), "projects", ["workspace_id"], unique=False)
     op.create_table(
+        "conversations",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("workspace_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "kind",
+            sa.Enum(
+                "channel",
+                "project",
+                "direct",
+                name="conversationkind",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("name", sa.Text(), nullable=True),
+        sa.Column("topic", sa.Text(), nullable=False),
+        sa.Column("is_public_channel", sa.Boolean(), nullable=False),
+        sa.Column("is_default_channel", sa.Boolean(), nullable=False),
+        sa.Column("project_id", sa.Uuid(), nullable=True),
+        sa.Column("participant_ids", postgresql.ARRAY(sa.Uuid()), nullable=True),
+        sa.Column("last_sequence", sa.Integer(), nullable=False),
+        sa.Column("created_by", sa.Uuid(), nullable=True),
+        sa.Column("revision", sa.Integer(), server_default="0", nullable=False),
+        sa.Column("revision_transaction", sa.Text(), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["created_by"],
+            ["users.id"],
+            name=op.f("fk_conversations_created_by"),
+            ondelete="SET NULL",
+        ),
+        sa.ForeignKeyConstraint(
+            ["project_id"],
+            ["projects.id"],
+            name=op.f("fk_conversations_project_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["workspace_id"],
+            ["workspaces.id"],
+            name=op.f("fk_conversations_workspace_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_conversations")),
+        sa.UniqueConstraint("project_id", name=op.f("uq_conversations_project_id")),
+        sa.UniqueConstraint(
+            "workspace_id", "name", name=op.f("uq_conversations_workspace_id_name")
+        ),
+        sa.UniqueConstraint(
+            "workspace_id",
+            "participant_ids",
+            name=op.f("uq_conversations_workspace_id_participant_ids"),
+        ),
+    )
+    op.create_table(
         "doc_pages",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("space_id", sa.Uuid(), nullable=False),
@@ -381,6 +454,140 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_statuses")),
     )
     op.create_index(op.f("ix_statuses_project_id"), "statuses", ["project_id"], unique=False)
+    op.create_table(
+        "channel_members",
+        sa.Column("conversation_id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("added_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["conversation_id"],
+            ["conversations.id"],
+            name=op.f("fk_channel_members_conversation_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_channel_members_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("conversation_id", "user_id", name=op.f("pk_channel_members")),
+    )
+    op.create_index(
+        op.f("ix_channel_members_user_id"), "channel_members", ["user_id"], unique=False
+    )
+    op.create_table(
+        "conversation_user_states",
+        sa.Column("conversation_id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("last_read_sequence", sa.Integer(), nullable=False),
+        sa.Column("is_muted", sa.Boolean(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["conversation_id"],
+            ["conversations.id"],
+            name=op.f("fk_conversation_user_states_conversation_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"],
+            ["users.id"],
+            name=op.f("fk_conversation_user_states_user_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint(
+            "conversation_id", "user_id", name=op.f("pk_conversation_user_states")
+        ),
+    )
+    op.create_index(
+        op.f("ix_conversation_user_states_user_id"),
+        "conversation_user_states",
+        ["user_id"],
+        unique=False,
+    )
+    op.create_table(
+        "messages",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("conversation_id", sa.Uuid(), nullable=False),
+        sa.Column("sequence", sa.Integer(), nullable=False),
+        sa.Column("revision", sa.Integer(), nullable=False),
+        sa.Column(
+            "kind",
+            sa.Enum(
+                "user", "automation", "discussion", name="messagekind", native_enum=False, length=32
+            ),
+            nullable=False,
+        ),
+        sa.Column("sender_id", sa.Uuid(), nullable=True),
+        sa.Column("text", sa.Text(), nullable=False),
+        sa.Column("has_attachments", sa.Boolean(), nullable=False),
+        sa.Column("reactions", sa.JSON(), nullable=False),
+        sa.Column("task_references", sa.JSON(), nullable=False),
+        sa.Column("parent_id", sa.Uuid(), nullable=True),
+        sa.Column("reply_count", sa.Integer(), nullable=False),
+        sa.Column("reply_sender_ids", postgresql.ARRAY(sa.Uuid()), nullable=False),
+        sa.Column("last_reply_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("pinned_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("edited_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("deleted", sa.Boolean(), nullable=False),
+        sa.Column("sent_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column(
+            "search_text",
+            sa.Text(),
+            sa.Computed(
+                "normalize_search_text(regexp_replace(text, '<@[0-9a-f-]{36}>', ' ', 'g'))",
+                persisted=True,
+            ),
+            nullable=False,
+        ),
+        sa.ForeignKeyConstraint(
+            ["conversation_id"],
+            ["conversations.id"],
+            name=op.f("fk_messages_conversation_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["parent_id"], ["messages.id"], name=op.f("fk_messages_parent_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["sender_id"], ["users.id"], name=op.f("fk_messages_sender_id"), ondelete="SET NULL"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_messages")),
+        sa.UniqueConstraint(
+            "conversation_id", "sequence", name=op.f("uq_messages_conversation_id_sequence")
+        ),
+    )
+    op.create_index(
+        op.f("ix_messages_conversation_id_pinned_at"),
+        "messages",
+        ["conversation_id", "pinned_at"],
+        unique=False,
+        postgresql_where=sa.text("pinned_at IS NOT NULL"),
+    )
+    op.create_index(
+        op.f("ix_messages_conversation_id_revision"),
+        "messages",
+        ["conversation_id", "revision"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_messages_parent_id_sequence"),
+        "messages",
+        ["parent_id", "sequence"],
+        unique=False,
+        postgresql_where=sa.text("parent_id IS NOT NULL"),
+    )
+    op.create_index(
+        op.f("ix_messages_search_text"),
+        "messages",
+        ["search_text"],
+        unique=False,
+        postgresql_using="gin",
+        postgresql_ops={"search_text": "gin_trgm_ops"},
+    )
+    op.create_index(
+        op.f("ix_messages_sender_id_conversation_id"),
+        "messages",
+        ["sender_id", "conversation_id"],
+        unique=False,
+    )
+    op.create_index(op.f("ix_messages_sent_at"), "messages", ["sent_at"], unique=False)
     op.create_table(
         "page_versions",
         sa.Column("page_id", sa.Uuid(), nullable=False),
@@ -583,9 +790,119 @@ def upgrade() -> None:
     op.create_index(
         op.f("ix_attachments_workspace_id"), "attachments", ["workspace_id"], unique=False
     )
+    op.create_table(
+        "notifications",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "kind",
+            sa.Enum(
+                "mention",
+                "direct_message",
+                "thread_reply",
+                "assignment",
+                "guest_message",
+                name="notificationkind",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("actor_id", sa.Uuid(), nullable=True),
+        sa.Column("conversation_id", sa.Uuid(), nullable=False),
+        sa.Column("message_id", sa.Uuid(), nullable=True),
+        sa.Column("task_id", sa.Uuid(), nullable=True),
+        sa.Column("is_read", sa.Boolean(), nullable=False),
+        sa.Column("is_email_pending", sa.Boolean(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["actor_id"], ["users.id"], name=op.f("fk_notifications_actor_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["conversation_id"],
+            ["conversations.id"],
+            name=op.f("fk_notifications_conversation_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["message_id"],
+            ["messages.id"],
+            name=op.f("fk_notifications_message_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["task_id"], ["tasks.id"], name=op.f("fk_notifications_task_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_notifications_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_notifications")),
+        sa.UniqueConstraint(
+            "message_id", "user_id", name=op.f("uq_notifications_message_id_user_id")
+        ),
+    )
+    op.create_index(op.f("ix_notifications_actor_id"), "notifications", ["actor_id"], unique=False)
+    op.create_index(
+        op.f("ix_notifications_conversation_id_user_id"),
+        "notifications",
+        ["conversation_id", "user_id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_notifications_created_at"), "notifications", ["created_at"], unique=False
+    )
+    op.create_index(op.f("ix_notifications_task_id"), "notifications", ["task_id"], unique=False)
+    op.create_index(
+        op.f("ix_notifications_user_id"),
+        "notifications",
+        ["user_id"],
+        unique=False,
+        postgresql_where=sa.text("is_email_pending"),
+    )
+    op.create_index(
+        op.f("ix_notifications_user_id_created_at"),
+        "notifications",
+        ["user_id", "created_at"],
+        unique=False,
+    )
+    op.create_table(
+        "thread_read_markers",
+        sa.Column("parent_id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("last_read_sequence", sa.Integer(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["parent_id"],
+            ["messages.id"],
+            name=op.f("fk_thread_read_markers_parent_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"],
+            ["users.id"],
+            name=op.f("fk_thread_read_markers_user_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("parent_id", "user_id", name=op.f("pk_thread_read_markers")),
+    )
+    op.create_index(
+        op.f("ix_thread_read_markers_user_id"), "thread_read_markers", ["user_id"], unique=False
+    )
 
 
 def downgrade() -> None:
+    op.drop_index(op.f("ix_thread_read_markers_user_id"), table_name="thread_read_markers")
+    op.drop_table("thread_read_markers")
+    op.drop_index(op.f("ix_notifications_user_id_created_at"), table_name="notifications")
+    op.drop_index(
+        op.f("ix_notifications_user_id"),
+        table_name="notifications",
+        postgresql_where=sa.text("is_email_pending"),
+    )
+    op.drop_index(op.f("ix_notifications_task_id"), table_name="notifications")
+    op.drop_index(op.f("ix_notifications_created_at"), table_name="notifications")
+    op.drop_index(op.f("ix_notifications_conversation_id_user_id"), table_name="notifications")
+    op.drop_index(op.f("ix_notifications_actor_id"), table_name="notifications")
+    op.drop_table("notifications")
     op.drop_index(op.f("ix_attachments_workspace_id"), table_name="attachments")
     op.drop_index(op.f("ix_attachments_uploaded_by"), table_name="attachments")
     op.drop_index(
@@ -630,6 +947,32 @@ def downgrade() -> None:
     op.drop_table("tasks")
     op.drop_index(op.f("ix_page_versions_updated_by"), table_name="page_versions")
     op.drop_table("page_versions")
+    op.drop_index(op.f("ix_messages_sent_at"), table_name="messages")
+    op.drop_index(op.f("ix_messages_sender_id_conversation_id"), table_name="messages")
+    op.drop_index(
+        op.f("ix_messages_search_text"),
+        table_name="messages",
+        postgresql_using="gin",
+        postgresql_ops={"search_text": "gin_trgm_ops"},
+    )
+    op.drop_index(
+        op.f("ix_messages_parent_id_sequence"),
+        table_name="messages",
+        postgresql_where=sa.text("parent_id IS NOT NULL"),
+    )
+    op.drop_index(op.f("ix_messages_conversation_id_revision"), table_name="messages")
+    op.drop_index(
+        op.f("ix_messages_conversation_id_pinned_at"),
+        table_name="messages",
+        postgresql_where=sa.text("pinned_at IS NOT NULL"),
+    )
+    op.drop_table("messages")
+    op.drop_index(
+        op.f("ix_conversation_user_states_user_id"), table_name="conversation_user_states"
+    )
+    op.drop_table("conversation_user_states")
+    op.drop_index(op.f("ix_channel_members_user_id"), table_name="channel_members")
+    op.drop_table("channel_members")
     op.drop_index(op.f("ix_statuses_project_id"), table_name="statuses")
     op.drop_table("statuses")
     op.drop_index(op.f("ix_project_members_user_id"), table_name="project_members")
@@ -651,6 +994,7 @@ def downgrade() -> None:
         postgresql_where=sa.text("deleted_at IS NOT NULL"),
     )
     op.drop_table("doc_pages")
+    op.drop_table("conversations")
     op.drop_index(op.f("ix_projects_workspace_id"), table_name="projects")
     op.drop_table("projects")
     op.drop_index(op.f("ix_memberships_user_id"), table_name="memberships")
@@ -664,6 +1008,7 @@ def downgrade() -> None:
     op.drop_table("workspaces")
     op.drop_index(op.f("ix_session_tokens_user_id"), table_name="session_tokens")
     op.drop_table("session_tokens")
+    op.drop_table("notification_settings")
     op.drop_index(op.f("ix_idempotency_records_created_at"), table_name="idempotency_records")
     op.drop_table("idempotency_records")
     op.drop_table("users")

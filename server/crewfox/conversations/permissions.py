@@ -1,0 +1,147 @@
+"""Who may do what in a conversation. The SQL conditions refer to `READER_JOIN`'s tables."""
+
+from collections.abc import Sequence
+from dataclasses import dataclass
+from uuid import UUID
+
+from sqlalchemy import Select, and_, any_, bindparam, case, exists, or_, outerjoin, select
+
+from crewfox.conversations.models import ChannelMember, Conversation, ConversationKind
+from crewfox.errors import ConflictError, ForbiddenError, NotFoundError
+from crewfox.extensions import db
+from crewfox.projects.models import Project, ProjectMember
+from crewfox.projects.permissions import PROJECT_READ_CONDITION
+from crewfox.workspaces.models import ADMIN_ROLES, Membership, Role
+
+IS_CHANNEL = Conversation.kind == ConversationKind.CHANNEL
+IS_PROJECT = Conversation.kind == ConversationKind.PROJECT
+
+_IS_LISTED = case(
+    (
+        IS_CHANNEL,
+        exists()
+        .where(ChannelMember.conversation_id == Conversation.id)
+        .where(ChannelMember.user_id == Membership.user_id)
+        .correlate_except(ChannelMember),
+    ),
+    (
+        IS_PROJECT,
+        exists()
+        .where(ProjectMember.project_id == Project.id, ProjectMember.user_id == Membership.user_id)
+        .correlate_except(ProjectMember),
+    ),
+    else_=Membership.user_id == any_(Conversation.participant_ids),
+)
+
+_CAN_READ = case(
+    (IS_PROJECT, PROJECT_READ_CONDITION),
+    else_=and_(Membership.role != Role.GUEST, or_(Conversation.is_public_channel, _IS_LISTED)),
+)
+
+# The readers who have an unread count. Nobody has to join a public project's conversation.
+IS_MEMBER = or_(Project.is_private.is_(False), _IS_LISTED)
+
+CAN_POST = Project.archived.is_not(True)
+
+CAN_MANAGE = and_(
+    or_(IS_CHANNEL, IS_PROJECT),
+    or_(
+        Membership.role.in_(ADMIN_ROLES),
+        and_(
+            Membership.role == Role.MEMBER,
+            Membership.user_id.in_([Conversation.created_by, Project.created_by]),
+        ),
+    ),
+).is_(True)
+
+_IS_IN_WORKSPACE = Membership.workspace_id == Conversation.workspace_id
+_CONVERSATION_WITH_PROJECT = outerjoin(Conversation, Project)
+
+# One row for each conversation and each user who may read it.
+READER_JOIN = _CONVERSATION_WITH_PROJECT.join(Membership, and_(_IS_IN_WORKSPACE, _CAN_READ))
+
+# Every `send` runs these two statements, so they are built once.
+_SELECT_ACCESS = (
+    select(Conversation, Membership.role, _CAN_READ, IS_MEMBER, CAN_POST, CAN_MANAGE)
+    .select_from(_CONVERSATION_WITH_PROJECT)
+    .outerjoin(Membership, and_(_IS_IN_WORKSPACE, Membership.user_id == bindparam("user_id")))
+    .where(Conversation.id == bindparam("conversation_id"))
+)
+_SELECT_READER_IDS = (
+    select(Membership.user_id)
+    .select_from(READER_JOIN)
+    .where(Conversation.id == bindparam("conversation_id"))
+)
+
+
+@dataclass(frozen=True)
+class ConversationAccess:
+    """A conversation, and one user's rights in it."""
+
+    user_id: UUID
+    conversation: Conversation
+    role: Role
+    can_read: bool
+    is_member: bool
+    can_post: bool
+    can_manage: bool
+
+
+def select_readable_conversation_ids(user_id: UUID) -> Select[UUID]:
+    return (
+        select(Conversation.id)
+        .select_from(READER_JOIN)
+        .where(Membership.user_id == user_id)
+        .correlate(None)
+    )
+
+
+def list_conversation_reader_ids(conversation_id: UUID) -> Sequence[UUID]:
+    return db.session.scalars(_SELECT_READER_IDS, {"conversation_id": conversation_id}).all()
+
+
+def load_conversation_access(user_id: UUID, conversation_id: UUID) -> ConversationAccess:
+    """Return the user's rights in a conversation that they may read."""
+    access = _load_access(user_id, conversation_id)
+    if not access.can_read:
+        raise ForbiddenError(f"The caller may not read conversation {conversation_id}.")
+    return access
+
+
+def load_conversation(user_id: UUID, conversation_id: UUID) -> Conversation:
+    return load_conversation_access(user_id, conversation_id).conversation
+
+
+def load_channel(user_id: UUID, conversation_id: UUID) -> Conversation:
+    return _require_channel(load_conversation(user_id, conversation_id))
+
+
+def load_manageable_channel(user_id: UUID, conversation_id: UUID) -> Conversation:
+    """Return a channel that the user may manage. An admin may manage one without reading it."""
+    access = _load_access(user_id, conversation_id)
+    if not (access.can_manage and (access.can_read or access.role in ADMIN_ROLES)):
+        raise ForbiddenError(f"Only its creator or an admin may manage channel {conversation_id}.")
+    return _require_channel(access.conversation)
+
+
+def require_post_permission(access: ConversationAccess) -> None:
+    if not access.can_post:
+        raise ConflictError(
+            f"Conversation {access.conversation.id} belongs to an archived project.",
+            code="project_archived",
+        )
+
+
+def _load_access(user_id: UUID, conversation_id: UUID) -> ConversationAccess:
+    row = db.session.execute(
+        _SELECT_ACCESS, {"user_id": user_id, "conversation_id": conversation_id}
+    ).one_or_none()
+    if row is None:
+        raise NotFoundError(f"Conversation {conversation_id} does not exist.")
+    return ConversationAccess(user_id, *row)
+
+
+def _require_channel(conversation: Conversation) -> Conversation:
+    if conversation.kind is not ConversationKind.CHANNEL:
+        raise ForbiddenError(f"Conversation {conversation.id} is not a channel.")
+    return conversation

@@ -1,0 +1,80 @@
+"""Unread counts. They are derived from the read markers, so no write has to maintain them."""
+
+from collections.abc import Collection, Iterator
+from uuid import UUID
+
+from sqlalchemy import Uuid, and_, any_, bindparam, exists, func, or_, select
+from sqlalchemy.dialects.postgresql import ARRAY
+
+from crewfox.conversations.models import Conversation, ConversationUserState
+from crewfox.conversations.permissions import IS_MEMBER, READER_JOIN
+from crewfox.conversations.schemas import UnreadEvent
+from crewfox.extensions import db
+from crewfox.messages.models import Message, MessageKind, ThreadReadMarker
+from crewfox.realtime.registry import Delivery
+from crewfox.workspaces.models import Membership
+
+MAX_UNREAD_COUNT = 100
+
+READER_STATE_JOIN = READER_JOIN.outerjoin(
+    ConversationUserState,
+    and_(
+        ConversationUserState.conversation_id == Conversation.id,
+        ConversationUserState.user_id == Membership.user_id,
+    ),
+)
+
+LAST_READ_SEQUENCE = func.coalesce(ConversationUserState.last_read_sequence, 0)
+
+_IS_READ_IN_THREAD = (
+    exists()
+    .where(
+        ThreadReadMarker.parent_id == Message.parent_id,
+        ThreadReadMarker.user_id == Membership.user_id,
+        ThreadReadMarker.last_read_sequence >= Message.sequence,
+    )
+    .correlate_except(ThreadReadMarker)
+)
+
+_UNREAD_MESSAGES = (
+    select(Message.sequence)
+    .where(
+        IS_MEMBER,
+        Message.conversation_id == Conversation.id,
+        Message.sequence > LAST_READ_SEQUENCE,
+        Message.sender_id.is_distinct_from(Membership.user_id),
+        Message.kind != MessageKind.DISCUSSION,
+        ~Message.deleted,
+        or_(Message.parent_id.is_(None), ~_IS_READ_IN_THREAD),
+    )
+    .correlate_except(Message)
+    # The order makes PostgreSQL walk the sequence index, and stop at the limit.
+    .order_by(Message.sequence.desc())
+    .limit(MAX_UNREAD_COUNT)
+    .subquery()
+)
+
+UNREAD_COUNT = select(func.count()).select_from(_UNREAD_MESSAGES).scalar_subquery()
+
+_SELECT_UNREAD_EVENTS = (
+    select(
+        Conversation.workspace_id,
+        Conversation.id.label("conversation_id"),
+        UNREAD_COUNT.label("unread_count"),
+        LAST_READ_SEQUENCE.label("last_read_sequence"),
+        func.array_agg(Membership.user_id).label("recipient_ids"),
+    )
+    .select_from(READER_STATE_JOIN)
+    .where(
+        Conversation.id == bindparam("conversation_id"),
+        Membership.user_id == any_(bindparam("user_ids", type_=ARRAY(Uuid))),
+    )
+    .group_by(Conversation.id, "unread_count", ConversationUserState.last_read_sequence)
+)
+
+
+def load_unread_deliveries(conversation_id: UUID, user_ids: Collection[UUID]) -> Iterator[Delivery]:
+    """Yield the `unread` events of those `user_ids` who may read the conversation."""
+    parameters = {"conversation_id": conversation_id, "user_ids": list(user_ids)}
+    for row in db.session.execute(_SELECT_UNREAD_EVENTS, parameters).all():
+        yield Delivery(row.recipient_ids, UnreadEvent.model_validate(row))

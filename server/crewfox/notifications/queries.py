@@ -1,0 +1,113 @@
+"""Reads notifications and words them, for the inbox, device alerts and mail alike."""
+
+from collections.abc import Mapping, Sequence
+from uuid import UUID
+
+from sqlalchemy import ColumnElement, RowMapping, and_, any_, func, or_, select
+
+from crewfox.auth.models import User
+from crewfox.conversations.models import Conversation
+from crewfox.conversations.permissions import READER_JOIN
+from crewfox.extensions import db
+from crewfox.mentions import build_excerpt, find_mentioned_user_ids, replace_mentions
+from crewfox.messages.models import Message
+from crewfox.notifications.models import Notification, NotificationKind
+from crewfox.notifications.schemas import NotificationSchema
+from crewfox.projects.models import Project
+from crewfox.tasks.models import Task
+from crewfox.workspaces.models import Membership
+
+MAX_LISTED_NOTIFICATION_COUNT = 100
+
+TITLE_TEMPLATES = {
+    NotificationKind.MENTION: "{actor} mentioned you in {source}",
+    NotificationKind.DIRECT_MESSAGE: "{actor} sent you a message",
+    NotificationKind.THREAD_REPLY: "{actor} replied in {source}",
+    NotificationKind.ASSIGNMENT: "{actor} assigned you a task in {source}",
+    NotificationKind.GUEST_MESSAGE: "{actor} (guest) wrote in {source}",
+}
+
+# Keyed by workspace id and user id.
+DisplayNames = Mapping[tuple[UUID, UUID], str]
+
+_SELECT_VISIBLE_NOTIFICATIONS = (
+    select(
+        Notification.id,
+        Notification.kind,
+        Notification.actor_id,
+        Notification.conversation_id,
+        Notification.message_id,
+        Notification.is_read,
+        Notification.created_at,
+        Conversation.workspace_id,
+        Conversation.project_id,
+        Conversation.name.label("channel_name"),
+        Project.name.label("project_name"),
+        Message.parent_id,
+        Message.has_attachments,
+        func.coalesce(Message.text, "").label("message_text"),
+        Task.id.label("task_id"),
+        Task.title.label("task_title"),
+    )
+    .select_from(READER_JOIN)
+    .join(
+        Notification,
+        and_(
+            Notification.conversation_id == Conversation.id,
+            Notification.user_id == Membership.user_id,
+        ),
+    )
+    .outerjoin(Message, Message.id == Notification.message_id)
+    .outerjoin(Task, and_(Task.id == Notification.task_id, Task.deleted_at.is_(None)))
+    .where(
+        or_(
+            Notification.kind != NotificationKind.ASSIGNMENT,
+            Notification.user_id == any_(Task.assignee_ids),
+        )
+    )
+    .order_by(Notification.created_at.desc(), Notification.id)
+    .limit(MAX_LISTED_NOTIFICATION_COUNT)
+)
+
+
+def list_notifications(user_id: UUID, condition: ColumnElement[bool]) -> list[NotificationSchema]:
+    """Return the user's newest notifications whose subject they can still read."""
+    statement = _SELECT_VISIBLE_NOTIFICATIONS.where(Notification.user_id == user_id, condition)
+    rows = db.session.execute(statement).mappings().all()
+    display_names = _load_display_names(rows) if rows else {}
+    return [_build_schema(row, display_names) for row in rows]
+
+
+def _load_display_names(rows: Sequence[RowMapping]) -> DisplayNames:
+    user_ids = {row["actor_id"] for row in rows if row["actor_id"]}
+    for row in rows:
+        user_ids |= find_mentioned_user_ids(build_excerpt(row["message_text"]))
+    members = db.session.execute(
+        select(Membership.workspace_id, User.id, User.display_name)
+        .join(Membership.user)
+        .where(User.id.in_(user_ids))
+    )
+    return {(workspace_id, user_id): name for workspace_id, user_id, name in members}
+
+
+def _build_schema(row: RowMapping, display_names: DisplayNames) -> NotificationSchema:
+    def get_display_name(user_id: UUID) -> str:
+        return display_names.get((row["workspace_id"], user_id), "Former member")
+
+    actor_name = get_display_name(row["actor_id"]) if row["actor_id"] else "An automation"
+    title = TITLE_TEMPLATES[row["kind"]].format(actor=actor_name, source=_describe_source(row))
+    if row["kind"] is NotificationKind.ASSIGNMENT:
+        text = row["task_title"]
+    elif row["message_text"]:
+        text = replace_mentions(build_excerpt(row["message_text"]), get_display_name)
+    else:
+        text = "Sent a file" if row["has_attachments"] else "Shared a task"
+    return NotificationSchema.model_validate({**row, "title": title, "text": text})
+
+
+def _describe_source(row: RowMapping) -> str:
+    if row["message_id"] and row["task_id"]:
+        return f"“{row['task_title']}”"
+    if row["channel_name"]:
+        return f"#{row['channel_name']}"
+    return row["project_name"] or "a direct message"

@@ -1,0 +1,1 @@
+from tests.conversations.fixtures import *  # noqa: F403
