@@ -12,7 +12,7 @@ const ALLOWED_IMPORTS = {
   navigation: ['features', 'contexts', ...SHARED_LAYERS],
   features: ['contexts', ...SHARED_LAYERS],
   contexts: SHARED_LAYERS,
-  components: ['sync', 'api/ApiError.ts', ...BASE_LAYERS],
+  components: ['sync', 'api/ApiError.ts', 'api/httpClient.ts', ...BASE_LAYERS],
   sync: ['device', 'api', 'utils'],
   device: ['api', ...BASE_LAYERS],
   utils: ['theme', 'i18n'],

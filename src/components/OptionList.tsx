@@ -1,6 +1,6 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FlatList, StyleSheet } from 'react-native';
+import { FlatList, StyleSheet, View } from 'react-native';
 
 import { spacing } from '../theme';
 import { matchesSearchQuery } from '../utils/text';
@@ -22,6 +22,8 @@ export interface OptionListProps<Value extends string> {
   isMultiple?: boolean;
   /** By default, only a long list has a search field. */
   isSearchable?: boolean;
+  /** Aligns the list with the content of a padded container, such as a dialog. */
+  isFlush?: boolean;
 }
 
 export function OptionList<Value extends string>({
@@ -30,6 +32,7 @@ export function OptionList<Value extends string>({
   onSelect,
   isMultiple = false,
   isSearchable,
+  isFlush = false,
 }: OptionListProps<Value>): ReactNode {
   const { t } = useTranslation();
   const [query, setQuery] = useState('');
@@ -38,7 +41,7 @@ export function OptionList<Value extends string>({
   );
 
   return (
-    <>
+    <View style={[styles.container, isFlush && styles.flush]}>
       {(isSearchable ?? options.length >= SEARCH_MIN_OPTION_COUNT) && (
         <SearchField
           label={t('search')}
@@ -72,11 +75,13 @@ export function OptionList<Value extends string>({
           );
         }}
       />
-    </>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
+  container: { flexShrink: 1 },
+  flush: { margin: -spacing.md },
   search: { marginHorizontal: spacing.md, marginTop: spacing.md },
   list: { flexGrow: 0, maxHeight: 400 },
   rows: { padding: spacing.sm },

@@ -13,6 +13,9 @@ import { useRefreshControl } from './useRefreshControl';
 /** True for the first screen of a tab, which has the app bar above it and no back button. */
 export const TabRootContext = createContext(false);
 
+/** Shown below the offline banner of every screen. */
+export const ScreenBannerContext = createContext<ReactNode>(null);
+
 interface ScreenProps extends Pick<
   PaneHeaderProps,
   'subtitle' | 'titleAccessory' | 'actions' | 'onBack'
@@ -49,6 +52,7 @@ export function Screen({
   const insets = useSafeAreaInsets();
   const navigation = use(NavigationContext);
   const isTabRoot = use(TabRootContext);
+  const banner = use(ScreenBannerContext);
   const refreshControl = useRefreshControl(onRefresh);
 
   const goBack = onBack ?? (isTabRoot ? undefined : () => navigation?.goBack());
@@ -79,6 +83,7 @@ export function Screen({
         </SurfaceContext>
       </View>
       <OfflineBanner />
+      {banner}
       <KeyboardAvoidingView behavior="padding" automaticOffset style={[styles.fill, sideInsets]}>
         <View style={styles.panes}>
           <View style={styles.fill}>

@@ -22,6 +22,8 @@ export interface TextFieldProps extends TextInputProps {
   label: string;
   isLabelHidden?: boolean;
   error?: string | null;
+  /** Shown below the field while it has no `error`. */
+  hint?: string;
   /** Shows a counter. Unlike `maxLength`, it counts code points and never truncates the text. */
   characterLimit?: number;
   icon?: IconName;
@@ -33,6 +35,7 @@ export function TextField({
   label,
   isLabelHidden = false,
   error,
+  hint,
   characterLimit,
   icon,
   trailing,
@@ -108,6 +111,7 @@ export function TextField({
         {trailing}
       </View>
       <InlineError message={error} />
+      {hint !== undefined && !error && <AppText variant="secondary">{hint}</AppText>}
     </View>
   );
 }

@@ -12,6 +12,7 @@ import { VerifyCodeScreen } from '../features/auth/screens/VerifyCodeScreen';
 import { useFirstRun } from '../features/onboarding/hooks/useFirstRun';
 import { FirstRunScreen } from '../features/onboarding/screens/FirstRunScreen';
 import { NewPasswordScreen } from '../features/profile/screens/NewPasswordScreen';
+import { ProfileScreen } from '../features/profile/screens/ProfileScreen';
 import { ProfileSetupScreen } from '../features/profile/screens/ProfileSetupScreen';
 import { WorkspacePickerScreen } from '../features/workspaces/screens/WorkspacePickerScreen';
 import { NavigationRoot } from './NavigationRoot';
@@ -19,6 +20,7 @@ import { NoAccessScreen } from './NoAccessScreen';
 import { PendingLinkHandler } from './PendingLinkHandler';
 import type { EntryParamList } from './routes';
 import { SignInLinkHandler } from './SignInLinkHandler';
+import { WorkspaceEffects } from './WorkspaceEffects';
 import { WorkspaceNavigator } from './WorkspaceNavigator';
 
 const Stack = createNativeStackNavigator<EntryParamList>();
@@ -61,11 +63,13 @@ function SignedInNavigator(): ReactNode {
   if (isResettingPassword) return <NewPasswordScreen />;
   return (
     <NavigationRoot key={workspace?.id} effects={<PendingLinkHandler />}>
+      {workspace && <WorkspaceEffects />}
       {workspace ? (
         <WorkspaceNavigator />
       ) : (
         <Stack.Navigator screenOptions={{ headerShown: false }}>
           <Stack.Screen name="WorkspacePicker" component={WorkspacePickerScreen} />
+          <Stack.Screen name="Profile" component={ProfileScreen} />
           <Stack.Screen name="NoAccess" component={NoAccessScreen} />
         </Stack.Navigator>
       )}

@@ -7,3 +7,13 @@ def seed_guests(context: SeedContext) -> None:
     project_ids = [value for name, value in context.project_ids_by_name.items() if "Café" in name]
     with backdate_requests(days=20):
         join_workspace(context.elena, context.workspace_id, Role.GUEST, *project_ids)
+    with backdate_requests(days=2):
+        context.maya.post(
+            "/invites",
+            {
+                "workspaceId": context.workspace_id,
+                "emails": ["sam@example.org"],
+                "role": Role.GUEST,
+                "projectIds": project_ids,
+            },
+        )

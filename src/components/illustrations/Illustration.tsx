@@ -1,39 +1,47 @@
 import type { ReactNode } from 'react';
-import Svg, { Circle, G } from 'react-native-svg';
+import Svg, { Circle, Ellipse, Path } from 'react-native-svg';
 
-import { useTheme } from '../../theme';
-import { FoxHead } from './FoxHead';
+import { applyOpacity, brandColors, useTheme } from '../../theme';
+import { scenes, type Shape } from './scenes';
+import { SittingFox } from './SittingFox';
 
-export type IllustrationName =
-  | 'welcome'
-  | 'projects'
-  | 'tasks'
-  | 'chat'
-  | 'docs'
-  | 'search'
-  | 'inbox'
-  | 'automations'
-  | 'fields'
-  | 'members'
-  | 'files'
-  | 'trash'
-  | 'offline'
-  | 'error';
+const ASPECT_RATIO = 4 / 3;
+
+export type IllustrationName = keyof typeof scenes;
 
 export function Illustration({
   name,
-  height = 148,
+  height,
 }: {
   name: IllustrationName;
-  height?: number;
+  height: number;
 }): ReactNode {
   const { colors } = useTheme();
+  const { expression, shapes } = scenes[name];
   return (
-    <Svg aria-hidden width={height} height={height} viewBox="0 0 108 108">
-      <Circle cx={54} cy={54} r={54} fill={colors.accentTint} />
-      <G transform="translate(22 22)">
-        <FoxHead expression={name === 'error' ? 'dizzy' : 'neutral'} />
-      </G>
+    <Svg aria-hidden width={height * ASPECT_RATIO} height={height} viewBox="0 0 240 180">
+      <Circle cx={120} cy={88} r={84} fill={applyOpacity(colors.accent, 0.1)} />
+      <Ellipse cx={120} cy={161} rx={108} ry={7} fill={colors.divider} />
+      <SittingFox expression={expression} />
+      {shapes.map((shape, index) => (
+        <SceneShape key={index} {...shape} />
+      ))}
     </Svg>
+  );
+}
+
+function SceneShape({ path, color, strokeWidth, transform }: Shape): ReactNode {
+  const { colors } = useTheme();
+  const palette = {
+    ...brandColors,
+    paper: colors.card,
+    line: applyOpacity(colors.textMuted, 0.35),
+    muted: colors.textMuted,
+  };
+  const paint = strokeWidth
+    ? { fill: 'none', stroke: palette[color], strokeWidth }
+    : { fill: palette[color], stroke: color === 'paper' ? palette.line : 'none', strokeWidth: 1.5 };
+  return (
+    <Path d={path} transform={transform} strokeLinecap="round" strokeLinejoin="round" {...paint} />
   );
 }

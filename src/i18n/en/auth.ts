@@ -40,5 +40,8 @@ export const auth = {
   },
   errors: {
     invalid_credentials: 'That e-mail and password don’t match.',
+    invalid_link: 'That link has expired or was already used. Ask for a new one.',
+    invalid_code: 'That code isn’t right. Check the newest e-mail.',
+    code_expired: 'That code no longer works. Send a new one.',
   },
 } as const;

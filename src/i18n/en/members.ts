@@ -18,7 +18,7 @@ export const members = {
   },
   roleChange: {
     action: 'Change role',
-    title: 'Role of {{name}}',
+    title: 'Change {{name}}’s role',
     accessWarning: 'They’ll be taken off tasks in projects they can no longer see.',
   },
   removal: {
@@ -33,13 +33,13 @@ export const members = {
   invite: {
     title: 'Invite people',
     emails: 'E-mail addresses',
-    emailsPlaceholder: 'One or several, separated by commas',
+    emailsPlaceholder: 'One or several, with spaces or commas',
     noEmails: 'Enter at least one e-mail address.',
     invalidEmail: '“{{email}}” isn’t an e-mail address.',
     tooManyEmails: 'Invite at most {{limit}} people at a time.',
-    alreadyMember: '{{email}} is already in this workspace.',
+    alreadyMember_one: '{{email}} is already in this workspace.',
+    alreadyMember_other: '{{count}} people are already in this workspace.',
     projects: 'Projects',
-    noProjectSelected: 'Choose at least one project for a guest.',
     noProjects: 'Create a project first: guests are invited to named projects.',
     submit_one: 'Send invite',
     submit_other: 'Send {{count}} invites',
@@ -54,5 +54,8 @@ export const members = {
     revokeTitle: 'Revoke this invite?',
     revokeMessage: '{{email}} won’t be able to join with it.',
   },
-  errors: {},
+  errors: {
+    member_not_found: 'That person is no longer in this workspace.',
+    guest_project_required: 'Choose at least one project for a guest.',
+  },
 } as const;

@@ -41,10 +41,16 @@ export const profile = {
     action: 'Delete account',
     title: 'Delete your account?',
     message:
-      'Your name, e-mail, photo and assignments are erased. Your messages and edits stay, as “Former member”. This can’t be undone.',
+      'Your name, e-mail, photo and assignments are erased, with any workspace that only you are in. Your messages and edits stay, as “Former member”. This can’t be undone.',
     confirmation: 'Type your e-mail to confirm',
+    blockedTitle: 'Your team still needs an owner',
     blocked: 'First transfer or delete the workspaces you own that have other members: {{names}}.',
     deleted: 'Your account has been deleted',
   },
-  errors: {},
+  errors: {
+    current_password_required: 'Enter your current password.',
+    current_password_incorrect: 'That isn’t your current password.',
+    owns_shared_workspace:
+      'First transfer or delete the workspaces you own that have other members.',
+  },
 } as const;

@@ -14,8 +14,6 @@ export const workspaces = {
     decline: 'Decline',
     declineTitle: 'Decline this invite?',
     declineMessage: 'You’ll need a new invite to join {{name}}.',
-    notFound:
-      'That invite isn’t open for {{email}}. It may be used, expired, or for another address.',
   },
   create: {
     title: 'New workspace',
@@ -61,5 +59,13 @@ export const workspaces = {
       'Every project, message, file and page in it is erased for everyone. This can’t be undone.',
     confirmation: 'Type the workspace’s name to confirm',
   },
-  errors: {},
+  errors: {
+    invalid_new_owner: 'Only a member or an admin can become the owner.',
+    owner_cannot_leave: 'Transfer ownership before you leave.',
+    invite_not_found: 'That invite was withdrawn. Ask for a new one.',
+    invite_for_other_email: 'That invite is for another e-mail address. Sign in with that one.',
+    invite_expired: 'That invite has expired. Ask for a new one.',
+    invite_accepted: 'That invite was already accepted.',
+    invite_declined: 'That invite was declined.',
+  },
 } as const;

@@ -4,7 +4,6 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { UserPatchSchema } from '../../../api/generated/schemas.gen';
-import { AppText } from '../../../components/AppText';
 import { Button } from '../../../components/Button';
 import { EntryScreen } from '../../../components/EntryScreen';
 import { FormTextField } from '../../../components/FormTextField';
@@ -50,10 +49,10 @@ export function ProfileSetupScreen(): ReactNode {
         control={control}
         name="newPassword"
         label={t('setup.password')}
+        hint={t('setup.passwordHint')}
         isOptional
         onSubmitEditing={() => submitForm()}
       />
-      <AppText variant="secondary">{t('setup.passwordHint')}</AppText>
       <SubmitButton
         label={t('setup.submit')}
         isLoading={mutation.isPending}

@@ -1,28 +1,30 @@
 import { useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { getInvite } from '../../../api/generated';
 import { usePendingLink } from '../../../contexts/LinkContext';
-import { useUser } from '../../../contexts/SessionContext';
 import { useToast } from '../../../contexts/ToastContext';
-import { useListQuery } from '../../../sync';
+import { useRefreshList } from '../../../sync';
 
-/** Consumes a pending invite link: refetches the invites, and says so when it is not among them. */
+/** Consumes a pending invite link: lists the invite, or says why it cannot be accepted. */
 export function useInviteLink(): void {
   const { t } = useTranslation('workspaces');
-  const { email } = useUser();
-  const { showToast } = useToast();
+  const { showToast, showErrorToast } = useToast();
   const { pendingLink, clearPendingLink } = usePendingLink();
-  const { refetch } = useListQuery('invites');
+  const refreshList = useRefreshList();
 
-  const showInvite = useEffectEvent(async (inviteId: string) => {
+  async function showInvite(inviteId: string) {
+    const { data: invite } = await getInvite({ path: { inviteId } });
+    if (invite.status === 'pending') await refreshList('invites');
+    else showToast({ message: t(`errors.invite_${invite.status}`) });
+  }
+
+  const consumeLink = useEffectEvent((inviteId: string) => {
     clearPendingLink();
-    const { data: invites, isSuccess } = await refetch();
-    if (isSuccess && !invites.some((invite) => invite.id === inviteId)) {
-      showToast({ message: t('invite.notFound', { email }) });
-    }
+    showInvite(inviteId).catch(showErrorToast);
   });
 
   useEffect(() => {
-    if (pendingLink?.type === 'invite') void showInvite(pendingLink.inviteId);
+    if (pendingLink?.type === 'invite') consumeLink(pendingLink.inviteId);
   }, [pendingLink]);
 }

@@ -1,0 +1,75 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { SectionList, StyleSheet, View } from 'react-native';
+
+import type { Invite, Member } from '../../../api/generated';
+import { Card } from '../../../components/Card';
+import { Divider } from '../../../components/Divider';
+import { EmptyView } from '../../../components/EmptyView';
+import { SectionLabel } from '../../../components/SectionLabel';
+import { useRefreshControl } from '../../../components/useRefreshControl';
+import { useRefreshList } from '../../../sync';
+import { spacing, useLayout } from '../../../theme';
+import { MemberRow } from './MemberRow';
+import { SentInviteRow } from './SentInviteRow';
+
+/** Each section looks like one card, but its rows are virtualized. */
+export function MemberSections({
+  members,
+  invites,
+}: {
+  members: Member[];
+  invites: Invite[];
+}): ReactNode {
+  const { t } = useTranslation('members');
+  const { gutter } = useLayout();
+  const refreshList = useRefreshList();
+  const refreshControl = useRefreshControl(() =>
+    Promise.all([refreshList('members'), refreshList('workspaceInvites')]),
+  );
+  const sections = [
+    { key: 'members', title: t('memberCount', { count: members.length }), data: members },
+    { key: 'invites', title: t('inviteCount', { count: invites.length }), data: invites },
+  ];
+
+  return (
+    <SectionList<Member | Invite, { title: string }>
+      sections={sections.filter(({ data }) => data.length > 0)}
+      keyExtractor={(item) => ('userId' in item ? item.userId : item.id)}
+      stickySectionHeadersEnabled={false}
+      keyboardShouldPersistTaps="handled"
+      initialNumToRender={20}
+      refreshControl={refreshControl}
+      contentContainerStyle={[styles.content, { paddingHorizontal: gutter }]}
+      renderSectionHeader={({ section }) => (
+        <Card style={[styles.segment, styles.openBottom]}>
+          <SectionLabel label={section.title} />
+        </Card>
+      )}
+      renderItem={({ item, index, section }) => (
+        <Card
+          style={[
+            styles.segment,
+            styles.openTop,
+            index < section.data.length - 1 && styles.openBottom,
+          ]}
+        >
+          <Divider />
+          {'userId' in item ? <MemberRow member={item} /> : <SentInviteRow invite={item} />}
+        </Card>
+      )}
+      renderSectionFooter={() => <View style={styles.sectionGap} />}
+      ListEmptyComponent={
+        <EmptyView illustration="search" title={t('noMatchesTitle')} hint={t('noMatchesHint')} />
+      }
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { flexGrow: 1 },
+  segment: { paddingVertical: 0 },
+  openTop: { borderTopWidth: 0, borderTopLeftRadius: 0, borderTopRightRadius: 0 },
+  openBottom: { borderBottomWidth: 0, borderBottomLeftRadius: 0, borderBottomRightRadius: 0 },
+  sectionGap: { height: spacing.lg },
+});

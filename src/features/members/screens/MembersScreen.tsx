@@ -1,0 +1,80 @@
+import type { StaticScreenProps } from '@react-navigation/native';
+import { sortBy } from 'es-toolkit';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { Role } from '../../../api/generated';
+import { Button } from '../../../components/Button';
+import { IconButton } from '../../../components/IconButton';
+import { QueryView } from '../../../components/QueryView';
+import { Screen } from '../../../components/Screen';
+import { SearchField } from '../../../components/SearchField';
+import { useWorkspace, useWorkspaceList } from '../../../contexts/WorkspaceContext';
+import { sizes, spacing, useLayout } from '../../../theme';
+import { matchesSearchQuery, normalizeSearchText } from '../../../utils/text';
+import { InviteDialog } from '../components/InviteDialog';
+import { MemberSections } from '../components/MemberSections';
+import { useWorkspaceInvitesQuery } from '../hooks/useWorkspaceInvitesQuery';
+
+const ROLE_ORDER: Role[] = ['owner', 'admin', 'member', 'guest'];
+
+export function MembersScreen({
+  route,
+}: StaticScreenProps<{ isInviting?: boolean } | undefined>): ReactNode {
+  const { t } = useTranslation('members');
+  const { isCompact, gutter } = useLayout();
+  const { canManageMembers } = useWorkspace().permissions;
+  const membersQuery = useWorkspaceList('members');
+  const invites = useWorkspaceInvitesQuery().data ?? [];
+  const [searchQuery, setSearchQuery] = useState('');
+  const [isInviting, setIsInviting] = useState(route.params?.isInviting ?? false);
+  const InviteButton = isCompact ? IconButton : Button;
+
+  return (
+    <Screen
+      title={t('title')}
+      maxWidth={sizes.listWidth}
+      actions={
+        canManageMembers && (
+          <InviteButton
+            icon="person-add-outline"
+            label={t('invite.title')}
+            onPress={() => setIsInviting(true)}
+          />
+        )
+      }
+    >
+      <SearchField
+        label={t('searchMembers')}
+        value={searchQuery}
+        onChangeText={setSearchQuery}
+        containerStyle={{
+          marginHorizontal: gutter,
+          marginTop: isCompact ? spacing.lg : 0,
+          marginBottom: spacing.lg,
+        }}
+      />
+      <QueryView query={membersQuery}>
+        {(members) => (
+          <MemberSections
+            members={sortBy(
+              members.filter(({ displayName, email }) =>
+                matchesSearchQuery(`${displayName} ${email ?? ''}`, searchQuery),
+              ),
+              [
+                ({ role }) => ROLE_ORDER.indexOf(role),
+                ({ displayName }) => normalizeSearchText(displayName),
+              ],
+            )}
+            invites={
+              canManageMembers
+                ? invites.filter(({ email }) => matchesSearchQuery(email, searchQuery))
+                : []
+            }
+          />
+        )}
+      </QueryView>
+      {isInviting && canManageMembers && <InviteDialog onClose={() => setIsInviting(false)} />}
+    </Screen>
+  );
+}
