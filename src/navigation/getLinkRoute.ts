@@ -10,6 +10,8 @@ export function getLinkRoute(target: WorkspaceLinkTarget, hasPanes: boolean): Li
   switch (target.type) {
     case 'workspace':
       return { tabName: 'HomeTab', name: 'Home' };
+    case 'notifications':
+      return { tabName: 'HomeTab', name: 'Notifications' };
     case 'project':
       return { tabName: 'ProjectsTab', name: 'Project', params: { projectId: target.projectId } };
     case 'task': {

@@ -33,7 +33,7 @@ export type WorkspaceParamList = {
   Search: undefined;
   Notifications: undefined;
   NotificationSettings: undefined;
-  Members: { isInviting?: boolean } | undefined;
+  Members: { isInviting?: boolean; searchQuery?: string } | undefined;
   WorkspaceSettings: undefined;
   Profile: undefined;
   NoAccess: undefined;

@@ -1,5 +1,6 @@
 export type WorkspaceLinkTarget = { workspaceId: string } & (
   | { type: 'workspace' }
+  | { type: 'notifications' }
   | { type: 'project'; projectId: string }
   | { type: 'task'; projectId: string; taskId: string }
   | { type: 'conversation'; conversationId: string; messageId?: string; parentId?: string }
@@ -15,6 +16,7 @@ const PATH_TEMPLATES: Record<LinkTarget['type'], string> = {
   signIn: 'sign-in',
   invite: 'invites/:inviteId',
   workspace: 'workspaces/:workspaceId',
+  notifications: 'workspaces/:workspaceId/notifications',
   project: 'workspaces/:workspaceId/projects/:projectId',
   task: 'workspaces/:workspaceId/projects/:projectId/tasks/:taskId',
   conversation: 'workspaces/:workspaceId/conversations/:conversationId',

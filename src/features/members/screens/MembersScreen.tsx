@@ -18,15 +18,17 @@ import { useWorkspaceInvitesQuery } from '../hooks/useWorkspaceInvitesQuery';
 
 const ROLE_ORDER: Role[] = ['owner', 'admin', 'member', 'guest'];
 
-export function MembersScreen({
-  route,
-}: StaticScreenProps<{ isInviting?: boolean } | undefined>): ReactNode {
+type MembersScreenProps = StaticScreenProps<
+  { isInviting?: boolean; searchQuery?: string } | undefined
+>;
+
+export function MembersScreen({ route }: MembersScreenProps): ReactNode {
   const { t } = useTranslation('members');
   const { isCompact, gutter } = useLayout();
   const { canManageMembers } = useWorkspace().permissions;
   const membersQuery = useWorkspaceList('members');
   const invites = useWorkspaceInvitesQuery().data ?? [];
-  const [searchQuery, setSearchQuery] = useState('');
+  const [searchQuery, setSearchQuery] = useState(route.params?.searchQuery ?? '');
   const [isInviting, setIsInviting] = useState(route.params?.isInviting ?? false);
   const InviteButton = isCompact ? IconButton : Button;
 
