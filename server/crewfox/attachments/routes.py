@@ -1,17 +1,16 @@
-from pathlib import Path
 from uuid import UUID
 
-from flask import Blueprint, Response, send_file
+from flask import Blueprint, Response
 
 from crewfox.api import operation
 from crewfox.attachments.avatars import set_avatar
+from crewfox.attachments.downloads import stream_file
 from crewfox.attachments.permissions import load_readable_attachment
 from crewfox.attachments.schemas import AvatarUpdate
 from crewfox.attachments.storage import get_file_path, get_thumbnail_path
 from crewfox.auth.schemas import UserSchema
 from crewfox.auth.tokens import load_current_user
 from crewfox.caller import get_current_user_id
-from crewfox.errors import NotFoundError
 
 blueprint = Blueprint("attachments", __name__)
 
@@ -22,7 +21,7 @@ def download_attachment(attachment_id: UUID) -> Response:
     """Return an attachment's content."""
     attachment = load_readable_attachment(get_current_user_id(), attachment_id)
     file = attachment.file
-    return _stream_file(get_file_path(file), attachment.name, file.mime_type)
+    return stream_file(get_file_path(file), attachment.name, file.mime_type)
 
 
 @blueprint.get("/uploads/<uuid:attachment_id>/thumbnail")
@@ -30,7 +29,7 @@ def download_attachment(attachment_id: UUID) -> Response:
 def download_thumbnail(attachment_id: UUID) -> Response:
     """Return an image attachment as an upright WebP of at most 1280 pixels a side."""
     attachment = load_readable_attachment(get_current_user_id(), attachment_id)
-    return _stream_file(get_thumbnail_path(attachment.file), "thumbnail.webp", "image/webp")
+    return stream_file(get_thumbnail_path(attachment.file), "thumbnail.webp", "image/webp")
 
 
 @blueprint.put("/me/avatar")
@@ -49,16 +48,3 @@ def delete_avatar() -> UserSchema:
     user = load_current_user()
     set_avatar(user, None)
     return UserSchema.model_validate(user)
-
-
-def _stream_file(path: Path, name: str, mime_type: str) -> Response:
-    try:
-        response = send_file(path, mime_type, as_attachment=True, download_name=name)
-    except FileNotFoundError as error:
-        raise NotFoundError(f"The upload directory has no content for {name!r}.") from error
-    # An uploaded HTML or SVG file must never run as a document of this origin.
-    response.headers["X-Content-Type-Options"] = "nosniff"
-    response.headers["Content-Security-Policy"] = "default-src 'none'; sandbox"
-    # Each use of a cached response is revalidated, which repeats the access check.
-    response.headers["Cache-Control"] = "private, no-cache"
-    return response
