@@ -1,8 +1,10 @@
 import type { ReactNode } from 'react';
 
 import type { DatePickerProps } from '../../src/device/DeviceServices';
+import { fontFamilies, radius, spacing, typography, useTheme } from '../../src/theme';
 
 export function BrowserDatePicker({ value, onChange }: DatePickerProps): ReactNode {
+  const { colors, isDark } = useTheme();
   return (
     <input
       type="date"
@@ -14,6 +16,16 @@ export function BrowserDatePicker({ value, onChange }: DatePickerProps): ReactNo
       required
       defaultValue={value ?? ''}
       onChange={({ target }) => target.validity.valid && onChange(target.value)}
+      style={{
+        padding: spacing.md,
+        border: `1px solid ${colors.border}`,
+        borderRadius: radius.control,
+        background: colors.background,
+        color: colors.text,
+        colorScheme: isDark ? 'dark' : 'light',
+        fontFamily: fontFamilies.regular,
+        fontSize: typography.body.fontSize,
+      }}
     />
   );
 }

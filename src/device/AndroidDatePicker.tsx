@@ -1,7 +1,8 @@
 import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
-import { formatISO, parseISO } from 'date-fns';
+import { parseISO } from 'date-fns';
 import { useEffect, useEffectEvent } from 'react';
 
+import { formatCalendarDate } from '../utils/dates';
 import type { DatePickerProps } from './DeviceServices';
 
 /**
@@ -9,9 +10,7 @@ import type { DatePickerProps } from './DeviceServices';
  * the dialog and resets the selection whenever the identity of a callback changes.
  */
 export function AndroidDatePicker({ value, onChange, onDismiss }: DatePickerProps): null {
-  const handleValueChange = useEffectEvent((date: Date) =>
-    onChange(formatISO(date, { representation: 'date' })),
-  );
+  const handleValueChange = useEffectEvent((date: Date) => onChange(formatCalendarDate(date)));
   const handleDismiss = useEffectEvent(onDismiss);
   const getInitialDate = useEffectEvent(() => (value ? parseISO(value) : new Date()));
 

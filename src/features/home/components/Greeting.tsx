@@ -1,0 +1,31 @@
+import { format } from 'date-fns';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { AppText } from '../../../components/AppText';
+import { useUser } from '../../../contexts/SessionContext';
+import { useCurrentHour } from '../hooks/useCurrentHour';
+
+const AFTERNOON_START_HOUR = 12;
+const EVENING_START_HOUR = 18;
+
+function getDayPeriod(hour: number) {
+  if (hour < AFTERNOON_START_HOUR) return 'morning';
+  return hour < EVENING_START_HOUR ? 'afternoon' : 'evening';
+}
+
+export function Greeting(): ReactNode {
+  const { t } = useTranslation('home');
+  const now = useCurrentHour();
+  const [name] = useUser().displayName.split(' ');
+
+  return (
+    <View>
+      <AppText color="textMuted">{format(now, 'EEEE d MMMM')}</AppText>
+      <AppText role="heading" variant="title" numberOfLines={2}>
+        {t(`greeting.${getDayPeriod(now.getHours())}`, { name })}
+      </AppText>
+    </View>
+  );
+}

@@ -1,0 +1,58 @@
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback, useState, type ReactNode } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
+
+import { QueryView } from '../../../components/QueryView';
+import { Screen } from '../../../components/Screen';
+import { Skeleton } from '../../../components/Skeleton';
+import { useRefreshControl } from '../../../components/useRefreshControl';
+import { useWorkspaceList } from '../../../contexts/WorkspaceContext';
+import { useRefreshList } from '../../../sync';
+import { useLayout } from '../../../theme';
+import { NewProjectDialog } from '../../projects/components/NewProjectDialog';
+import { CreateButton, type CreateDialogName } from '../components/CreateButton';
+import { Dashboard } from '../components/Dashboard';
+import { HomeEmptyView } from '../components/HomeEmptyView';
+import { NewTaskDialog } from '../components/NewTaskDialog';
+import { useActiveProjects } from '../hooks/useActiveProjects';
+
+const DISPLAYED_LISTS = ['projects', 'myTasks', 'conversations'] as const;
+
+export function HomeScreen(): ReactNode {
+  const { gutter } = useLayout();
+  const projectsQuery = useWorkspaceList('projects');
+  const projects = useActiveProjects();
+  const refreshList = useRefreshList();
+  const refreshControl = useRefreshControl(() => Promise.all(DISPLAYED_LISTS.map(refreshList)));
+  const [dialogName, setDialogName] = useState<CreateDialogName | null>(null);
+  const closeDialog = () => setDialogName(null);
+
+  // A task change sends no `list.changed`, so the progress figures refresh on focus.
+  useFocusEffect(useCallback(() => void refreshList('projects'), [refreshList]));
+
+  return (
+    <Screen>
+      <ScrollView
+        refreshControl={refreshControl}
+        contentContainerStyle={[styles.content, { padding: gutter }]}
+      >
+        <QueryView query={projectsQuery} skeleton={<Skeleton variant="cards" />}>
+          {() =>
+            projects.length > 0 ? (
+              <Dashboard projects={projects} />
+            ) : (
+              <HomeEmptyView onCreateProject={() => setDialogName('project')} />
+            )
+          }
+        </QueryView>
+      </ScrollView>
+      {projects.length > 0 && <CreateButton onOpenDialog={setDialogName} />}
+      {dialogName === 'task' && <NewTaskDialog onClose={closeDialog} />}
+      {dialogName === 'project' && <NewProjectDialog onClose={closeDialog} />}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { flexGrow: 1 },
+});

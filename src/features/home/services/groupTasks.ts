@@ -1,0 +1,37 @@
+import { groupBy, sortBy } from 'es-toolkit';
+
+import type { LocalTask } from '../../../sync';
+import { getDayOffset } from '../../../utils/dates';
+
+const DUE_SOON_DAY_COUNT = 7;
+
+const GROUP_NAMES = ['overdue', 'dueSoon', 'later', 'undated'] as const;
+const PRIORITY_RANKS = { high: 0, medium: 1, low: 2, none: 3 };
+
+export type TaskGroupName = (typeof GROUP_NAMES)[number];
+
+export interface TaskGroup {
+  name: TaskGroupName;
+  tasks: LocalTask[];
+}
+
+function getGroupName({ dueDate }: LocalTask, now: Date): TaskGroupName {
+  if (dueDate === null) return 'undated';
+  const dayOffset = getDayOffset(dueDate, now);
+  if (dayOffset < 0) return 'overdue';
+  return dayOffset <= DUE_SOON_DAY_COUNT ? 'dueSoon' : 'later';
+}
+
+/** Returns the non-empty groups, most urgent first, each sorted by due date and then priority. */
+export function groupTasks(tasks: LocalTask[], now: Date): TaskGroup[] {
+  const sortedTasks = sortBy(tasks, [
+    (task) => task.dueDate ?? '',
+    (task) => PRIORITY_RANKS[task.priority],
+    'createdAt',
+  ]);
+  const tasksByGroup = groupBy(sortedTasks, (task) => getGroupName(task, now));
+  return GROUP_NAMES.filter((name) => name in tasksByGroup).map((name) => ({
+    name,
+    tasks: tasksByGroup[name],
+  }));
+}
