@@ -5,6 +5,7 @@ event loop unless it is first imported after gevent has patched the worker.
 """
 
 import gc
+import logging
 import os
 import time
 from threading import Thread
@@ -21,12 +22,19 @@ worker_connections = 10_000
 keepalive = 75
 # Its default path is shared by all instances of one system user, and nothing here uses it.
 control_socket_disable = True
+accesslog = "-"
+# The path without its query string, which can hold a sign-in token or search text.
+access_log_format = "%(t)s %({remote_addr}e)s %(m)s %(U)s %(s)s %(B)s %(M)sms"
 
 
 def post_worker_init(worker: Any) -> None:
     from crewfox.jobs import start_scheduler
     from crewfox.realtime.connections import connection_registry
     from crewfox.realtime.listener import start_listener
+
+    logging.basicConfig(format="[%(asctime)s] [%(process)d] [%(levelname)s] %(name)s: %(message)s")
+    # It warns each second in which the mail job is still running.
+    logging.getLogger("apscheduler.scheduler").setLevel(logging.ERROR)
 
     start_listener(worker.wsgi)
     scheduler = start_scheduler(worker.wsgi)

@@ -62,8 +62,8 @@ def run_live_server(settings, worker_count=2, **popen_options):
             [
                 sys.executable,
                 "-m",
-                "gunicorn",
-                "--config=python:crewfox.gunicorn_config",
+                "crewfox",
+                "serve",
                 f"--bind=fd://{descriptor}",
                 f"--workers={worker_count}",
             ],

@@ -1,0 +1,3 @@
+from crewfox.cli import cli
+
+cli()
