@@ -50,5 +50,10 @@ def build_search_column(*column_names: str) -> MappedColumn[str]:
 def build_search_index() -> Index:
     """Return the trigram index of a table's `search_text` column."""
     return Index(
-        None, "search_text", postgresql_using="gin", postgresql_ops={"search_text": "gin_trgm_ops"}
+        None,
+        "search_text",
+        postgresql_using="gin",
+        postgresql_ops={"search_text": "gin_trgm_ops"},
+        # In kB. Each search scans the pending list, and the write that fills it must merge it.
+        postgresql_with={"gin_pending_list_limit": 256},
     )

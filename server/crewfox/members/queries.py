@@ -1,16 +1,15 @@
-from sqlalchemy import ColumnElement, case, func, select
+from sqlalchemy import func, select
 
 from crewfox.auth.models import User
 from crewfox.extensions import db
 from crewfox.members.schemas import MemberSchema
+from crewfox.members.visibility import build_visibility_condition, build_visible_email
 from crewfox.projects.models import Project
 from crewfox.tasks.models import Task
-from crewfox.workspaces.models import Membership, Role
+from crewfox.workspaces.models import Membership
 
 
-def list_members(viewer: Membership, *conditions: ColumnElement[bool]) -> list[MemberSchema]:
-    """Return the members who match `conditions` and are visible to `viewer`."""
-    own_email = case((User.id == viewer.user_id, User.email)).label("email")
+def list_members(viewer: Membership) -> list[MemberSchema]:
     rows = db.session.execute(
         select(
             Membership.user_id,
@@ -18,10 +17,10 @@ def list_members(viewer: Membership, *conditions: ColumnElement[bool]) -> list[M
             Membership.joined_at,
             User.display_name,
             User.avatar_url,
-            own_email if viewer.role is Role.GUEST else User.email,
+            build_visible_email(viewer).label("email"),
         )
         .join(User)
-        .where(Membership.workspace_id == viewer.workspace_id, *conditions)
+        .where(build_visibility_condition(viewer))
         .order_by(User.search_text, User.id)
     )
     return [MemberSchema(**row) for row in rows.mappings()]

@@ -4,6 +4,7 @@ from crewfox.auth.models import User
 from crewfox.invites.models import Invite
 from crewfox.mail.models import QueuedMail
 from crewfox.workspaces.models import Workspace
+from tests.support.content import create_content
 from tests.support.database import count_rows
 from tests.support.factories import create_user
 
@@ -52,3 +53,13 @@ def test_owner_of_shared_workspace_cannot_delete_account(create_client, owner):
     response = create_client(owner).delete("/me")
 
     assert (response.status_code, response.json["code"]) == (409, "owns_shared_workspace")
+
+
+def test_deletion_keeps_message_without_sender(
+    create_client, connect_socket, workspace, owner, member
+):
+    paths = create_content(workspace, member, connect_socket(member), "Hello")
+
+    create_client(member).delete("/me")
+
+    assert create_client(owner).get(paths["message"]).json["senderId"] is None

@@ -1,5 +1,8 @@
 import pytest
 
+from crewfox.models import Base
+from tests.support.content import create_content
+from tests.support.database import count_rows
 from tests.support.factories import create_user
 
 
@@ -42,3 +45,13 @@ def test_deletion_notifies_members(create_client, connect_socket, workspace, own
     create_client(owner).delete(f"/workspaces/{workspace.id}")
 
     assert "workspaces" in socket.receive_changed_lists()
+
+
+def test_deletion_removes_all_content(create_client, connect_socket, workspace, owner, member):
+    create_content(workspace, member, connect_socket(member), "Hello")
+
+    create_client(owner).delete(f"/workspaces/{workspace.id}")
+
+    table_names = {name for name, table in Base.metadata.tables.items() if count_rows(table)}
+    # A job deletes the stored files that no attachment references.
+    assert table_names == {"users", "session_tokens", "stored_files"}

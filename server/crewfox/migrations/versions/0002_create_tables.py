@@ -370,6 +370,7 @@ def upgrade() -> None:
         unique=False,
         postgresql_using="gin",
         postgresql_ops={"search_text": "gin_trgm_ops"},
+        postgresql_with={"gin_pending_list_limit": 256},
     )
     op.create_index(
         op.f("ix_doc_pages_space_id_revision"), "doc_pages", ["space_id", "revision"], unique=False
@@ -580,6 +581,7 @@ def upgrade() -> None:
         unique=False,
         postgresql_using="gin",
         postgresql_ops={"search_text": "gin_trgm_ops"},
+        postgresql_with={"gin_pending_list_limit": 256},
     )
     op.create_index(
         op.f("ix_messages_sender_id_conversation_id"),
@@ -682,6 +684,7 @@ def upgrade() -> None:
         unique=False,
         postgresql_using="gin",
         postgresql_ops={"search_text": "gin_trgm_ops"},
+        postgresql_with={"gin_pending_list_limit": 256},
     )
     op.create_index(op.f("ix_tasks_status_id_order"), "tasks", ["status_id", "order"], unique=False)
     op.create_table(
@@ -775,6 +778,7 @@ def upgrade() -> None:
         unique=False,
         postgresql_using="gin",
         postgresql_ops={"search_text": "gin_trgm_ops"},
+        postgresql_with={"gin_pending_list_limit": 256},
     )
     op.create_index(op.f("ix_attachments_task_id"), "attachments", ["task_id"], unique=False)
     op.create_index(
@@ -916,6 +920,7 @@ def downgrade() -> None:
         table_name="attachments",
         postgresql_using="gin",
         postgresql_ops={"search_text": "gin_trgm_ops"},
+        postgresql_with={"gin_pending_list_limit": 256},
     )
     op.drop_index(op.f("ix_attachments_page_id"), table_name="attachments")
     op.drop_index(op.f("ix_attachments_message_id"), table_name="attachments")
@@ -931,6 +936,7 @@ def downgrade() -> None:
         table_name="tasks",
         postgresql_using="gin",
         postgresql_ops={"search_text": "gin_trgm_ops"},
+        postgresql_with={"gin_pending_list_limit": 256},
     )
     op.drop_index(op.f("ix_tasks_project_id_revision"), table_name="tasks")
     op.drop_index(
@@ -954,6 +960,7 @@ def downgrade() -> None:
         table_name="messages",
         postgresql_using="gin",
         postgresql_ops={"search_text": "gin_trgm_ops"},
+        postgresql_with={"gin_pending_list_limit": 256},
     )
     op.drop_index(
         op.f("ix_messages_parent_id_sequence"),
@@ -986,6 +993,7 @@ def downgrade() -> None:
         table_name="doc_pages",
         postgresql_using="gin",
         postgresql_ops={"search_text": "gin_trgm_ops"},
+        postgresql_with={"gin_pending_list_limit": 256},
     )
     op.drop_index(op.f("ix_doc_pages_parent_id"), table_name="doc_pages")
     op.drop_index(

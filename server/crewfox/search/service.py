@@ -1,0 +1,28 @@
+from crewfox.extensions import db
+from crewfox.search.matching import parse_terms
+from crewfox.search.schemas import SearchQuery, SearchResult, SearchResultList, SearchResultType
+from crewfox.search.statements import STATEMENT_BUILDERS
+from crewfox.workspaces.models import Membership
+
+RESULTS_PER_TYPE = 5
+RESULTS_PER_PAGE = 30
+
+
+def search_workspace(viewer: Membership, query: SearchQuery) -> SearchResultList:
+    """Return one page of `query.type`, or without it the first matches of every type."""
+    results = SearchResultList(items=[], truncated_types=[], next_cursor=None)
+    terms = parse_terms(query.query)
+    if not terms:
+        return results
+
+    limit = RESULTS_PER_PAGE if query.type else RESULTS_PER_TYPE
+    for result_type in [query.type] if query.type else SearchResultType:
+        statement = STATEMENT_BUILDERS[result_type](viewer, terms)
+        rows = db.session.execute(statement.offset(query.cursor).limit(limit + 1)).mappings().all()
+        results.items += [SearchResult(type=result_type, **row) for row in rows[:limit]]
+        if len(rows) > limit:
+            results.truncated_types.append(result_type)
+
+    if query.type in results.truncated_types:
+        results.next_cursor = query.cursor + limit
+    return results
