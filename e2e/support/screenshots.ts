@@ -37,7 +37,7 @@ export const test = baseTest.extend<object, { maya: TestUser }>({
 export async function captureScreenshots(
   page: Page,
   name: string,
-  sizes: DeviceSize[] = SELECTED_SIZES,
+  sizes: readonly DeviceSize[] = SELECTED_SIZES,
 ): Promise<void> {
   const initialViewport = page.viewportSize() ?? VIEWPORTS.tablet;
   for (const size of sizes.filter((candidate) => SELECTED_SIZES.includes(candidate))) {
