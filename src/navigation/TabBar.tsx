@@ -4,6 +4,7 @@ import { takeRightWhile } from 'es-toolkit';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useUnreadTotal } from '../features/conversations/hooks/useUnreadTotal';
 import { sizes, spacing, useTheme } from '../theme';
 import type { TabName, WorkspaceRouteName } from './routes';
 import { TabButton } from './TabButton';
@@ -29,7 +30,7 @@ export function TabBar({
 }: BottomTabBarProps & { tabs: TabDefinition[] }): ReactNode {
   const { colors } = useTheme();
   const { tabBar } = useNavigationBars(getFocusedRouteName(state));
-  const unreadCount = 0;
+  const unreadCount = useUnreadTotal();
   if (!tabBar) return null;
 
   const selectedRoute = state.routes[state.index];

@@ -1,0 +1,94 @@
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import type { ConversationKind } from '../../../../api/generated';
+import { AppText } from '../../../../components/AppText';
+import { PaneHeader } from '../../../../components/PaneHeader';
+import { QueryView } from '../../../../components/QueryView';
+import { SearchField } from '../../../../components/SearchField';
+import { useWorkspace, useWorkspaceList } from '../../../../contexts/WorkspaceContext';
+import { spacing, useLayout } from '../../../../theme';
+import { matchesSearchQuery } from '../../../../utils/text';
+import { NewProjectDialog } from '../../../projects/components/NewProjectDialog';
+import { useConversationTitleLookup } from '../../hooks/useConversationTitle';
+import { buildConversationSections } from '../../services/conversationSections';
+import { NewChannelDialog } from '../dialogs/NewChannelDialog';
+import { NewDirectConversationDialog } from '../dialogs/NewDirectConversationDialog';
+import { ConversationSectionList } from './ConversationSectionList';
+
+const FILTER_MIN_CONVERSATION_COUNT = 20;
+
+interface ConversationListPaneProps {
+  selectedId?: string;
+  onSelect: (conversationId: string) => void;
+  onBack?: () => void;
+}
+
+export function ConversationListPane({
+  selectedId,
+  onSelect,
+  onBack,
+}: ConversationListPaneProps): ReactNode {
+  const { t } = useTranslation('conversations');
+  const { gutter } = useLayout();
+  const { canUseChannels } = useWorkspace().permissions;
+  const getTitle = useConversationTitleLookup();
+  const query = useWorkspaceList('conversations');
+  const [filterText, setFilterText] = useState('');
+  const [dialogKind, setDialogKind] = useState<ConversationKind | null>(null);
+  const closeDialog = () => setDialogKind(null);
+
+  const conversations = query.data ?? [];
+  const isFiltered = filterText !== '';
+  const matches = isFiltered
+    ? conversations.filter((item) => matchesSearchQuery(getTitle(item), filterText))
+    : conversations;
+  const sections = buildConversationSections(matches, canUseChannels).filter(
+    (section) => !isFiltered || section.data.length > 0,
+  );
+
+  return (
+    <>
+      <PaneHeader
+        title={t('title')}
+        titleVariant="title"
+        onBack={onBack}
+        style={[styles.header, { paddingLeft: gutter }]}
+      />
+      {(isFiltered || conversations.length >= FILTER_MIN_CONVERSATION_COUNT) && (
+        <SearchField
+          label={t('filter')}
+          value={filterText}
+          onChangeText={setFilterText}
+          containerStyle={{ marginHorizontal: gutter }}
+        />
+      )}
+      {sections.length === 0 && (
+        <AppText color="textMuted" align="center" style={styles.noMatches}>
+          {t('noMatches', { query: filterText })}
+        </AppText>
+      )}
+      <QueryView query={query}>
+        {() => (
+          <ConversationSectionList
+            sections={sections}
+            selectedId={selectedId}
+            onSelect={onSelect}
+            onCreate={setDialogKind}
+          />
+        )}
+      </QueryView>
+      {dialogKind === 'channel' && <NewChannelDialog onCreated={onSelect} onClose={closeDialog} />}
+      {dialogKind === 'project' && <NewProjectDialog onClose={closeDialog} />}
+      {dialogKind === 'direct' && (
+        <NewDirectConversationDialog onOpened={onSelect} onClose={closeDialog} />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { minHeight: 52, paddingTop: spacing.md, borderBottomWidth: 0 },
+  noMatches: { padding: spacing.xl },
+});
