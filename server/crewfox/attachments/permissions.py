@@ -6,6 +6,7 @@ from crewfox.attachments.models import Attachment
 from crewfox.docs.permissions import load_page
 from crewfox.errors import ForbiddenError, NotFoundError
 from crewfox.extensions import db
+from crewfox.messages.permissions import load_readable_message
 from crewfox.projects.permissions import load_readable_project, select_project_id
 from crewfox.tasks.models import Task
 from crewfox.workspaces.models import Membership
@@ -17,7 +18,9 @@ def load_readable_attachment(user_id: UUID, attachment_id: UUID) -> Attachment:
     if attachment is None:
         raise NotFoundError(f"Attachment {attachment_id} does not exist.")
 
-    if attachment.task_id:
+    if attachment.message_id:
+        load_readable_message(user_id, attachment.message_id)
+    elif attachment.task_id:
         load_readable_project(select_project_id(Task, attachment.task_id), user_id)
     elif attachment.page_id:
         load_page(attachment.page_id, user_id, include_deleted=True)

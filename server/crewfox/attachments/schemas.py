@@ -46,6 +46,21 @@ class AttachmentSchema(Schema):
         )
 
 
+class ConversationFileSchema(AttachmentSchema):
+    message_id: UUID
+    parent_id: UUID | None = Field(description="The root of the message's thread, for a reply.")
+
+
+class ConversationFileList(Schema):
+    items: list[ConversationFileSchema]
+    next_cursor: str | None
+
+
+class ConversationFileQuery(Schema):
+    # The message's sequence and the attachment's position.
+    cursor: Annotated[str, Field(pattern=r"^[0-9]{1,9}-[0-9]{1,9}$")] | None = None
+
+
 class UploadCreate(Schema):
     file: Annotated[InstanceOf[FileStorage], WithJsonSchema({"type": "string", "format": "binary"})]
     name: Text | None = Field(None, description="The display name; defaults to the file's name.")

@@ -1,6 +1,7 @@
 import pytest
 
 from tests.attachments.factories import list_stored_paths
+from tests.conversations.factories import create_channel
 from tests.projects.factories import create_project, create_task
 
 
@@ -23,3 +24,8 @@ def project(workspace, member):
 @pytest.fixture
 def task(project):
     return create_task(project)
+
+
+@pytest.fixture
+def private_channel(workspace, member, admin):
+    return create_channel(workspace, member, [admin], is_private=True)

@@ -3,6 +3,7 @@ from io import BytesIO
 from PIL import Image
 
 from crewfox.config import get_settings
+from tests.conversations.factories import create_message
 
 
 def post_upload(client, name="Plan.pdf", content=b"content", **parts):
@@ -23,6 +24,11 @@ def upload_image(client, size=(40, 20)):
 def attach_to_task(client, task, *uploads):
     handles = [upload["handle"] for upload in uploads]
     return client.patch(f"/tasks/{task.id}", {"addedAttachmentHandles": handles})
+
+
+def attach_to_message(conversation, sender, *uploads):
+    handles = [upload["handle"] for upload in uploads]
+    return create_message(conversation, sender, attachment_handles=handles)
 
 
 def encode_image(image, image_format, **options):

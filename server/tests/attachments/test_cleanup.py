@@ -4,7 +4,13 @@ import pytest
 
 from crewfox.attachments.models import Attachment
 from crewfox.attachments.uploads import delete_expired_uploads, delete_unreferenced_files
-from tests.attachments.factories import attach_to_task, list_stored_paths, upload_file, upload_image
+from tests.attachments.factories import (
+    attach_to_message,
+    attach_to_task,
+    list_stored_paths,
+    upload_file,
+    upload_image,
+)
 from tests.projects.factories import create_task
 from tests.support.database import count_rows, run_job
 
@@ -85,3 +91,21 @@ def test_attached_upload_does_not_expire(advance_time):
     run_job(delete_expired_uploads)
 
     assert count_rows(Attachment) == 1
+
+
+def test_file_is_deleted_with_message(client, private_channel, member):
+    message = attach_to_message(private_channel, member, upload_file(client))
+    client.delete(f"/messages/{message.id}")
+
+    run_job(delete_unreferenced_files)
+
+    assert list_stored_paths() == []
+
+
+def test_file_is_deleted_with_channel(client, private_channel, member):
+    attach_to_message(private_channel, member, upload_file(client))
+    client.delete(f"/conversations/{private_channel.id}")
+
+    run_job(delete_unreferenced_files)
+
+    assert list_stored_paths() == []

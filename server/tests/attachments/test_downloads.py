@@ -2,7 +2,8 @@ from uuid import uuid4
 
 from werkzeug.http import parse_options_header
 
-from tests.attachments.factories import attach_to_task, upload_file
+from tests.attachments.factories import attach_to_message, attach_to_task, upload_file, upload_image
+from tests.docs.factories import build_content_json, create_space
 from tests.support.factories import create_member
 
 
@@ -61,3 +62,23 @@ def test_uploader_loses_access_with_project(create_client, client, workspace, pr
     client.delete(f"/projects/{project.id}/members/{uploader.id}")
 
     assert uploader_client.get(upload["url"]).status_code == 403
+
+
+def test_only_listed_users_download_file_of_private_channel(
+    client, create_client, private_channel, owner, admin, member
+):
+    upload = upload_file(client)
+    attach_to_message(private_channel, member, upload)
+
+    assert create_client(admin).get(upload["url"]).status_code == 200
+    assert create_client(owner).get(upload["url"]).status_code == 403
+
+
+def test_only_doc_readers_download_image_of_page(client, create_client, workspace, admin, guest):
+    image = upload_image(client)
+    content_json = build_content_json({"type": "image", "attrs": {"src": image["url"]}})
+    page = {"spaceId": create_space(workspace).id, "title": "Logo", "contentJson": content_json}
+    client.post("/docs", page)
+
+    assert create_client(admin).get(image["url"]).status_code == 200
+    assert create_client(guest).get(image["url"]).status_code == 403

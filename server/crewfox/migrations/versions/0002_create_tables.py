@@ -746,6 +746,12 @@ def upgrade() -> None:
             ["file_id"], ["stored_files.id"], name=op.f("fk_attachments_file_id")
         ),
         sa.ForeignKeyConstraint(
+            ["message_id"],
+            ["messages.id"],
+            name=op.f("fk_attachments_message_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
             ["page_id"], ["doc_pages.id"], name=op.f("fk_attachments_page_id"), ondelete="CASCADE"
         ),
         sa.ForeignKeyConstraint(

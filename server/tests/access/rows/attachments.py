@@ -37,3 +37,8 @@ def update_avatar(scenario):
 @allow_operation(SIGNED_IN)
 def delete_avatar(scenario):
     return scenario.client.delete("/me/avatar")
+
+
+@allow_operation(PROJECT_READERS)
+def list_conversation_files(scenario):
+    return scenario.client.get(f"/conversations/{scenario.project['conversationId']}/files")

@@ -18,7 +18,7 @@ function getDayPeriod(hour: number) {
 export function Greeting(): ReactNode {
   const { t } = useTranslation('home');
   const now = useCurrentHour();
-  const [name] = useUser().displayName.split(' ');
+  const [name = ''] = useUser().displayName.split(' ');
 
   return (
     <View>
