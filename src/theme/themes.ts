@@ -17,7 +17,7 @@ const TINT_OPACITY = 0.15;
 
 function createTones(
   colors: Colors,
-  extraColors: { purple: string; pink: string },
+  extraColors: { orange: string; purple: string; pink: string },
 ): Theme['tones'] {
   const toneColors = {
     gray: colors.textMuted,
@@ -25,7 +25,6 @@ function createTones(
     yellow: colors.warning,
     green: colors.success,
     red: colors.danger,
-    orange: colors.accentText,
     ...extraColors,
   };
   return mapValues(toneColors, (color) => ({ color, tint: applyOpacity(color, TINT_OPACITY) }));
@@ -34,13 +33,13 @@ function createTones(
 export const darkTheme: Theme = {
   isDark: true,
   colors: darkColors,
-  tones: createTones(darkColors, { purple: '#BFA1FF', pink: '#FF94C2' }),
+  tones: createTones(darkColors, { orange: '#FF8547', purple: '#BFA1FF', pink: '#FF94C2' }),
   shadows: { raised: '0 6px 16px #00000073', overlay: '0 16px 48px #0000008C' },
 };
 
 export const lightTheme: Theme = {
   isDark: false,
   colors: lightColors,
-  tones: createTones(lightColors, { purple: '#6236B8', pink: '#A3215C' }),
+  tones: createTones(lightColors, { orange: '#A33A08', purple: '#6236B8', pink: '#A3215C' }),
   shadows: { raised: '0 6px 16px #19191933', overlay: '0 16px 48px #1919192E' },
 };

@@ -1,13 +1,15 @@
+import { deburr } from 'es-toolkit';
+
 /** Counts as the server does: `'🎉'.length` is 2, but it is one code point. */
 export function countCodePoints(text: string): number {
   return Array.from(text).length;
 }
 
-/** Removes case, accents and surrounding whitespace, so that "tomas" matches "Tomás". */
+/** Folds case, accents and smart quotes as the server does, so that "tomas" matches "Tomás". */
 export function normalizeSearchText(text: string): string {
-  return text
-    .normalize('NFKD')
-    .replace(/[\u0300-\u036f]/g, '')
+  return deburr(text.normalize('NFKD'))
+    .replace(/[‘’]/g, "'")
+    .replace(/[“”]/g, '"')
     .toLowerCase()
     .trim();
 }

@@ -2,7 +2,7 @@ export const onboarding = {
   slides: {
     projects: {
       title: 'Plan it your way',
-      hint: 'See each project as a board, a table, a list or by person, and let automations do the chores.',
+      hint: 'See tasks as a board, a table, a list or by person, and automate the chores.',
     },
     chat: {
       title: 'Talk beside the work',

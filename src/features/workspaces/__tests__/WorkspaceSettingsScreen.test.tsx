@@ -1,0 +1,71 @@
+import { screen } from '@testing-library/react-native';
+
+import { buildGuestWorkspace, COLLEAGUE_ID, renderApp, WORKSPACE_ID } from '../../../testing';
+import { fillField, pressButton, pressControl } from '../../../testing/userSteps';
+
+async function openSettings(rows = {}) {
+  const { api, store } = await renderApp({ route: 'WorkspaceSettings', store: rows });
+  const removeWorkspace = () => void (store.workspaces = []);
+  api.setHandler('PATCH /workspaces/{workspaceId}', ({ body }) =>
+    store.saveRow('workspaces', { id: WORKSPACE_ID, ...body }),
+  );
+  api.setHandler('DELETE /workspaces/{workspaceId}', removeWorkspace);
+  api.setHandler('POST /workspaces/{workspaceId}/leave', removeWorkspace);
+  api.setHandler('POST /workspaces/{workspaceId}/transfer', () => {});
+  api.setHandler('GET /time-zones', () => ({ items: ['America/New_York', 'Europe/London'] }));
+  return { api };
+}
+
+it('shows the new name after a rename', async () => {
+  await openSettings();
+  await pressButton(/Name/);
+  await fillField('Name', 'Acme Studio');
+  await pressButton('Save');
+  expect(screen.getByText('Acme Studio')).toBeOnTheScreen();
+});
+
+it('shows the new time zone after a change', async () => {
+  await openSettings();
+  await pressButton(/Time zone/);
+  await pressControl('radio', 'America/New York');
+  await pressButton('Save');
+  expect(screen.getByText(/America\/New York · due dates/)).toBeOnTheScreen();
+});
+
+it('transfers ownership to the chosen member', async () => {
+  const { api } = await openSettings();
+  await pressButton(/Transfer ownership/);
+  await pressControl('combobox', 'New owner');
+  await pressControl('radio', 'Jonas Lind');
+  await pressButton('Transfer');
+  expect(api.getRequests('POST /workspaces/{workspaceId}/transfer')[0].body).toEqual({
+    userId: COLLEAGUE_ID,
+  });
+});
+
+it('disables deletion until the name is typed', async () => {
+  await openSettings();
+  await pressButton(/Delete workspace/);
+  expect(screen.getByRole('button', { name: 'Delete workspace' })).toBeDisabled();
+});
+
+it('returns to the picker after a deletion', async () => {
+  await openSettings();
+  await pressButton(/Delete workspace/);
+  await fillField('Type the workspace’s name to confirm', 'acme design ');
+  await pressButton('Delete workspace');
+  expect(await screen.findByText('Welcome, Maya Okafor')).toBeOnTheScreen();
+});
+
+it('returns to the picker after leaving', async () => {
+  await openSettings({ workspaces: [buildGuestWorkspace()] });
+  await pressButton(/Leave workspace/);
+  await pressButton('Leave workspace');
+  expect(await screen.findByText('Welcome, Maya Okafor')).toBeOnTheScreen();
+});
+
+it('is read-only for a guest', async () => {
+  await openSettings({ workspaces: [buildGuestWorkspace()] });
+  expect(screen.getByText('Time zone')).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: /Name|Time zone|Delete workspace/ })).toBeNull();
+});

@@ -1,0 +1,41 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { BackHandler, Dimensions, Linking } from 'react-native';
+
+import { flushUpdates } from './prepareDevice';
+
+export async function pressControl(role: string, name: string | RegExp) {
+  await fireEvent.press(await screen.findByRole(role, { name }));
+  await flushUpdates();
+}
+
+export function pressButton(name: string | RegExp) {
+  return pressControl('button', name);
+}
+
+export async function fillField(label: string, text: string) {
+  await fireEvent.changeText(await screen.findByLabelText(label), text);
+  await flushUpdates();
+}
+
+/** Delivers `url` as the system does when a link is opened while the app runs. */
+export async function receiveUrl(url: string) {
+  const [, listener] = jest
+    .mocked(Linking.addEventListener)
+    .mock.calls.findLast(([type]) => type === 'url');
+  await act(() => listener({ url }));
+  await flushUpdates();
+}
+
+export async function resizeWindow(width: number, height: number) {
+  await act(() => Dimensions.set({ window: { ...Dimensions.get('window'), width, height } }));
+}
+
+/** Call before rendering. Returns a function that presses Android's back button. */
+export function mockBackButton() {
+  const listeners = new Set();
+  jest.spyOn(BackHandler, 'addEventListener').mockImplementation((_, listener) => {
+    listeners.add(listener);
+    return { remove: () => listeners.delete(listener) };
+  });
+  return () => act(() => [...listeners].reverse().some((listener) => listener()));
+}
