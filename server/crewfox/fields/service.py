@@ -63,8 +63,9 @@ def delete_field(project: Project, field_id: UUID) -> None:
 
 def _validate_options(field_type: FieldType, options: list[str]) -> None:
     if bool(options) != (field_type is FieldType.SELECT):
-        message = "A select field has at least one option, and any other field has none."
-        raise ValidationFailedError(message, field_errors={"options": message})
+        raise ValidationFailedError.for_field(
+            "options", "must have an item for a select field, and be empty for any other"
+        )
 
 
 def _replace_options(

@@ -24,11 +24,10 @@ def normalize_custom_value(field: FieldDef, value: CustomValue | None) -> Custom
     try:
         return _parse_value(field, value)
     except ValueError as error:
-        message = f"The value of field {field.id} must be {EXPECTED_VALUES[field.type]}."
-        raise ValidationFailedError(
-            message,
+        raise ValidationFailedError.for_field(
+            f"customValues.{field.id}",
+            f"must be {EXPECTED_VALUES[field.type]}",
             code="option_not_found" if field.type is FieldType.SELECT else "invalid_field_value",
-            field_errors={f"customValues.{field.id}": message},
         ) from error
 
 

@@ -12,8 +12,9 @@ ItemT = TypeVar("ItemT", Status, FieldDef)
 
 def require_unique_names(items: Sequence[ItemT], error_code: str) -> None:
     if len({item.name.casefold() for item in items}) < len(items):
-        message = "The name must be unique in the project, ignoring case."
-        raise ValidationFailedError(message, code=error_code, field_errors={"name": message})
+        raise ValidationFailedError.for_field(
+            "name", "must be unique in the project, ignoring case", code=error_code
+        )
 
 
 def renumber_items(items: Sequence[ItemT]) -> None:

@@ -1,5 +1,7 @@
 """Factories for projects and their content. Each one commits."""
 
+from crewfox.automations import service as automation_service
+from crewfox.automations.schemas import AutomationCreate
 from crewfox.extensions import db
 from crewfox.fields import service as field_service
 from crewfox.fields.schemas import FieldCreate
@@ -36,3 +38,16 @@ def create_field(project, field_type="number", name="Estimate", options=()):
     )
     db.session.commit()
     return field
+
+
+def create_automation(project, **values):
+    defaults = {
+        "project_id": project.id,
+        "trigger": {"type": "task_created"},
+        "action": {"type": "set_field", "fieldId": "description", "value": "Automated"},
+    }
+    automation = automation_service.create_automation(
+        project, AutomationCreate(**defaults | values)
+    )
+    db.session.commit()
+    return automation

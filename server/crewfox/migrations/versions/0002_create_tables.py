@@ -271,6 +271,30 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_projects_workspace_id"), "projects", ["workspace_id"], unique=False)
     op.create_table(
+        "automations",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("project_id", sa.Uuid(), nullable=False),
+        sa.Column("sequence", sa.BigInteger(), sa.Identity(always=False), nullable=False),
+        sa.Column("enabled", sa.Boolean(), nullable=False),
+        sa.Column("enabled_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("trigger", postgresql.JSONB(astext_type=sa.Text()), nullable=True),
+        sa.Column("condition", postgresql.JSONB(astext_type=sa.Text()), nullable=True),
+        sa.Column("action", postgresql.JSONB(astext_type=sa.Text()), nullable=True),
+        sa.Column("deleted_names", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("last_run_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("last_error", sa.Text(), nullable=True),
+        sa.Column("run_count", sa.Integer(), nullable=False),
+        sa.Column("consecutive_failure_count", sa.Integer(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["project_id"],
+            ["projects.id"],
+            name=op.f("fk_automations_project_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_automations")),
+    )
+    op.create_index(op.f("ix_automations_project_id"), "automations", ["project_id"], unique=False)
+    op.create_table(
         "conversations",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("workspace_id", sa.Uuid(), nullable=False),
@@ -801,6 +825,27 @@ def upgrade() -> None:
         op.f("ix_attachments_workspace_id"), "attachments", ["workspace_id"], unique=False
     )
     op.create_table(
+        "handled_due_dates",
+        sa.Column("automation_id", sa.Uuid(), nullable=False),
+        sa.Column("task_id", sa.Uuid(), nullable=False),
+        sa.Column("due_date", sa.Date(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["automation_id"],
+            ["automations.id"],
+            name=op.f("fk_handled_due_dates_automation_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["task_id"], ["tasks.id"], name=op.f("fk_handled_due_dates_task_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint(
+            "automation_id", "task_id", "due_date", name=op.f("pk_handled_due_dates")
+        ),
+    )
+    op.create_index(
+        op.f("ix_handled_due_dates_task_id"), "handled_due_dates", ["task_id"], unique=False
+    )
+    op.create_table(
         "notifications",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("user_id", sa.Uuid(), nullable=False),
@@ -913,6 +958,8 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_notifications_conversation_id_user_id"), table_name="notifications")
     op.drop_index(op.f("ix_notifications_actor_id"), table_name="notifications")
     op.drop_table("notifications")
+    op.drop_index(op.f("ix_handled_due_dates_task_id"), table_name="handled_due_dates")
+    op.drop_table("handled_due_dates")
     op.drop_index(op.f("ix_attachments_workspace_id"), table_name="attachments")
     op.drop_index(op.f("ix_attachments_uploaded_by"), table_name="attachments")
     op.drop_index(
@@ -1009,6 +1056,8 @@ def downgrade() -> None:
     )
     op.drop_table("doc_pages")
     op.drop_table("conversations")
+    op.drop_index(op.f("ix_automations_project_id"), table_name="automations")
+    op.drop_table("automations")
     op.drop_index(op.f("ix_projects_workspace_id"), table_name="projects")
     op.drop_table("projects")
     op.drop_index(op.f("ix_memberships_user_id"), table_name="memberships")
