@@ -6,10 +6,13 @@ import { BackHandler } from 'react-native';
 
 import { App } from '../App';
 import { browserDeviceServices } from './stand-ins/browserDeviceServices';
+import { installDragEventGuards } from './stand-ins/installDragEventGuards';
 import { SERVER_URL_STORAGE_KEY } from './storageKeys';
 
 // A browser has no hardware back button, and react-native-web logs an error for each listener.
 BackHandler.addEventListener = () => ({ remove: noop });
+
+installDragEventGuards();
 
 function getServerUrl(): string {
   const serverUrl =

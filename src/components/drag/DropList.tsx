@@ -24,7 +24,7 @@ interface DropListProps<Item> extends ListProps<Item>, Pick<ViewProps, 'aria-lab
   items: Item[];
   /** Pinned above the items, and part of the drop zone. */
   header: ReactNode;
-  emptyView: ReactElement;
+  emptyView: ReactElement | null;
   isDropDisabled: boolean;
   getPlaceholderLabel: (payload: DragPayload) => string | undefined;
   /** For a sorted list: returns the insertion index, which then ignores the pointer. */

@@ -1,3 +1,4 @@
+import { ProjectViewsScreen } from '../../features/views/screens/ProjectViewsScreen';
 import type { ScreenTable } from '../routes';
 
-export const viewScreens = {} satisfies ScreenTable;
+export const viewScreens = { Project: ProjectViewsScreen } satisfies ScreenTable;

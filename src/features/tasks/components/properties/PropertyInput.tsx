@@ -2,13 +2,15 @@ import type { ReactNode } from 'react';
 import { Platform, StyleSheet, TextInput, View } from 'react-native';
 
 import type { Task } from '../../../../api/generated';
+import { AppText } from '../../../../components/AppText';
 import { InlineError } from '../../../../components/InlineError';
 import { radius, sizes, spacing, typography, useTheme } from '../../../../theme';
+import { useAnnouncement } from '../../../../utils/useAnnouncement';
 import { usePropertyInput } from '../../hooks/usePropertyInput';
 import type { TaskProperty } from '../../services/taskProperties';
 
 // iOS's decimal pad has no minus sign and no return key.
-const NUMBER_KEYBOARD_TYPE = Platform.OS === 'ios' ? 'numbers-and-punctuation' : 'numeric';
+export const NUMBER_KEYBOARD_TYPE = Platform.OS === 'ios' ? 'numbers-and-punctuation' : 'numeric';
 
 interface PropertyInputProps {
   task: Task;
@@ -53,11 +55,29 @@ export function PropertyInput({
           },
         ]}
       />
-      {error && (
-        <View style={isCompact ? styles.cellError : styles.rowError}>
+      {error && isCompact && <CellError message={error} />}
+      {error && !isCompact && (
+        <View style={styles.rowError}>
           <InlineError message={error} />
         </View>
       )}
+    </View>
+  );
+}
+
+/** Extends the row. An overlay would need a z-index, and reordering native views drops the focus. */
+function CellError({ message }: { message: string }) {
+  const { colors } = useTheme();
+  useAnnouncement(message);
+  return (
+    <View
+      accessible
+      role="alert"
+      style={[styles.cellError, { backgroundColor: colors.dangerFill }]}
+    >
+      <AppText variant="secondary" color="onAccent" align="center">
+        {message}
+      </AppText>
     </View>
   );
 }
@@ -69,5 +89,5 @@ const styles = StyleSheet.create({
   cellInput: { flexGrow: 1, borderWidth: 2 },
   numberInput: { textAlign: 'right' },
   rowError: { paddingVertical: spacing.xs },
-  cellError: { padding: spacing.xs },
+  cellError: { margin: spacing.xs, padding: spacing.xs, borderRadius: radius.small },
 });

@@ -1,0 +1,118 @@
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { useRef, useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import Animated from 'react-native-reanimated';
+
+import { EmptyView } from '../../../../components/EmptyView';
+import { useRefreshControl } from '../../../../components/useRefreshControl';
+import { usePreference, type LocalTask } from '../../../../sync';
+import { radius, spacing, useLayout, useTheme } from '../../../../theme';
+import { useProjectView } from '../../hooks/ProjectViewContext';
+import { useRevealRow } from '../../hooks/useRevealRow';
+import { useTableLayout } from '../../hooks/useTableLayout';
+import { sortTasksByStatus } from '../../services/boardColumns';
+import { sortTasksByProperty, type TaskSort } from '../../services/taskSort';
+import { NoMatchesView } from '../filter/NoMatchesView';
+import type { TaskViewProps } from '../TaskViewProps';
+import { TableFooterRow } from './TableFooterRow';
+import { TableHeaderRow } from './TableHeaderRow';
+import { TableTaskRow } from './TableTaskRow';
+
+const BORDER_WIDTH = 1;
+
+interface TableViewProps extends TaskViewProps {
+  onAddTask: () => void;
+}
+
+export function TableView(props: TableViewProps): ReactNode {
+  const { t } = useTranslation('views');
+  const { canEdit } = useProjectView();
+  if (props.tasks.length > 0 || props.isFiltered) return <Table {...props} />;
+  return (
+    <EmptyView
+      illustration="tasks"
+      title={t('empty.title')}
+      hint={canEdit ? t('empty.hint') : undefined}
+      action={canEdit ? { label: t('addTask'), onPress: props.onAddTask } : undefined}
+    />
+  );
+}
+
+function Table({ tasks, selectedTaskId, width, onRefresh, onAddTask }: TableViewProps) {
+  const { colors } = useTheme();
+  const { gutter } = useLayout();
+  const { projectId, statuses, properties, getMember } = useProjectView();
+  const refreshControl = useRefreshControl(onRefresh);
+  const listRef = useRef<FlashListRef<LocalTask>>(null);
+  const [sort, setSort] = usePreference<TaskSort | null>(`projects/${projectId}/sort`, null);
+  const [focusedTaskId, setFocusedTaskId] = useState<string | null>(null);
+  const viewportWidth = width - 2 * (gutter + BORDER_WIDTH);
+  const { layout, contentWidth, handleScroll } = useTableLayout(viewportWidth);
+
+  const boardOrderedTasks = sortTasksByStatus(tasks, statuses);
+  const sortProperty = properties.find(({ id }) => id === sort?.propertyId);
+  const rows =
+    sort && sortProperty
+      ? sortTasksByProperty(boardOrderedTasks, sortProperty, sort.direction, getMember)
+      : boardOrderedTasks;
+  const handleBodyLayout = useRevealRow(
+    listRef,
+    rows.findIndex(({ id }) => id === focusedTaskId),
+  );
+
+  const renderRow = ({ item }: { item: LocalTask }) => (
+    <TableTaskRow
+      task={item}
+      layout={layout}
+      isSelected={item.id === selectedTaskId}
+      onFocusChange={setFocusedTaskId}
+    />
+  );
+
+  return (
+    <View style={[styles.frame, { marginHorizontal: gutter, borderColor: colors.divider }]}>
+      <Animated.ScrollView
+        horizontal
+        bounces={false}
+        overScrollMode="never"
+        keyboardShouldPersistTaps="handled"
+        onScroll={handleScroll}
+      >
+        <View role="table" style={{ width: contentWidth }}>
+          <TableHeaderRow layout={layout} sort={sort} onSortChange={setSort} />
+          <View onLayout={handleBodyLayout} style={styles.body}>
+            {rows.length > 0 ? (
+              <FlashList
+                ref={listRef}
+                data={rows}
+                keyExtractor={(task) => task.id}
+                renderItem={renderRow}
+                refreshControl={refreshControl}
+                // The default anchors on the first visible row, and would follow it after a sort.
+                maintainVisibleContentPosition={{ disabled: true }}
+                keyboardShouldPersistTaps="handled"
+              />
+            ) : (
+              <Animated.View style={[styles.body, { width: viewportWidth }, layout.pinnedStyle]}>
+                <NoMatchesView />
+              </Animated.View>
+            )}
+          </View>
+          <TableFooterRow layout={layout} tasks={tasks} onAddTask={onAddTask} />
+        </View>
+      </Animated.ScrollView>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: {
+    flex: 1,
+    marginBottom: spacing.lg,
+    borderWidth: BORDER_WIDTH,
+    borderRadius: radius.control,
+    overflow: 'hidden',
+  },
+  body: { flex: 1 },
+});
