@@ -47,7 +47,7 @@ function LongPressView({ onLongPress, testID, style, children }: DraggableProps)
 }
 
 function DragSource({
-  context: { controller, containerRef, panGesture, startPoint },
+  context,
   payload,
   renderPreview,
   onLongPress,
@@ -55,6 +55,7 @@ function DragSource({
   style,
   children,
 }: DraggableProps & { context: DragContextValue }) {
+  const { controller, containerRef } = context;
   const viewRef = useRef<View>(null);
   // Compared by key and not kept as state, because a list can recycle this view mid-drag.
   const isDragged = useStore(
@@ -70,15 +71,7 @@ function DragSource({
     controller.startDrag({ bounds, session: { payload, renderPreview, onLongPress, ...geometry } });
   };
 
-  // Activation cancels the enclosing scroll views and any pressable under the pointer.
-  const gesture = createLongPressGesture(testID)
-    .simultaneousWithExternalGesture(panGesture)
-    .onStart(({ x, y, absoluteX, absoluteY }) => {
-      'worklet';
-      if (startPoint.get()) return;
-      startPoint.set({ x: absoluteX, y: absoluteY });
-      scheduleOnRN(startDrag, { x, y });
-    });
+  const gesture = useDragStartGesture(context, startDrag, testID);
 
   return (
     <GestureDetector gesture={gesture} touchAction="manipulation">
@@ -87,6 +80,22 @@ function DragSource({
       </View>
     </GestureDetector>
   );
+}
+
+/** Its activation cancels the enclosing scroll views and any pressable under the pointer. */
+function useDragStartGesture(
+  { panGesture, startPoint }: DragContextValue,
+  onStart: (touchPoint: Point) => void,
+  testID: string | undefined,
+): LongPressGesture {
+  return createLongPressGesture(testID)
+    .simultaneousWithExternalGesture(panGesture)
+    .onStart(({ x, y, absoluteX, absoluteY }) => {
+      'worklet';
+      if (startPoint.get()) return;
+      startPoint.set({ x: absoluteX, y: absoluteY });
+      scheduleOnRN(onStart, { x, y });
+    });
 }
 
 function createLongPressGesture(testID = 'draggable'): LongPressGesture {

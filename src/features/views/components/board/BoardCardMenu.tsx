@@ -6,7 +6,7 @@ import type { MenuProps } from '../../../../components/Menu';
 import type { Option } from '../../../../components/OptionList';
 import { OptionPicker } from '../../../../components/OptionPicker';
 import { StatusPill } from '../../../tasks/components/StatusPill';
-import { UNASSIGNED_COLUMN_ID, type TaskColumn, type TaskMove } from '../../services/boardColumns';
+import type { TaskColumn, TaskMove } from '../../services/boardColumns';
 import { ViewTaskMenu } from '../ViewTaskMenu';
 import { AssigneeAvatar } from './AssigneeAvatar';
 
