@@ -54,6 +54,9 @@ export function createFakeRoutes(store: FakeStore) {
     'GET /tasks/mine': () => ({
       items: store.tasks.filter((task) => task.assigneeIds.includes(store.user.id)),
     }),
+    'GET /tasks/deleted': () => ({
+      items: store.tasks.filter(({ id }) => store.deletedIds.includes(id)),
+    }),
     'GET /activity': () => ({ items: [], nextCursor: null }),
 
     'GET /tasks': ({ query }) =>
