@@ -15,6 +15,7 @@ const HEALTH_CHECK_TIMEOUT_MS = 8_000;
 export function startConnectivityMonitor(): void {
   NetInfo.configure({
     reachabilityUrl: buildServerUrl('/health'),
+    reachabilityTest: async ({ status }) => status === 204,
     reachabilityShortTimeout: OFFLINE_POLL_INTERVAL_MS,
     reachabilityRequestTimeout: HEALTH_CHECK_TIMEOUT_MS,
     useNativeReachability: false,
