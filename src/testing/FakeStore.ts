@@ -1,5 +1,8 @@
 import { buildMember, buildUser, buildWorkspace, USER_ID } from './builders';
 
+const LATEST_MESSAGE_COUNT = 200;
+const MESSAGE_PAGE_SIZE = 50;
+
 /** The rows behind `FakeApiClient` and `FakeSocket`. All scopes share one revision. */
 export class FakeStore {
   revision = 1;
@@ -62,9 +65,20 @@ export class FakeStore {
   }
 
   buildMessageChangeSet(conversationId) {
+    const changeSet = this.buildChangeSet('messages', 'conversationId', conversationId);
+    return { ...changeSet, items: changeSet.items.slice(-LATEST_MESSAGE_COUNT), isSnapshot: false };
+  }
+
+  buildMessagePage({ parentId = null, before, after, around }) {
+    const messages = this.messages.filter((message) => message.parentId === parentId);
+    const splitSequence = after ? Number(after) + 1 : Number(before ?? around);
+    const splitIndex = messages.filter(({ sequence }) => sequence < splitSequence).length;
+    const startIndex = after ? splitIndex : Math.max(splitIndex - MESSAGE_PAGE_SIZE, 0);
+    const endIndex = before ? splitIndex : splitIndex + MESSAGE_PAGE_SIZE;
     return {
-      ...this.buildChangeSet('messages', 'conversationId', conversationId),
-      isSnapshot: false,
+      items: messages.slice(startIndex, endIndex),
+      hasOlder: startIndex > 0,
+      hasNewer: endIndex < messages.length,
     };
   }
 
