@@ -8,7 +8,7 @@ const HEARTBEAT_INTERVAL_MS = 25_000;
 const RESPONSE_TIMEOUT_MS = 10_000;
 
 type Timer = ReturnType<typeof setTimeout>;
-type AcknowledgedEvent = Extract<ClientEvent, { clientId: string }>;
+type AcknowledgedEvent = ClientEvent & { clientId: string };
 
 interface PendingRequest {
   event: AcknowledgedEvent;
