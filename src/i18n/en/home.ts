@@ -18,6 +18,7 @@ export const home = {
     message: 'New direct message',
     invite: 'Invite people',
   },
+  more: '{{count, number}} more',
   seeAllOf: 'See all: {{title}}',
   recentProjects: 'Recent projects',
   tasks: {
@@ -30,7 +31,6 @@ export const home = {
     },
     complete: 'Mark “{{title}}” as done',
     completed: '“{{title}}” is done',
-    more: '{{count, number}} more',
     nothingDue: 'Nothing due in the next 7 days',
     otherTasks_one: 'You have 1 task that’s due later or has no date.',
     otherTasks_other: 'You have {{count, number}} tasks that are due later or have no date.',
@@ -53,8 +53,6 @@ export const home = {
   },
   unread: {
     title: 'Unread',
-    count_one: '1 unread message',
-    count_other: '{{count, number}} unread messages',
     emptyTitle: 'You’re all caught up',
     emptyHint: 'New messages show up here.',
   },

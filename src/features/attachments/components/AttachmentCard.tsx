@@ -30,7 +30,7 @@ export function AttachmentCard({
       primaryAction={{
         label: t(isDownloading ? 'cancelDownload' : 'download', { name }),
         icon: isDownloading ? 'stop-circle-outline' : 'download-outline',
-        onPress: isDownloading ? cancelDownload : shareAttachment,
+        onPress: isDownloading ? cancelDownload : () => void shareAttachment(),
         onLongPress,
       }}
       removeAction={onRemove && { label: t('removeFile', { name }), onPress: onRemove }}

@@ -7,7 +7,7 @@ import { Menu } from '../../../components/Menu';
 import { usePopover } from '../../../components/usePopover';
 import { useWorkspace } from '../../../contexts/WorkspaceContext';
 
-export type CreateDialogName = 'task' | 'project';
+export type CreateDialogName = 'task' | 'message' | 'project';
 
 interface CreateButtonProps {
   onOpenDialog: (name: CreateDialogName) => void;
@@ -32,6 +32,12 @@ export function CreateButton({ onOpenDialog }: CreateButtonProps): ReactNode {
             label: t('create.task'),
             icon: 'checkmark-circle-outline',
             onPress: () => onOpenDialog('task'),
+          },
+          permissions.canUseChannels && {
+            label: t('create.message'),
+            icon: 'chatbubble-outline',
+            requiresConnection: true,
+            onPress: () => onOpenDialog('message'),
           },
           permissions.canCreateProjects && {
             label: t('create.project'),

@@ -3,8 +3,6 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Button } from '../../../components/Button';
-import { Divider } from '../../../components/Divider';
 import { EmptyView } from '../../../components/EmptyView';
 import { QueryView } from '../../../components/QueryView';
 import { useWorkspace } from '../../../contexts/WorkspaceContext';
@@ -13,6 +11,7 @@ import { useCurrentHour } from '../hooks/useCurrentHour';
 import { groupTasks } from '../services/groupTasks';
 import { MyTaskRow } from './MyTaskRow';
 import { MyTasksEmptyView } from './MyTasksEmptyView';
+import { OverflowRow } from './OverflowRow';
 import { SectionCard } from './SectionCard';
 import { TaskGroupLabel } from './TaskGroupLabel';
 
@@ -60,16 +59,7 @@ function UrgentTaskGroups({ tasks, onSeeAll }: UrgentTaskGroupsProps): ReactNode
       {group.tasks.slice(0, MAX_GROUP_ROW_COUNT).map((task) => (
         <MyTaskRow key={task.id} task={task} />
       ))}
-      {group.tasks.length > MAX_GROUP_ROW_COUNT && (
-        <>
-          <Divider />
-          <Button
-            variant="link"
-            label={t('tasks.more', { count: group.tasks.length - MAX_GROUP_ROW_COUNT })}
-            onPress={onSeeAll}
-          />
-        </>
-      )}
+      <OverflowRow hiddenCount={group.tasks.length - MAX_GROUP_ROW_COUNT} onPress={onSeeAll} />
     </View>
   ));
 }

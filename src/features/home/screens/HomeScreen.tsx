@@ -9,6 +9,8 @@ import { useRefreshControl } from '../../../components/useRefreshControl';
 import { useWorkspaceList } from '../../../contexts/WorkspaceContext';
 import { useRefreshList } from '../../../sync';
 import { useLayout } from '../../../theme';
+import { NewDirectConversationDialog } from '../../conversations/components/dialogs/NewDirectConversationDialog';
+import { useOpenConversation } from '../../conversations/hooks/useOpenConversation';
 import { NewProjectDialog } from '../../projects/components/NewProjectDialog';
 import { CreateButton, type CreateDialogName } from '../components/CreateButton';
 import { Dashboard } from '../components/Dashboard';
@@ -22,6 +24,7 @@ export function HomeScreen(): ReactNode {
   const { gutter } = useLayout();
   const projectsQuery = useWorkspaceList('projects');
   const projects = useActiveProjects();
+  const openConversation = useOpenConversation();
   const refreshList = useRefreshList();
   const refreshControl = useRefreshControl(() => Promise.all(DISPLAYED_LISTS.map(refreshList)));
   const [dialogName, setDialogName] = useState<CreateDialogName | null>(null);
@@ -48,6 +51,9 @@ export function HomeScreen(): ReactNode {
       </ScrollView>
       {projects.length > 0 && <CreateButton onOpenDialog={setDialogName} />}
       {dialogName === 'task' && <NewTaskDialog onClose={closeDialog} />}
+      {dialogName === 'message' && (
+        <NewDirectConversationDialog onOpened={openConversation} onClose={closeDialog} />
+      )}
       {dialogName === 'project' && <NewProjectDialog onClose={closeDialog} />}
     </Screen>
   );

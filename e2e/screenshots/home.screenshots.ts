@@ -1,0 +1,27 @@
+import { captureScreenshots, expect, test } from '../support/screenshots';
+
+test('home', async ({ maya, openDevice }) => {
+  const page = await openDevice(maya);
+  await expect(page.getByRole('heading', { name: 'Overdue' })).toBeVisible();
+  await captureScreenshots(page, 'home');
+
+  await page.getByRole('button', { name: 'Create', exact: true }).click();
+  await captureScreenshots(page, 'home-create-menu');
+
+  await page.getByRole('menuitem', { name: 'New task' }).click();
+  await captureScreenshots(page, 'home-new-task');
+
+  await page.getByRole('button', { name: 'Close' }).click();
+  await page.getByRole('button', { name: 'See all: My tasks' }).click();
+  await captureScreenshots(page, 'home-my-tasks');
+});
+
+test('empty home', async ({ team, openDevice }) => {
+  const page = await openDevice(team.owner);
+  await expect(page.getByText('Ready when you are')).toBeVisible();
+  await captureScreenshots(page, 'home-empty');
+
+  await team.owner.api.post('/projects', { workspaceId: team.workspaceId, name: 'Launch' });
+  await expect(page.getByText('No open tasks')).toBeVisible();
+  await captureScreenshots(page, 'home-first-project');
+});

@@ -1,0 +1,146 @@
+import { fireEvent, screen, waitFor, within } from '@testing-library/react-native';
+import { range } from 'es-toolkit';
+
+import {
+  buildConversation,
+  buildGuestWorkspace,
+  buildProject,
+  renderApp,
+  setOnline,
+  USER_ID,
+} from '../../../testing';
+import { buildMyTask } from './buildMyTask';
+
+const renderHome = (store = {}, size = 'tablet') =>
+  renderApp({ size, store: { projects: [buildProject()], ...store } });
+
+const pressControl = async (role, name) => fireEvent.press(await screen.findByRole(role, { name }));
+
+describe('without projects', () => {
+  it('offers to create a project and to invite people', async () => {
+    await renderHome({ projects: [] });
+
+    expect(await screen.findByRole('button', { name: 'Create project' })).toBeEnabled();
+    expect(screen.getByRole('button', { name: 'Invite people' })).toBeEnabled();
+  });
+
+  it('offers a guest no creation', async () => {
+    await renderHome({ projects: [], workspaces: [buildGuestWorkspace()] });
+
+    expect(await screen.findByText('No projects yet')).toBeVisible();
+    expect(screen.queryByRole('button', { name: 'Create project' })).toBeNull();
+  });
+
+  it('still lists unread conversations', async () => {
+    await renderHome({
+      projects: [],
+      conversations: [buildConversation({ name: 'lunch', unreadCount: 1 })],
+    });
+
+    expect(await screen.findByText('lunch')).toBeVisible();
+  });
+});
+
+it.each(['phone', 'tablet'])('lists the first three active projects on a %s', async (size) => {
+  const projects = range(5).map((index) =>
+    buildProject({ id: `project-${index}`, name: `Project ${index}`, archived: index === 0 }),
+  );
+  await renderHome({ projects }, size);
+
+  const names = (await screen.findAllByText(/^Project \d$/)).map((text) => text.props.children);
+
+  expect(names).toEqual(['Project 1', 'Project 2', 'Project 3']);
+});
+
+describe('tasks', () => {
+  it('omits tasks that are due in more than 7 days', async () => {
+    await renderHome({ tasks: [buildMyTask('Soon', 7), buildMyTask('Distant', 8)] });
+
+    expect(await screen.findByText('Soon')).toBeVisible();
+    expect(screen.queryByText('Distant')).toBeNull();
+  });
+
+  it('counts the other tasks when nothing is due', async () => {
+    await renderHome({ tasks: [buildMyTask('Distant', 8), buildMyTask('Undated', null)] });
+
+    expect(await screen.findByText(/You have 2 tasks/)).toBeVisible();
+  });
+
+  it('links to the rows that exceed the limit of a group', async () => {
+    await renderHome({ tasks: range(10).map((index) => buildMyTask(`Task ${index}`, index - 20)) });
+
+    await pressControl('button', '2 more');
+
+    expect(await screen.findByText('Task 9')).toBeVisible();
+  });
+
+  it('removes a task that is completed offline', async () => {
+    await renderHome({ tasks: [buildMyTask('Proofs', 0)] });
+    await screen.findByText('Proofs');
+    await setOnline(false);
+
+    await pressControl('checkbox', 'Mark “Proofs” as done');
+
+    expect(await screen.findByText('No open tasks')).toBeVisible();
+  });
+
+  it('restores the previous status on Undo', async () => {
+    const { api } = await renderHome({ tasks: [buildMyTask('Proofs', 0, { statusId: 'doing' })] });
+
+    await pressControl('checkbox', 'Mark “Proofs” as done');
+    await pressControl('button', 'Undo');
+
+    const listStatusIds = () =>
+      api.getRequests('PATCH /tasks/{taskId}').map(({ body }) => body.statusId);
+    await waitFor(() => expect(listStatusIds()).toEqual(['done', 'doing']));
+  });
+});
+
+it('excludes muted conversations from the unread card', async () => {
+  const conversations = [
+    buildConversation({ id: 'first', name: 'general', unreadCount: 4 }),
+    buildConversation({ id: 'second', name: 'design', unreadCount: 3 }),
+    buildConversation({ id: 'third', name: 'random', unreadCount: 9, isMuted: true }),
+  ];
+  await renderHome({ conversations });
+
+  const card = within(await screen.findByLabelText('Unread'));
+
+  expect(await card.findByText('7')).toBeVisible();
+  expect(card.queryByText('random')).toBeNull();
+});
+
+describe('create button', () => {
+  async function submitNewTask(title) {
+    await pressControl('button', 'Create');
+    await pressControl('menuitem', 'New task');
+    await fireEvent.changeText(await screen.findByLabelText('Title'), title);
+    await pressControl('button', 'Add to my tasks');
+  }
+
+  it('creates a task that is assigned to the user', async () => {
+    const { store } = await renderHome();
+
+    await submitNewTask(' Call the printer ');
+
+    await waitFor(() =>
+      expect(store.tasks).toMatchObject([{ title: 'Call the printer', assigneeIds: [USER_ID] }]),
+    );
+  });
+
+  it('rejects a blank task title', async () => {
+    await renderHome();
+
+    await submitNewTask('  ');
+
+    expect(await screen.findByText('This can’t be empty.')).toBeOnTheScreen();
+  });
+
+  it('offers a guest only a new task', async () => {
+    await renderHome({ workspaces: [buildGuestWorkspace()] });
+
+    await pressControl('button', 'Create');
+
+    expect(await screen.findByRole('menuitem')).toHaveAccessibleName('New task');
+  });
+});
