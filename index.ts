@@ -4,6 +4,7 @@ import { createElement } from 'react';
 
 import { App } from './App';
 import { nativeDeviceServices } from './src/device/nativeDeviceServices';
+import { refreshNotificationsInBackground } from './src/features/notifications/services/backgroundRefresh';
 
 const serverUrl = process.env.EXPO_PUBLIC_SERVER_URL;
 if (!serverUrl) {
@@ -11,6 +12,9 @@ if (!serverUrl) {
 }
 
 nativeDeviceServices.crashReporter.startReporting();
+nativeDeviceServices.notifications.defineBackgroundTask(() =>
+  refreshNotificationsInBackground(nativeDeviceServices, serverUrl),
+);
 void preventAutoHideAsync();
 
 registerRootComponent(() =>

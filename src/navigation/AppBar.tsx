@@ -9,6 +9,7 @@ import { Icon } from '../components/Icon';
 import { IconButton } from '../components/IconButton';
 import { Touchable } from '../components/Touchable';
 import { useWorkspace } from '../contexts/WorkspaceContext';
+import { NotificationButton } from '../features/notifications/components/NotificationButton';
 import { ProfileButton } from '../features/profile/components/ProfileButton';
 import { WorkspaceSwitcher } from '../features/workspaces/components/WorkspaceSwitcher';
 import { radius, sizes, spacing, useLayout, useTheme } from '../theme';
@@ -30,6 +31,7 @@ export function AppBar(): ReactNode {
           <WorkspaceSwitcher />
         </View>
         <SearchButton />
+        <NotificationButton />
         <ProfileButton />
       </View>
     </View>

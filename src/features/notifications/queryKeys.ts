@@ -1,0 +1,5 @@
+// The "notifications" prefix makes `list.changed` refetch these.
+export const UNREAD_NOTIFICATIONS_QUERY_KEY = ['notifications', 'unread'];
+export const NOTIFICATION_SETTINGS_QUERY_KEY = ['notifications', 'settings'];
+
+export const NOTIFICATION_PERMISSION_QUERY_KEY = ['notificationPermission'];

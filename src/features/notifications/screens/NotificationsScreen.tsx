@@ -1,0 +1,92 @@
+import { useNavigation } from '@react-navigation/native';
+import { useMutation } from '@tanstack/react-query';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { markAllNotificationsRead } from '../../../api/generated';
+import { Button } from '../../../components/Button';
+import { IconButton } from '../../../components/IconButton';
+import { QueryView } from '../../../components/QueryView';
+import { Screen } from '../../../components/Screen';
+import { SegmentedControl } from '../../../components/SegmentedControl';
+import { useToast } from '../../../contexts/ToastContext';
+import { useWorkspace, useWorkspaceList } from '../../../contexts/WorkspaceContext';
+import { useRefreshList } from '../../../sync';
+import { sizes, spacing, useLayout } from '../../../theme';
+import { NotificationList } from '../components/NotificationList';
+
+const FILTERS = ['all', 'unread'] as const;
+
+export function NotificationsScreen(): ReactNode {
+  const { t } = useTranslation('notifications');
+  const navigation = useNavigation();
+  const { isCompact, gutter } = useLayout();
+  const query = useWorkspaceList('notifications');
+  const [filter, setFilter] = useState<(typeof FILTERS)[number]>('all');
+  const unreadNotifications = query.data?.filter(({ isRead }) => !isRead) ?? [];
+
+  return (
+    <Screen
+      title={t('title')}
+      maxWidth={sizes.listWidth}
+      actions={
+        <IconButton
+          icon="settings-outline"
+          label={t('settings.title')}
+          onPress={() => navigation.navigate('NotificationSettings')}
+        />
+      }
+    >
+      <View style={[styles.toolbar, { paddingHorizontal: gutter }, isCompact && styles.belowBar]}>
+        <SegmentedControl
+          label={t('filter')}
+          options={FILTERS.map((value) => ({ value, label: t(`filters.${value}`) }))}
+          value={filter}
+          onChange={setFilter}
+        />
+        {unreadNotifications.length > 0 && <MarkAllReadButton />}
+      </View>
+      <QueryView query={query}>
+        {(notifications) => (
+          <NotificationList
+            notifications={filter === 'all' ? notifications : unreadNotifications}
+          />
+        )}
+      </QueryView>
+    </Screen>
+  );
+}
+
+function MarkAllReadButton() {
+  const { t } = useTranslation('notifications');
+  const workspaceId = useWorkspace().id;
+  const refreshList = useRefreshList();
+  const { showErrorToast } = useToast();
+  const { mutate, isPending } = useMutation({
+    mutationFn: () => markAllNotificationsRead({ query: { workspaceId } }),
+    onSuccess: () => refreshList('notifications'),
+    onError: showErrorToast,
+  });
+  return (
+    <Button
+      variant="link"
+      icon="checkmark-done"
+      label={t('markAllRead')}
+      isLoading={isPending}
+      requiresConnection
+      onPress={() => mutate()}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  toolbar: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    paddingBottom: spacing.xs,
+  },
+  belowBar: { paddingTop: spacing.md },
+});
