@@ -111,6 +111,7 @@ export class SessionManager {
     await this.device.tokenStore.deleteToken();
     await AsyncStorage.removeItem(ACCOUNT_KEY);
     await removeKeys(erasedKeyPrefix);
+    await this.device.notifications.clearNotifications();
   }
 
   private observeUser(): void {

@@ -51,6 +51,18 @@ export function createFakeRoutes(store: FakeStore) {
     'GET /conversations': () => ({ items: store.listScopes('conversations') }),
     'GET /doc-spaces': () => ({ items: store.listScopes('docSpaces') }),
     'GET /notifications': () => ({ items: store.notifications }),
+    'GET /notifications/unread': () => ({
+      items: store.notifications.filter(({ isRead }) => !isRead),
+    }),
+    'GET /notifications/settings': () => ({
+      mention: true,
+      directMessage: true,
+      threadReply: true,
+      assignment: true,
+      guestMessage: true,
+      dueDate: true,
+      email: true,
+    }),
     'GET /tasks/mine': () => ({
       items: store.tasks.filter((task) => task.assigneeIds.includes(store.user.id)),
     }),

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { EmptyView } from '../../../../components/EmptyView';
 import { QueryView } from '../../../../components/QueryView';
 import { useScopedTask } from '../../../../sync';
+import { useMarkAssignmentRead } from '../../../notifications/hooks/useMarkNotificationRead';
 import { useProjectQuery } from '../../../projects/hooks/useProjectQuery';
 import { buildTaskProperties } from '../../services/taskProperties';
 import { TaskContent } from './TaskContent';
@@ -20,6 +21,7 @@ interface TaskBodyProps {
 export function TaskBody({ projectId, taskId, onBack }: TaskBodyProps): ReactNode {
   const projectQuery = useProjectQuery(projectId);
   const taskQuery = useScopedTask(projectId, taskId);
+  useMarkAssignmentRead(taskId);
   return (
     <QueryView query={projectQuery} onBack={onBack}>
       {(project) => (
