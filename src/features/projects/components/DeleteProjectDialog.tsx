@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { deleteProject, type Project } from '../../../api/generated';
-import { ConfirmDialog } from '../../../components/ConfirmDialog';
+import { TypedConfirmDialog } from '../../../components/TypedConfirmDialog';
 import { useToast } from '../../../contexts/ToastContext';
 import { useProjectMutation } from '../hooks/useProjectMutation';
 
@@ -23,12 +23,12 @@ export function DeleteProjectDialog({ project, onClose }: DeleteProjectDialogPro
   });
 
   return (
-    <ConfirmDialog
+    <TypedConfirmDialog
       title={t('deletion.title', { name: project.name })}
       message={t('deletion.message')}
       confirmLabel={t('deletion.action')}
-      isDestructive
-      requiresConnection
+      fieldLabel={t('deletion.nameLabel')}
+      expectedText={project.name}
       onConfirm={mutateAsync}
       onClose={onClose}
     />

@@ -1,0 +1,5 @@
+import type { QueryKey } from '@tanstack/react-query';
+
+export function getAutomationsQueryKey(projectId: string): QueryKey {
+  return ['automations', projectId];
+}

@@ -1,0 +1,77 @@
+import type { StaticScreenProps } from '@react-navigation/native';
+import { isEqual } from 'es-toolkit';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { Automation } from '../../../api/generated';
+import { SidePane } from '../../../components/SidePane';
+import { useDiscardConfirmation } from '../../../components/useDiscardConfirmation';
+import { ProjectSubscreen } from '../../projects/components/ProjectSubscreen';
+import { MAX_AUTOMATION_COUNT } from '../../projects/services/projectLimits';
+import { AutomationList } from '../components/AutomationList';
+import { AutomationBuilder } from '../components/builder/AutomationBuilder';
+import { useAutomationsQuery } from '../hooks/useAutomationsQuery';
+import { buildRuleDraft, NEW_RULE_DRAFT, type RuleDraft } from '../services/ruleDraft';
+
+const BUILDER_WIDTH = 420;
+
+interface BuilderState {
+  automation?: Automation;
+  initialDraft: RuleDraft;
+  draft: RuleDraft;
+}
+
+export function AutomationsScreen({ route }: StaticScreenProps<{ projectId: string }>): ReactNode {
+  const { t } = useTranslation('automations');
+  const query = useAutomationsQuery(route.params.projectId);
+  const [builder, setBuilder] = useState<BuilderState | null>(null);
+  const isDirty = builder !== null && !isEqual(builder.draft, builder.initialDraft);
+  const { confirmDiscard, discardDialog } = useDiscardConfirmation(isDirty);
+
+  function openBuilder(automation?: Automation) {
+    const draft = automation ? buildRuleDraft(automation) : NEW_RULE_DRAFT;
+    confirmDiscard(() => setBuilder({ automation, initialDraft: draft, draft }));
+  }
+
+  const closeBuilder = () => setBuilder(null);
+  const cancelBuilder = () => confirmDiscard(closeBuilder);
+  const addButton = {
+    label: t('newAutomation'),
+    isDisabled: query.data?.automations.length === MAX_AUTOMATION_COUNT,
+    onPress: () => openBuilder(),
+  };
+  const pane = builder && query.data && (
+    <SidePane width={BUILDER_WIDTH} onClose={cancelBuilder}>
+      <AutomationBuilder
+        key={builder.automation?.id}
+        context={query.data}
+        automation={builder.automation}
+        draft={builder.draft}
+        onChange={(draft) => setBuilder({ ...builder, draft })}
+        onCancel={cancelBuilder}
+        onComplete={closeBuilder}
+      />
+    </SidePane>
+  );
+
+  return (
+    <>
+      <ProjectSubscreen
+        routeName="Automations"
+        query={query}
+        addButton={builder ? undefined : addButton}
+        pane={pane}
+      >
+        {(context) => (
+          <AutomationList
+            context={context}
+            selectedId={builder?.automation?.id}
+            onCreate={() => openBuilder()}
+            onEdit={openBuilder}
+          />
+        )}
+      </ProjectSubscreen>
+      {discardDialog}
+    </>
+  );
+}
