@@ -14,7 +14,10 @@ const MESSAGE_PREVIEW_SIZE = { width: 280, height: 96 };
 
 interface DraggableProps {
   payload: DragPayload;
-  /** Renders the preview's content. The provider draws its background, border and shadow. */
+  /**
+   * Renders the preview's content. The provider draws it with a background, border and shadow, so
+   * it receives only the contexts above the provider.
+   */
   renderPreview: () => ReactNode;
   /** Called for a long press that does not become a drag. */
   onLongPress?: () => void;

@@ -1,5 +1,5 @@
 import { useNavigation, type NavigationProp } from '@react-navigation/native';
-import { useState } from 'react';
+import { useCallback, useState } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -41,10 +41,14 @@ export function useProjectPanes(project: Project, openTaskId: string | undefined
     else setIsChatOpen(!isChatOpen);
   };
 
-  const openTask = (taskId: string) => {
-    if (isCompact) navigation.navigate('Task', { projectId, taskId });
-    else navigation.setParams({ taskId });
-  };
+  // Every row depends on this function's identity.
+  const openTask = useCallback(
+    (taskId: string) => {
+      if (isCompact) navigation.navigate('Task', { projectId, taskId });
+      else navigation.setParams({ taskId });
+    },
+    [isCompact, navigation, projectId],
+  );
 
   const closeTask = () => {
     navigation.setParams({ taskId: undefined });

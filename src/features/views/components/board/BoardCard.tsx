@@ -6,7 +6,7 @@ import { Card } from '../../../../components/Card';
 import { Draggable } from '../../../../components/drag';
 import type { LocalTask } from '../../../../sync';
 import { spacing, useTheme } from '../../../../theme';
-import { useProjectView } from '../../hooks/ProjectViewContext';
+import { ProjectViewContext, useProjectView } from '../../hooks/ProjectViewContext';
 import type { TaskColumn } from '../../services/boardColumns';
 import { BoardCardContent } from './BoardCardContent';
 import type { CardMenuTarget } from './BoardCardMenu';
@@ -28,7 +28,7 @@ export const BoardCard = memo(function BoardCard({
 }: BoardCardProps): ReactNode {
   const { t } = useTranslation('views');
   const { colors } = useTheme();
-  const { canEdit, openTask } = useProjectView();
+  const projectView = useProjectView();
   const anchorRef = useRef<View>(null);
   const openMenu = () => onOpenMenu({ taskId: task.id, columnId, anchorRef });
   const content = <BoardCardContent task={task} columnKind={columnKind} />;
@@ -37,14 +37,18 @@ export const BoardCard = memo(function BoardCard({
     <Draggable
       testID={`card-${task.id}`}
       payload={{ kind: 'task', task, sourceColumnId: columnId }}
-      renderPreview={() => <Card style={styles.card}>{content}</Card>}
-      isDragDisabled={!canEdit}
+      renderPreview={() => (
+        <ProjectViewContext value={projectView}>
+          <Card style={styles.card}>{content}</Card>
+        </ProjectViewContext>
+      )}
+      isDragDisabled={!projectView.canEdit}
       onLongPress={openMenu}
     >
       <View ref={anchorRef} collapsable={false}>
         <Card
           testID="board-card"
-          onPress={() => openTask(task.id)}
+          onPress={() => projectView.openTask(task.id)}
           accessibilityActions={[{ name: 'openMenu', label: t('board.cardMenu') }]}
           onAccessibilityAction={openMenu}
           style={[styles.card, isSelected && { borderColor: colors.accent }]}
