@@ -18,8 +18,8 @@ worker_class = "gevent"
 workers = int(os.environ.get("WEB_CONCURRENCY", "3"))
 # Each open socket occupies a connection, and the default of 1,000 would starve HTTP requests.
 worker_connections = 10_000
-# Longer than a proxy's usual idle timeout, so the proxy never reuses a closed connection.
-keepalive = 75
+# In seconds. A shutdown waits this long for an idle connection.
+keepalive = 5
 # Its default path is shared by all instances of one system user, and nothing here uses it.
 control_socket_disable = True
 accesslog = "-"

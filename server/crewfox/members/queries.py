@@ -17,7 +17,7 @@ def list_members(viewer: Membership) -> list[MemberSchema]:
             Membership.joined_at,
             User.display_name,
             User.avatar_url,
-            build_visible_email(viewer).label("email"),
+            build_visible_email(viewer),
         )
         .join(User)
         .where(build_visibility_condition(viewer))

@@ -5,7 +5,7 @@ from uuid import UUID
 from sqlalchemy import (
     ColumnElement,
     CompoundSelect,
-    SQLColumnExpression,
+    Label,
     and_,
     case,
     or_,
@@ -30,10 +30,10 @@ def build_visibility_condition(viewer: Membership) -> ColumnElement[bool]:
     return and_(is_in_workspace, or_(Membership.user_id == viewer.user_id, is_participant))
 
 
-def build_visible_email(viewer: Membership) -> SQLColumnExpression[str | None]:
+def build_visible_email(viewer: Membership) -> Label[str]:
     if viewer.role is Role.GUEST:
-        return case((User.id == viewer.user_id, User.email))
-    return User.email
+        return case((User.id == viewer.user_id, User.email)).label("email")
+    return User.email.label("email")
 
 
 def _select_participant_ids(guest: Membership) -> CompoundSelect[UUID | None]:
