@@ -54,8 +54,12 @@ def build_flask_config(settings: Settings) -> dict[str, object]:
             "pool_pre_ping": True,
             # Parameters hold message text and token hashes, which must stay out of logs.
             "hide_parameters": True,
-            # A prepared statement's generic plan ignores the selectivity of a LIKE pattern.
-            "connect_args": {"prepare_threshold": None},
+            "connect_args": {
+                # A prepared statement's generic plan ignores the selectivity of a LIKE pattern.
+                "prepare_threshold": None,
+                # JIT compilation pays off only for queries that run for seconds.
+                "options": "-c jit=off",
+            },
         },
     }
 

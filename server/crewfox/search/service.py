@@ -1,5 +1,6 @@
 from crewfox.extensions import db
 from crewfox.search.matching import parse_terms
+from crewfox.search.read_conditions import ReadConditions
 from crewfox.search.schemas import SearchQuery, SearchResult, SearchResultList, SearchResultType
 from crewfox.search.statements import STATEMENT_BUILDERS
 from crewfox.workspaces.models import Membership
@@ -15,9 +16,10 @@ def search_workspace(viewer: Membership, query: SearchQuery) -> SearchResultList
     if not terms:
         return results
 
+    read_conditions = ReadConditions(viewer)
     limit = RESULTS_PER_PAGE if query.type else RESULTS_PER_TYPE
     for result_type in [query.type] if query.type else SearchResultType:
-        statement = STATEMENT_BUILDERS[result_type](viewer, terms)
+        statement = STATEMENT_BUILDERS[result_type](read_conditions, terms)
         rows = db.session.execute(statement.offset(query.cursor).limit(limit + 1)).mappings().all()
         results.items += [SearchResult(type=result_type, **row) for row in rows[:limit]]
         if len(rows) > limit:

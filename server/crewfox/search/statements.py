@@ -1,21 +1,17 @@
-"""One statement per result type. Each applies the read condition that guards its resource."""
+"""One statement per result type."""
 
 from typing import Any
-from uuid import UUID
 
-from sqlalchemy import ColumnElement, Select, and_, func, or_, select
+from sqlalchemy import Select, func, or_, select
 
 from crewfox.attachments.models import Attachment
 from crewfox.auth.models import User
-from crewfox.conversations.models import Conversation
-from crewfox.conversations.permissions import select_readable_conversation_ids
-from crewfox.docs.models import DocPage, DocSpace
-from crewfox.docs.permissions import select_readable_space_ids
+from crewfox.docs.models import DocPage
 from crewfox.members.visibility import build_visibility_condition, build_visible_email
 from crewfox.messages.models import Message
 from crewfox.projects.models import Project
-from crewfox.projects.permissions import select_readable_project_ids
 from crewfox.search.matching import TextColumn, build_excerpt, build_match_condition, normalize_text
+from crewfox.search.read_conditions import ReadConditions
 from crewfox.search.schemas import SearchResultType
 from crewfox.tasks.models import Task
 from crewfox.workspaces.models import Membership
@@ -24,31 +20,31 @@ from crewfox.workspaces.models import Membership
 ResultStatement = Select[*tuple[Any, ...]]
 
 
-def select_projects(viewer: Membership, terms: list[str]) -> ResultStatement:
+def select_projects(readable: ReadConditions, terms: list[str]) -> ResultStatement:
     return (
         _select_titled_rows(Project, Project.name, Project.description, terms)
         .add_columns(Project.id.label("project_id"))
-        .where(Project.id.in_(_select_project_ids(viewer)))
+        .where(readable.project)
     )
 
 
-def select_tasks(viewer: Membership, terms: list[str]) -> ResultStatement:
+def select_tasks(readable: ReadConditions, terms: list[str]) -> ResultStatement:
     return (
         _select_titled_rows(Task, Task.title, Task.description, terms)
         .add_columns(Task.project_id, Task.id.label("task_id"))
-        .where(_build_task_condition(viewer))
+        .where(readable.task)
     )
 
 
-def select_pages(viewer: Membership, terms: list[str]) -> ResultStatement:
+def select_pages(readable: ReadConditions, terms: list[str]) -> ResultStatement:
     return (
         _select_titled_rows(DocPage, DocPage.title, DocPage.plain_text, terms)
         .add_columns(DocPage.space_id, DocPage.id.label("page_id"))
-        .where(_build_page_condition(viewer))
+        .where(readable.page)
     )
 
 
-def select_messages(viewer: Membership, terms: list[str]) -> ResultStatement:
+def select_messages(readable: ReadConditions, terms: list[str]) -> ResultStatement:
     return (
         select(
             Message.id,
@@ -61,12 +57,12 @@ def select_messages(viewer: Membership, terms: list[str]) -> ResultStatement:
             Message.id.label("message_id"),
             Message.parent_id,
         )
-        .where(build_match_condition(Message.search_text, terms), _build_message_condition(viewer))
+        .where(build_match_condition(Message.search_text, terms), readable.message)
         .order_by(Message.sent_at.desc())
     )
 
 
-def select_files(viewer: Membership, terms: list[str]) -> ResultStatement:
+def select_files(readable: ReadConditions, terms: list[str]) -> ResultStatement:
     return (
         select(
             Attachment.id,
@@ -84,26 +80,26 @@ def select_files(viewer: Membership, terms: list[str]) -> ResultStatement:
         .outerjoin(Task, Task.id == Attachment.task_id)
         .outerjoin(DocPage, DocPage.id == Attachment.page_id)
         .where(
-            Attachment.workspace_id == viewer.workspace_id,
+            Attachment.workspace_id == readable.viewer.workspace_id,
             build_match_condition(Attachment.search_text, terms),
             or_(
-                _build_message_condition(viewer),
-                _build_task_condition(viewer),
-                _build_page_condition(viewer),
+                readable.message,
+                readable.task,
+                readable.page,
             ),
         )
         .order_by(Attachment.uploaded_at.desc(), Attachment.id)
     )
 
 
-def select_members(viewer: Membership, terms: list[str]) -> ResultStatement:
-    email = func.coalesce(build_visible_email(viewer), "")
+def select_members(readable: ReadConditions, terms: list[str]) -> ResultStatement:
+    email = func.coalesce(build_visible_email(readable.viewer), "")
     return (
         select(User.id, User.display_name.label("title"), email.label("excerpt"))
         .join(Membership)
         .where(
             build_match_condition(User.search_text + " " + email, terms),
-            build_visibility_condition(viewer),
+            build_visibility_condition(readable.viewer),
         )
         .order_by(build_match_condition(User.search_text, terms).desc(), User.search_text, User.id)
     )
@@ -123,11 +119,13 @@ def _select_titled_rows(
     model: type[Project | Task | DocPage], title: TextColumn, body: TextColumn, terms: list[str]
 ) -> ResultStatement:
     """Select the matches of `model`: those in `title` first, then the most recently changed."""
+    # As a subquery it is evaluated after the limit. A plain column would be for every match.
+    excerpt = select(build_excerpt(model.search_text, title, body, terms)).correlate(model)
     return (
         select(
             model.id,
             title.label("title"),
-            build_excerpt(model.search_text, title, body, terms).label("excerpt"),
+            excerpt.label("excerpt"),
             model.updated_at.label("timestamp"),
         )
         .where(build_match_condition(model.search_text, terms))
@@ -136,28 +134,4 @@ def _select_titled_rows(
             model.updated_at.desc(),
             model.id,
         )
-    )
-
-
-def _select_project_ids(viewer: Membership) -> Select[UUID]:
-    project_ids = select_readable_project_ids(viewer.user_id)
-    return project_ids.where(Project.workspace_id == viewer.workspace_id)
-
-
-def _build_task_condition(viewer: Membership) -> ColumnElement[bool]:
-    return and_(Task.project_id.in_(_select_project_ids(viewer)), Task.deleted_at.is_(None))
-
-
-def _build_message_condition(viewer: Membership) -> ColumnElement[bool]:
-    conversation_ids = select_readable_conversation_ids(viewer.user_id)
-    return Message.conversation_id.in_(
-        conversation_ids.where(Conversation.workspace_id == viewer.workspace_id)
-    )
-
-
-def _build_page_condition(viewer: Membership) -> ColumnElement[bool]:
-    space_ids = select_readable_space_ids(viewer.user_id)
-    return and_(
-        DocPage.space_id.in_(space_ids.where(DocSpace.workspace_id == viewer.workspace_id)),
-        DocPage.deleted_at.is_(None),
     )
