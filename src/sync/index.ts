@@ -1,4 +1,5 @@
 export { useIsOnline } from './connectivity';
+export { type CachedRows, useCachedRows } from './hooks/useCachedRows';
 export { useListQuery, useRefreshList } from './hooks/useListQuery';
 export {
   type LocalMessageScope,

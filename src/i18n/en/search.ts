@@ -1,3 +1,30 @@
 export const search = {
+  title: 'Search',
+  fieldLabel: 'Search {{workspaceName}}',
+  filterLabel: 'Kind of result',
+  types: {
+    all: 'All',
+    project: 'Projects',
+    task: 'Tasks',
+    message: 'Messages',
+    page: 'Pages',
+    file: 'Files',
+    member: 'People',
+  },
+  seeAll: 'See all',
+  seeAllLabel: 'See all: {{type}}',
+  prompt: {
+    title: 'What are you looking for?',
+    hint: 'Search tasks, messages, files and more. Put "quotes" around an exact phrase.',
+  },
+  empty: {
+    title: 'No results for “{{query}}”',
+    hint: 'Check the spelling, or try fewer words.',
+    clearFilter: 'Search everything',
+  },
+  queryTooLong: 'A search can have up to {{maxLength}} characters.',
+  offlineNotice: 'You’re offline, so this searches only what’s saved on this device.',
+  resultCount_one: '{{count}} result',
+  resultCount_other: '{{count}} results',
   errors: {},
 } as const;

@@ -1,3 +1,4 @@
+import { SearchScreen } from '../../features/search/screens/SearchScreen';
 import type { ScreenTable } from '../routes';
 
-export const searchScreens = {} satisfies ScreenTable;
+export const searchScreens = { Search: SearchScreen } satisfies ScreenTable;

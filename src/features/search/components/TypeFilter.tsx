@@ -1,0 +1,49 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet } from 'react-native';
+
+import type { SearchResultType } from '../../../api/generated';
+import { Chip } from '../../../components/Chip';
+import { useWorkspace } from '../../../contexts/WorkspaceContext';
+import { spacing, useLayout } from '../../../theme';
+import { RESULT_TYPES } from '../services/results';
+
+interface TypeFilterProps {
+  /** Undefined selects every type. */
+  value: SearchResultType | undefined;
+  onChange: (type: SearchResultType | undefined) => void;
+}
+
+export function TypeFilter({ value, onChange }: TypeFilterProps): ReactNode {
+  const { t } = useTranslation('search');
+  const { gutter } = useLayout();
+  const { canUseDocs } = useWorkspace().permissions;
+  const types = RESULT_TYPES.filter((type) => canUseDocs || type !== 'page');
+
+  return (
+    <ScrollView
+      horizontal
+      role="radiogroup"
+      aria-label={t('filterLabel')}
+      keyboardShouldPersistTaps="handled"
+      showsHorizontalScrollIndicator={false}
+      style={styles.scrollView}
+      contentContainerStyle={[styles.chips, { paddingHorizontal: gutter }]}
+    >
+      {[undefined, ...types].map((type) => (
+        <Chip
+          key={type ?? 'all'}
+          role="radio"
+          label={t(`types.${type ?? 'all'}`)}
+          isSelected={type === value}
+          onPress={() => onChange(type)}
+        />
+      ))}
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  scrollView: { flexGrow: 0, flexShrink: 0 },
+  chips: { gap: spacing.sm, paddingVertical: spacing.sm },
+});
