@@ -76,6 +76,7 @@ test('a removed member’s open project closes at once', async ({ team, openDevi
   await ownerPage.getByRole('menuitem', { name: 'Remove from workspace' }).click();
   await pressButton(ownerPage, 'Remove');
 
+  await expect(memberPage.getByText('You’re no longer in Acme Design.')).toBeVisible();
   await expect(memberPage.getByText('Welcome, Jonas Lind')).toBeVisible();
 });
 

@@ -1,4 +1,4 @@
-import { useState, type ReactNode, type Ref } from 'react';
+import { useLayoutEffect, useState, type ReactNode, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   StyleSheet,
@@ -42,6 +42,8 @@ export function TextField({
   containerStyle,
   secureTextEntry = false,
   style,
+  value,
+  onChangeText,
   onFocus,
   onBlur,
   ...inputProps
@@ -51,8 +53,14 @@ export function TextField({
   const backgroundColor = useControlFillColor();
   const [isFocused, setIsFocused] = useState(false);
   const [isRevealed, setIsRevealed] = useState(false);
-  const length = countCodePoints(inputProps.value ?? '');
+  const length = countCodePoints(value ?? '');
   const validBorderColor = isFocused ? colors.accent : colors.border;
+
+  // In an overlay, a `value` owned outside it arrives one commit after the keystroke. `typedText`
+  // spans that commit; a native TextInput would otherwise restore the old text and move the cursor.
+  const [typedText, setTypedText] = useState<string | null>(null);
+  // eslint-disable-next-line react-hooks/set-state-in-effect
+  useLayoutEffect(() => setTypedText(null), [typedText]);
 
   return (
     <View style={[styles.container, containerStyle]}>
@@ -83,6 +91,11 @@ export function TextField({
           cursorColor={colors.accent}
           keyboardAppearance={isDark ? 'dark' : 'light'}
           maxFontSizeMultiplier={2}
+          value={typedText ?? value}
+          onChangeText={(text) => {
+            setTypedText(text);
+            onChangeText?.(text);
+          }}
           onFocus={(event) => {
             setIsFocused(true);
             onFocus?.(event);

@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Animated, { FadeInUp } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -8,6 +9,7 @@ import { useAnnouncement } from '../utils/useAnnouncement';
 import { AppText } from './AppText';
 import { Button } from './Button';
 import { Icon } from './Icon';
+import { IconButton } from './IconButton';
 
 const TONE_ICONS = {
   info: { name: 'information-circle', color: 'info' },
@@ -27,6 +29,7 @@ export function Toast({
   action,
   onDismiss,
 }: ToastOptions & { onDismiss: () => void }): ReactNode {
+  const { t } = useTranslation();
   const { colors, shadows } = useTheme();
   const insets = useSafeAreaInsets();
   useAnnouncement(message);
@@ -52,14 +55,24 @@ export function Toast({
           {message}
         </AppText>
         {action && (
-          <Button
-            variant="link"
-            label={action.label}
-            onPress={() => {
-              onDismiss();
-              action.onPress();
-            }}
-          />
+          <>
+            <Button
+              variant="link"
+              label={action.label}
+              onPress={() => {
+                onDismiss();
+                action.onPress();
+              }}
+            />
+            <IconButton
+              icon="close"
+              label={t('dismiss')}
+              size={18}
+              color="textMuted"
+              onPress={onDismiss}
+              style={styles.dismiss}
+            />
+          </>
         )}
       </Animated.View>
     </View>
@@ -80,5 +93,6 @@ const styles = StyleSheet.create({
     borderRadius: radius.card,
     borderWidth: 1,
   },
+  dismiss: { marginHorizontal: -spacing.md },
   message: { flexShrink: 1, paddingVertical: spacing.md },
 });

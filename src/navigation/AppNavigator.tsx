@@ -1,7 +1,9 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import * as SplashScreen from 'expo-splash-screen';
 import { useEffect, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 
+import { ProgressScreen } from '../components/ProgressScreen';
 import { useSession, useUser } from '../contexts/SessionContext';
 import { useWorkspaceSelection, WorkspaceProvider } from '../contexts/WorkspaceContext';
 import { useIsResettingPassword } from '../features/auth/hooks/usePasswordReset';
@@ -14,7 +16,9 @@ import { FirstRunScreen } from '../features/onboarding/screens/FirstRunScreen';
 import { NewPasswordScreen } from '../features/profile/screens/NewPasswordScreen';
 import { ProfileScreen } from '../features/profile/screens/ProfileScreen';
 import { ProfileSetupScreen } from '../features/profile/screens/ProfileSetupScreen';
+import { useWorkspaceLossNotice } from '../features/workspaces/hooks/useWorkspaceLossNotice';
 import { WorkspacePickerScreen } from '../features/workspaces/screens/WorkspacePickerScreen';
+import { useListQuery } from '../sync';
 import { NavigationRoot } from './NavigationRoot';
 import { NoAccessScreen } from './NoAccessScreen';
 import { PendingLinkHandler } from './PendingLinkHandler';
@@ -55,12 +59,17 @@ function SignedOutNavigator(): ReactNode {
 }
 
 function SignedInNavigator(): ReactNode {
+  const { t } = useTranslation();
   const user = useUser();
   const { workspace } = useWorkspaceSelection();
   const isResettingPassword = useIsResettingPassword();
+  const { isLoading, isFetched } = useListQuery('workspaces');
+  useWorkspaceLossNotice();
 
   if (user.displayName === '') return <ProfileSetupScreen />;
   if (isResettingPassword) return <NewPasswordScreen />;
+  // Until the list first arrives, it is unknown whether the picker or a workspace opens.
+  if (isLoading && !isFetched) return <ProgressScreen title={t('appName')} />;
   return (
     <NavigationRoot key={workspace?.id} effects={<PendingLinkHandler />}>
       {workspace && <WorkspaceEffects />}

@@ -19,10 +19,8 @@ export async function fillField(label: string, text: string) {
 
 /** Delivers `url` as the system does when a link is opened while the app runs. */
 export async function receiveUrl(url: string) {
-  const [, listener] = jest
-    .mocked(Linking.addEventListener)
-    .mock.calls.findLast(([type]) => type === 'url');
-  await act(() => listener({ url }));
+  const { calls } = jest.mocked(Linking.addEventListener).mock;
+  await act(() => calls.forEach(([, listener]) => listener({ url })));
   await flushUpdates();
 }
 

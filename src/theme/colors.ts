@@ -73,10 +73,14 @@ export const brandColors = {
 /** Each has a contrast of at least 4.5:1 with white initials. */
 export const avatarColors = [
   '#7A4FD0',
-  '#1F6FC5',
-  '#1F7A55',
-  '#B23A6B',
-  '#0F7585',
   '#9A5B13',
   '#4F5BC4',
+  '#1F7A55',
+  '#B5402F',
+  '#0F7585',
+  '#1F6FC5',
+  '#5F7216',
+  '#993FA8',
+  '#556580',
+  '#B23A6B',
 ];

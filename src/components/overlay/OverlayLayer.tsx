@@ -1,9 +1,8 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { ReactNativeModal } from 'react-native-modal';
 import { useReducedMotion } from 'react-native-reanimated';
-import { useSafeAreaFrame } from 'react-native-safe-area-context';
 
 import { durations, useTheme } from '../../theme';
 import { SurfaceContext } from '../SurfaceContext';
@@ -41,7 +40,7 @@ export function OverlayLayer({
   onHidden,
 }: OverlayLayerProps): ReactNode {
   const { colors } = useTheme();
-  const frame = useSafeAreaFrame();
+  const windowSize = useWindowDimensions();
   const transitionDuration = transition === 'slide' ? durations.normal : durations.fast;
   const duration = useReducedMotion() ? REDUCED_MOTION_DURATION_MS : transitionDuration;
 
@@ -56,8 +55,8 @@ export function OverlayLayer({
         {...TRANSITIONS[transition]}
         coverScreen={false}
         isVisible={isVisible}
-        deviceWidth={frame.width}
-        deviceHeight={frame.height}
+        deviceWidth={windowSize.width}
+        deviceHeight={windowSize.height}
         backdropColor={colors.backdrop}
         backdropOpacity={backdropOpacity}
         animationInTiming={duration}

@@ -8,6 +8,7 @@ export const common = {
   copyLink: 'Copy link',
   delete: 'Delete',
   discard: 'Discard',
+  dismiss: 'Dismiss',
   done: 'Done',
   edit: 'Edit',
   linkCopied: 'Link copied',

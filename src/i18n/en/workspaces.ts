@@ -20,6 +20,7 @@ export const workspaces = {
     hint: 'A home for your team’s projects, chat and docs.',
     submit: 'Create workspace',
   },
+  accessEnded: 'You’re no longer in {{name}}.',
   name: 'Name',
   namePlaceholder: 'Your team or company',
   switcher: {

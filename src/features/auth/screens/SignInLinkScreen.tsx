@@ -1,33 +1,25 @@
 import { useNavigation, type StaticScreenProps } from '@react-navigation/native';
 import { useEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator } from 'react-native';
 
 import { ApiError } from '../../../api/ApiError';
 import { Button } from '../../../components/Button';
 import { EntryScreen } from '../../../components/EntryScreen';
+import { ProgressScreen } from '../../../components/ProgressScreen';
 import { getErrorText } from '../../../i18n';
-import { useTheme } from '../../../theme';
 import { useAnnouncement } from '../../../utils/useAnnouncement';
 import { useMagicLinkSignIn } from '../hooks/useSignInMutations';
 
 export function SignInLinkScreen({ route }: StaticScreenProps<{ token: string }>): ReactNode {
   const { token } = route.params;
   const { t } = useTranslation('auth');
-  const { colors } = useTheme();
   const navigation = useNavigation();
   const { mutate: signIn, error } = useMagicLinkSignIn();
   const errorText = error && getErrorText(error);
   useAnnouncement(errorText);
   useEffect(() => signIn({ token }), [signIn, token]);
 
-  if (!errorText) {
-    return (
-      <EntryScreen title={t('link.verifying')}>
-        <ActivityIndicator aria-label={t('loading')} color={colors.accent} />
-      </EntryScreen>
-    );
-  }
+  if (!errorText) return <ProgressScreen title={t('link.verifying')} />;
   return (
     <EntryScreen title={t('link.failed')} hint={errorText}>
       {error instanceof ApiError && error.isTransient && (

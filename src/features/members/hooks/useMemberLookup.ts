@@ -1,3 +1,4 @@
+import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { Member } from '../../../api/generated';
@@ -20,15 +21,19 @@ export function useMemberLookup(): (userId: string | null | undefined) => Member
   const { t } = useTranslation('members');
   const { data: members } = useWorkspaceList('members');
 
-  return (nullableUserId) => {
-    const userId = nullableUserId ?? '';
-    if (!members) return { userId, displayName: '', avatarUrl: null };
-    return (
-      getMemberIndex(members).get(userId) ?? {
-        userId,
-        displayName: t('formerMember'),
-        avatarUrl: null,
-      }
-    );
-  };
+  // The function's identity decides whether memoized rows render again.
+  return useCallback(
+    (nullableUserId) => {
+      const userId = nullableUserId ?? '';
+      if (!members) return { userId, displayName: '', avatarUrl: null };
+      return (
+        getMemberIndex(members).get(userId) ?? {
+          userId,
+          displayName: t('formerMember'),
+          avatarUrl: null,
+        }
+      );
+    },
+    [members, t],
+  );
 }
