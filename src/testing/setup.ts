@@ -1,7 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { focusManager, notifyManager, onlineManager, timeoutManager } from '@tanstack/react-query';
 import { configure } from '@testing-library/react-native';
-import { AppState, DeviceEventEmitter } from 'react-native';
+import { AppState, DeviceEventEmitter, NativeModules } from 'react-native';
 
 jest.mock('@react-native-async-storage/async-storage', () =>
   jest.requireActual('@react-native-async-storage/async-storage/jest/async-storage-mock'),
@@ -25,6 +25,11 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
   measureFirstChildLayout: () => ({ x: 0, y: 0, width: 400, height: 900 }),
   measureItemLayout: () => ({ x: 0, y: 0, width: 100, height: 60 }),
 }));
+
+// Ends a modal's transition inside `act`; the preset's mock ends it on a later timer.
+NativeModules.NativeAnimatedModule.startAnimatingNode.mockImplementation(
+  (_id, _tag, _config, onEnd) => void Promise.resolve({ finished: true }).then(onEnd),
+);
 
 configure({ asyncUtilTimeout: 5_000 });
 // Notifications then land inside `act`, with real and with fake timers.
