@@ -1,0 +1,48 @@
+import pytest
+
+from tests.conversations.factories import create_direct_conversation
+
+
+@pytest.fixture
+def change_role(owner_client, workspace):
+    return lambda user, role: owner_client.patch(
+        f"/workspaces/{workspace.id}/members/{user.id}", {"role": role}
+    )
+
+
+def test_everyone_but_guests_joins_general(fetch_conversations, owner, member, guest):
+    (channel,) = fetch_conversations(owner)
+
+    assert (channel["name"], channel["memberIds"]) == ("general", [str(owner.id), str(member.id)])
+
+
+def test_promoted_guest_joins_general(change_role, fetch_conversations, guest):
+    change_role(guest, "member")
+
+    assert fetch_conversations(guest)[0]["isMember"]
+
+
+def test_role_change_does_not_undo_leaving(change_role, create_client, fetch_conversations, member):
+    create_client(member).post(f"/conversations/{fetch_conversations(member)[0]['id']}/leave")
+
+    change_role(member, "admin")
+
+    assert fetch_conversations(member)[0]["isMember"] is False
+
+
+def test_demotion_to_guest_removes_channels_and_direct_conversations(
+    change_role, fetch_conversations, workspace, owner, member
+):
+    create_direct_conversation(workspace, owner, member)
+
+    change_role(member, "guest")
+
+    assert fetch_conversations(member) == []
+
+
+def test_removed_member_leaves_channels(
+    owner_client, fetch_conversations, workspace, owner, member
+):
+    owner_client.delete(f"/workspaces/{workspace.id}/members/{member.id}")
+
+    assert fetch_conversations(owner)[0]["memberIds"] == [str(owner.id)]

@@ -1,0 +1,108 @@
+from datetime import timedelta
+
+from crewfox.notifications.jobs import delete_expired_notifications
+from crewfox.notifications.models import Notification
+from tests.conversations.factories import build_read_event, create_channel, create_message
+from tests.projects.factories import create_task
+from tests.support.database import count_rows, run_job
+
+
+def test_notification_names_actor_source_and_mentions(fetch_inbox, mention_message, member):
+    (item,) = fetch_inbox(member)
+
+    assert item["title"] == "Olivia Owner mentioned you in #design"
+    assert item["text"] == "Hello @Mia Member"
+
+
+def test_deleted_message_leaves_inbox(fetch_inbox, owner_client, mention_message, member):
+    owner_client.delete(f"/messages/{mention_message.id}")
+
+    assert fetch_inbox(member) == []
+
+
+def test_deleted_task_leaves_inbox(fetch_inbox, owner_client, project, member):
+    owner_client.delete(f"/tasks/{create_task(project, assignee_ids=[member.id]).id}")
+
+    assert fetch_inbox(member) == []
+
+
+def test_lost_access_hides_notification(fetch_inbox, owner_client, workspace, owner, member):
+    channel = create_channel(workspace, members=[member], is_private=True)
+    create_message(channel, owner, f"<@{member.id}>")
+
+    owner_client.delete(f"/conversations/{channel.id}/members/{member.id}")
+
+    assert fetch_inbox(member) == []
+
+
+def test_read_event_marks_notifications_up_to_sequence(
+    connect_socket, fetch_inbox, channel, mention_message, owner, member
+):
+    create_message(channel, owner, f"Later <@{member.id}>")
+
+    connect_socket(member).send_event(build_read_event(mention_message))
+
+    assert [item["isRead"] for item in fetch_inbox(member)] == [False, True]
+
+
+def test_reply_notification_is_read_only_in_its_thread(
+    connect_socket, fetch_inbox, channel, message, owner, member
+):
+    reply = create_message(channel, member, parentId=message.id)
+    socket = connect_socket(owner)
+
+    socket.send_event(build_read_event(reply))
+    assert fetch_inbox(owner)[0]["isRead"] is False
+
+    socket.send_event(build_read_event(reply, parentId=message.id))
+    assert fetch_inbox(owner)[0]["isRead"] is True
+
+
+def test_mark_read_removes_item_from_unread_list(create_client, mention_message, member):
+    client = create_client(member)
+    (item,) = client.get("/notifications/unread").json["items"]
+
+    client.post(f"/notifications/{item['id']}/read")
+
+    assert client.get("/notifications/unread").json["items"] == []
+
+
+def test_mark_all_read_affects_caller_only(
+    fetch_inbox, owner_client, workspace, channel, mention_message, owner, member
+):
+    create_message(channel, member, f"<@{owner.id}>")
+
+    owner_client.post("/notifications/read", query={"workspaceId": workspace.id})
+
+    assert (fetch_inbox(owner)[0]["isRead"], fetch_inbox(member)[0]["isRead"]) == (True, False)
+
+
+def test_inbox_query_count_is_independent_of_size(create_client, channel, owner, member):
+    client = create_client(member)
+    query_counts = set()
+    for _ in range(3):
+        create_message(channel, owner, f"<@{member.id}>")
+        query_counts.add(client.get("/notifications/unread").query_count)
+
+    assert len(query_counts) == 1
+
+
+def test_notifications_expire_after_90_days(advance_time, channel, mention_message, owner, member):
+    advance_time(timedelta(days=91))
+    create_message(channel, owner, f"<@{member.id}>")
+
+    run_job(delete_expired_notifications)
+
+    assert count_rows(Notification) == 1
+
+
+def test_settings_default_to_enabled(owner_client):
+    assert set(owner_client.get("/notifications/settings").json.values()) == {True}
+
+
+def test_settings_patch_keeps_other_values(owner_client):
+    owner_client.patch("/notifications/settings", {"email": False})
+
+    settings = owner_client.patch("/notifications/settings", {"dueDate": False}).json
+
+    assert {name for name, is_enabled in settings.items() if not is_enabled} == {"email", "dueDate"}
