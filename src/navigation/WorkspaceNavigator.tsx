@@ -3,6 +3,7 @@ import type { NavigationState } from '@react-navigation/native';
 import type { PropsWithChildren, ReactNode } from 'react';
 
 import { useWorkspace } from '../contexts/WorkspaceContext';
+import { FailedSaveHandler } from '../features/docs/components/FailedSaveHandler';
 import { useLayout } from '../theme';
 import { AppBar } from './AppBar';
 import type { TabParamList } from './routes';
@@ -46,6 +47,7 @@ function WindowLayout({
     <>
       {appBar === 'window' && <AppBar />}
       {children}
+      <FailedSaveHandler />
     </>
   );
 }

@@ -98,13 +98,13 @@ def _seed_handbook(space: SeedSpace) -> str:
 
 def _seed_logo_page(context: SeedContext, space: SeedSpace) -> None:
     upload = space.author.upload_file(context.workspace_id, "Key visual.png", _draw_key_visual())
-    size = {"width": upload["width"], "height": upload["height"]}
+    details = {name: upload[name] for name in ("width", "height", "mimeType", "sizeBytes")}
     space.create_page(
         "Logo and colours",
         build_paragraph(
             "Warm above, deep below. Leave the sun ", build_text("room", "italic"), "."
         ),
-        {"type": "image", "attrs": {"src": upload["url"], "alt": upload["name"], **size}},
+        {"type": "image", "attrs": {"src": upload["url"], "alt": upload["name"], **details}},
         build_heading("Palette"),
         build_paragraph("Import these from ", build_text("tokens.css", "code"), "."),
         build_code_block("--sunset: #E8814D;\n--harbour: #25506B;\n--sand: #FFD9A3;"),

@@ -34,6 +34,8 @@ class ImageAttributes(Attributes):
     alt: str | None = None
     width: int | None = Field(default=None, gt=0)
     height: int | None = Field(default=None, gt=0)
+    mime_type: str | None = Field(default=None, alias="mimeType")
+    size_bytes: int | None = Field(default=None, alias="sizeBytes", ge=0)
 
 
 class Element(BaseModel):

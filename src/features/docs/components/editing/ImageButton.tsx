@@ -1,0 +1,62 @@
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ActivityIndicator, StyleSheet } from 'react-native';
+import { KeyboardController } from 'react-native-keyboard-controller';
+
+import { IconButton } from '../../../../components/IconButton';
+import { useToast } from '../../../../contexts/ToastContext';
+import { useIsOnline } from '../../../../sync';
+import { sizes, useTheme } from '../../../../theme';
+import { AttachSheet } from '../../../attachments/components/AttachSheet';
+import { useImageUpload } from '../../hooks/useImageUpload';
+import type { ImageAttributes } from '../../services/pageDocument';
+
+interface ImageButtonProps {
+  onUploaded: (attributes: ImageAttributes) => void;
+}
+
+export function ImageButton({ onUploaded }: ImageButtonProps): ReactNode {
+  const { t } = useTranslation('docs');
+  const { colors } = useTheme();
+  const { showToast } = useToast();
+  const isOnline = useIsOnline();
+  const upload = useImageUpload(onUploaded);
+  const [isPicking, setIsPicking] = useState(false);
+
+  function openPicker() {
+    if (!isOnline) return showToast({ message: t('connection.required') });
+    // React Native's Keyboard.dismiss knows only TextInputs, and the WebView has the focus.
+    void KeyboardController.dismiss();
+    setIsPicking(true);
+  }
+
+  return (
+    <>
+      {upload.isPending ? (
+        <ActivityIndicator
+          aria-label={t('editor.uploadingImage')}
+          color={colors.accent}
+          style={styles.spinner}
+        />
+      ) : (
+        <IconButton
+          icon="image-outline"
+          label={t('editor.image')}
+          color={isOnline ? 'textBody' : 'textMuted'}
+          onPress={openPicker}
+        />
+      )}
+      <AttachSheet
+        isVisible={isPicking}
+        remainingCount={1}
+        isImageOnly
+        onPick={(files) => files.forEach((file) => upload.mutate(file))}
+        onClose={() => setIsPicking(false)}
+      />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  spinner: { width: sizes.touchTarget },
+});

@@ -1,0 +1,93 @@
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Menu, type MenuProps } from '../../../../components/Menu';
+import { useCopyLink } from '../../../../contexts/useCopyLink';
+import type { LocalPage } from '../../../../sync';
+import { useDeletePage } from '../../hooks/useDeletePage';
+import { useMovePage } from '../../hooks/useMovePage';
+import { usePageNavigation } from '../../hooks/usePageNavigation';
+import type { SpaceTree } from '../../hooks/useSpaceTree';
+import { MovePageDialog } from './MovePageDialog';
+import { RenamePageDialog } from './RenamePageDialog';
+
+interface PageMenuProps extends SpaceTree, Pick<MenuProps, 'anchorRef' | 'isVisible' | 'onClose'> {
+  page: LocalPage;
+  onDeleted: () => void;
+}
+
+/** Stays mounted while hidden, because it owns the dialogs that its items open. */
+export function PageMenu({ space, tree, page, onDeleted, ...menuProps }: PageMenuProps): ReactNode {
+  const { t } = useTranslation('docs');
+  const copyLink = useCopyLink();
+  const { openNewPageEditor } = usePageNavigation();
+  const [dialog, setDialog] = useState<'rename' | 'move' | null>(null);
+  const movePage = useMovePage(page);
+  const descendantCount = tree.listDescendants(page.id).length;
+  const deletePage = useDeletePage(page.id, { descendantCount, onDeleted });
+
+  const { spaceId, parentId } = page;
+  const siblings = tree.getChildren(parentId);
+  const index = siblings.indexOf(page);
+  // These requests bypass the outbox, so they would overtake the page's queued changes.
+  const directRequest = { requiresConnection: true, isDisabled: page.localState === 'sending' };
+
+  const items: MenuProps['items'] = [
+    {
+      label: t('page.addChild'),
+      icon: 'add',
+      isDisabled: !tree.canAddChild(page.id),
+      description: tree.canAddChild(page.id) ? null : t('errors.page_nesting_too_deep'),
+      onPress: () => openNewPageEditor(spaceId, page.id),
+    },
+    {
+      ...directRequest,
+      label: t('rename'),
+      icon: 'pencil-outline',
+      onPress: () => setDialog('rename'),
+    },
+    {
+      label: t('copyLink'),
+      icon: 'link-outline',
+      onPress: () =>
+        copyLink({ type: 'page', workspaceId: space.workspaceId, spaceId, pageId: page.id }),
+    },
+    {
+      ...directRequest,
+      label: t('page.moveTo'),
+      icon: 'return-down-forward-outline',
+      hasDividerAbove: true,
+      onPress: () => setDialog('move'),
+    },
+    index > 0 && {
+      ...directRequest,
+      label: t('page.moveUp'),
+      icon: 'arrow-up',
+      onPress: () => movePage({ parentId, index: index - 1 }),
+    },
+    index < siblings.length - 1 && {
+      ...directRequest,
+      label: t('page.moveDown'),
+      icon: 'arrow-down',
+      onPress: () => movePage({ parentId, index: index + 1 }),
+    },
+    {
+      ...directRequest,
+      label: t('delete'),
+      icon: 'trash-outline',
+      isDestructive: true,
+      hasDividerAbove: true,
+      onPress: deletePage,
+    },
+  ];
+
+  return (
+    <>
+      <Menu title={page.title} items={items} {...menuProps} />
+      {dialog === 'rename' && <RenamePageDialog page={page} onClose={() => setDialog(null)} />}
+      {dialog === 'move' && (
+        <MovePageDialog space={space} tree={tree} page={page} onClose={() => setDialog(null)} />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,24 @@
+import { zip } from 'es-toolkit';
+
+import type { DocSpace } from '../../../api/generated';
+import type { LocalPage } from '../../../sync';
+import { usePageScopes } from '../../../sync/hooks/usePageScopes';
+import { PageTree } from '../services/pageTree';
+
+export interface SpaceTreeResult {
+  space: DocSpace;
+  /** Undefined until the space's pages have loaded. */
+  tree: PageTree<LocalPage> | undefined;
+  error: Error | null;
+  refetch: () => Promise<unknown>;
+}
+
+export function useSpaceTrees(spaces: DocSpace[]): SpaceTreeResult[] {
+  const scopes = usePageScopes(spaces.map(({ id }) => id));
+  return zip(spaces, scopes).map(([space, { data, error, refetch }]) => ({
+    space,
+    tree: data && new PageTree(data.pages),
+    error,
+    refetch,
+  }));
+}

@@ -1,0 +1,65 @@
+import { act, screen, waitFor } from '@testing-library/react-native';
+
+import { setOnline, SPACE_ID } from '../../../../testing';
+import {
+  buildContentJson,
+  buildParagraph,
+  pressControl,
+  renderDocs,
+  SAVE_ROUTE,
+  welcomePage,
+} from './docsFixtures';
+
+const buildTaskList = (text: string, checked: boolean, ...blocks: object[]) => ({
+  type: 'taskList',
+  content: [{ type: 'taskItem', attrs: { checked }, content: [buildParagraph(text), ...blocks] }],
+});
+
+const buildChecklistJson = (isInnerChecked: boolean) =>
+  buildContentJson(buildTaskList('Outer', false, buildTaskList('Inner', isInnerChecked)));
+
+const checklistPage = { ...welcomePage, contentJson: buildChecklistJson(false) };
+
+it('saves a tick of a nested checklist item', async () => {
+  const { api } = await renderDocs('Page', { pages: [checklistPage] });
+
+  await pressControl('Inner', 'checkbox');
+
+  const body = { version: 1, contentJson: buildChecklistJson(true) };
+  await waitFor(() => expect(api.getRequests(SAVE_ROUTE)).toMatchObject([{ body }]));
+});
+
+it('shows a tick made offline as pending', async () => {
+  await renderDocs('Page', { pages: [checklistPage] });
+  await setOnline(false);
+
+  await pressControl('Outer', 'checkbox');
+
+  expect(screen.getByRole('checkbox', { name: 'Outer' })).toBeChecked();
+  expect(screen.getByText('Sending')).toBeOnTheScreen();
+});
+
+it('shows the content that a colleague saves', async () => {
+  const { socket } = await renderDocs('Page');
+  const contentJson = buildContentJson(buildParagraph('Rewritten'));
+
+  await act(() => socket.emitPage({ ...welcomePage, version: 2, contentJson }));
+
+  expect(await screen.findByText('Rewritten')).toBeOnTheScreen();
+});
+
+it('opens an image in the viewer', async () => {
+  const attrs = { src: '/uploads/image-id', alt: 'Logo.png', width: 800, height: 600 };
+  const contentJson = buildContentJson({ type: 'image', attrs });
+  await renderDocs('Page', { pages: [{ ...welcomePage, contentJson }] });
+
+  await pressControl('Logo.png');
+
+  expect(await screen.findByRole('button', { name: 'Close' })).toBeOnTheScreen();
+});
+
+it('shows "No access" for a page that does not exist', async () => {
+  await renderDocs('Page', { params: { spaceId: SPACE_ID, pageId: 'deleted-page' } });
+
+  expect(await screen.findByText('No access')).toBeOnTheScreen();
+});
