@@ -76,6 +76,8 @@ export async function startBackend(
     MAIL_DEFAULT_SENDER: 'Crewfox <crewfox@example.com>',
     // With two workers, events cross processes as they do in production.
     WEB_CONCURRENCY: '2',
+    // Dev and test servers share one PostgreSQL server, which allows 100 connections by default.
+    DATABASE_POOL_SIZE: '3',
   };
   const buildModuleCommand = (...args: string[]) => buildPythonCommand(['-m', ...args], env);
 

@@ -72,10 +72,6 @@ export const docs = {
     reloadHint: 'Shows their version. Yours stays here as a draft.',
     keepMine: 'Keep mine',
     keepMineHint: 'Saves your version. Theirs stays in the page history.',
-    notice: 'Your changes aren’t saved yet, because there is a newer version.',
-    review: 'Review',
-    saveFailed: 'Your changes aren’t saved yet. {{reason}}',
-    keepAsDraft: 'Keep as draft',
   },
   editor: {
     titleLabel: 'Page title',

@@ -15,7 +15,8 @@ export function FailedSaveHandler(): ReactNode {
   const { t } = useTranslation('docs');
   const { showToast } = useToast();
   const { failedEntries, convertToDraft } = useFailedSaves();
-  const [dismissedIds, setDismissedIds] = useState<string[]>([]);
+  // A retry replaces the entry's object, so its next conflict asks again.
+  const [dismissedEntries, setDismissedEntries] = useState<PageEntry[]>([]);
 
   const recoverEntry = useEffectEvent((entry: PageEntry) => {
     convertToDraft(entry);
@@ -28,14 +29,14 @@ export function FailedSaveHandler(): ReactNode {
   }, [refusedEntry]);
 
   const conflictedEntry = failedEntries.find(
-    (entry) => isConflictedEntry(entry) && !dismissedIds.includes(entry.id),
+    (entry) => isConflictedEntry(entry) && !dismissedEntries.includes(entry),
   );
   if (!conflictedEntry) return null;
   return (
     <ConflictDialog
       key={conflictedEntry.id}
       entry={conflictedEntry}
-      onClose={() => setDismissedIds([...dismissedIds, conflictedEntry.id])}
+      onClose={() => setDismissedEntries([...dismissedEntries, conflictedEntry])}
     />
   );
 }

@@ -10,7 +10,7 @@ import { setTaskItemChecked } from '../../services/pageDocument';
 import type { PageParams } from '../../services/pageTree';
 import { PageContent } from '../content/PageContent';
 import { ChildPageList } from './ChildPageList';
-import { PageNotices } from './PageNotices';
+import { DraftNotice } from './DraftNotice';
 
 interface PageBodyProps extends PageParams {
   /** Leaves a page that does not exist or cannot be read. */
@@ -45,7 +45,7 @@ function LoadedPage({
 
   return (
     <>
-      <PageNotices pageId={pageId} />
+      <DraftNotice pageId={pageId} />
       <QueryView query={query} onBack={onLeave}>
         {(page) => (
           <PageContent
