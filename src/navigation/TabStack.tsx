@@ -2,7 +2,8 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ComponentType, PropsWithChildren, ReactNode } from 'react';
 import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { TabRootContext } from '../components/Screen';
+import { ScreenBannerContext, TabRootContext } from '../components/Screen';
+import { OutboxBanner } from '../features/outbox/components/OutboxBanner';
 import { AppBar } from './AppBar';
 import type { WorkspaceRouteName } from './routes';
 import { workspaceScreens } from './screens';
@@ -46,7 +47,7 @@ function ScreenLayout({
       {appBar === 'screen' && <AppBar />}
       <SafeAreaInsetsContext value={remainingInsets}>
         <TabRootContext value={findTabByRootRoute(routeName) !== undefined}>
-          {children}
+          <ScreenBannerContext value={<OutboxBanner />}>{children}</ScreenBannerContext>
         </TabRootContext>
       </SafeAreaInsetsContext>
     </>

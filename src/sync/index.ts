@@ -1,5 +1,6 @@
 export { useIsOnline } from './connectivity';
 export { type CachedRows, useCachedRows } from './hooks/useCachedRows';
+export { type DraftCollection, useDraftCollection, useDrafts } from './hooks/useDraftCollection';
 export { useListQuery, useRefreshList } from './hooks/useListQuery';
 export {
   type LocalMessageScope,
@@ -9,6 +10,7 @@ export {
 export { useMyTasks } from './hooks/useMyTasks';
 export { useOutbox, useOutboxEntries, useUploadProgress } from './hooks/useOutbox';
 export { type LocalPageScope, usePageContent, usePageScope } from './hooks/usePageScope';
+export { usePageScopes } from './hooks/usePageScopes';
 export { useDraft, useIsStorageFull, usePreference } from './hooks/usePersistedValue';
 export type { LocalQueryResult } from './hooks/useScopeQuery';
 export { useSendSocketEvent, useSocketEvent } from './hooks/useSocket';

@@ -10,6 +10,7 @@ import { home } from './home';
 import { members } from './members';
 import { notifications } from './notifications';
 import { onboarding } from './onboarding';
+import { outbox } from './outbox';
 import { profile } from './profile';
 import { projects } from './projects';
 import { search } from './search';
@@ -30,6 +31,7 @@ export const en = {
   members,
   notifications,
   onboarding,
+  outbox,
   profile,
   projects,
   search,
