@@ -22,8 +22,8 @@ export function TypingIndicator({ conversationId, parentId }: TypingIndicatorPro
   const [first, second] = names;
 
   function getText() {
-    if (names.length === 0) return NO_BREAK_SPACE;
-    if (names.length === 1) return t('typing.single', { first });
+    if (first === undefined) return NO_BREAK_SPACE;
+    if (second === undefined) return t('typing.single', { first });
     return names.length === 2 ? t('typing.pair', { first, second }) : t('typing.several');
   }
 

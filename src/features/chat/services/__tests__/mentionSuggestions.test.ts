@@ -1,0 +1,32 @@
+import { addTypedMentions, suggestMembers } from '../mentionSuggestions';
+
+const TOMAS = { userId: 'tomas', displayName: 'Tomás Silva' };
+const MAYA = { userId: 'maya', displayName: 'Maya Okafor' };
+
+describe('suggestMembers', () => {
+  it('ignores case and accents', () => {
+    expect(suggestMembers([TOMAS, MAYA], 'TOMAS')).toEqual([TOMAS]);
+  });
+
+  it('ranks a match at the start of a word first', () => {
+    expect(suggestMembers([TOMAS, MAYA], 'ma')).toEqual([MAYA, TOMAS]);
+  });
+
+  it('suggests nobody after a completed mention', () => {
+    expect(suggestMembers([MAYA], 'Maya Okafor ')).toEqual([]);
+  });
+});
+
+describe('addTypedMentions', () => {
+  const editableText = { text: 'Ask @Maya Okafor', mentions: [] };
+
+  it('mentions a member whose full name was typed', () => {
+    expect(addTypedMentions(editableText, [TOMAS, MAYA]).mentions).toEqual([{ userId: 'maya', label: 'Maya Okafor' }]);
+  });
+
+  it('mentions nobody when two members have the typed name', () => {
+    const members = [MAYA, { ...MAYA, userId: 'other' }];
+
+    expect(addTypedMentions(editableText, members).mentions).toEqual([]);
+  });
+});
