@@ -125,6 +125,7 @@ export const chat = {
     reaction_limit_reached: 'A message can have at most 50 different reactions.',
     invalid_emoji: 'That emoji can’t be used as a reaction.',
     pin_limit_reached: 'This conversation has reached its pin limit. Unpin a message first.',
+    invalid_task_reference: 'A task in this message no longer exists, or you can’t open it.',
     parent_not_found: 'The message or task you replied to no longer exists.',
   },
 } as const;

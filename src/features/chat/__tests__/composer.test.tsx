@@ -1,10 +1,27 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
-import { buildMember, buildMessage, COLLEAGUE_ID, CONVERSATION_ID, setOnline } from '../../../testing';
-import { advanceTimers, pressControl, renderConversation, typeMessage } from './renderChat';
+import {
+  buildMember,
+  buildMessage,
+  COLLEAGUE_ID,
+  CONVERSATION_ID,
+  setOnline,
+} from '../../../testing';
+import {
+  advanceTimers,
+  installFakeTimers,
+  pressControl,
+  renderConversation,
+  typeMessage,
+} from './renderChat';
 
 const FILE = { id: 'file', name: 'Brief.pdf', mimeType: 'application/pdf', sizeBytes: 1024 };
-const TYPING_EVENT = { type: 'typing', conversationId: CONVERSATION_ID, parentId: null, userId: COLLEAGUE_ID };
+const TYPING_EVENT = {
+  type: 'typing',
+  conversationId: CONVERSATION_ID,
+  parentId: null,
+  userId: COLLEAGUE_ID,
+};
 
 async function sendMessage(text) {
   await typeMessage(text);
@@ -12,9 +29,9 @@ async function sendMessage(text) {
 }
 
 async function attachFile(device) {
-  device.filePicker.pickDocuments.mockResolvedValue([FILE]);
+  device.filePicker.pickFiles.mockResolvedValue([FILE]);
   await pressControl('button', 'Attach');
-  await pressControl('button', /^File/);
+  await pressControl('button', /File$/);
 }
 
 afterEach(() => jest.useRealTimers());
@@ -165,7 +182,7 @@ describe('typing', () => {
 
   it('shows a typing member until the timeout', async () => {
     const { socket } = await renderConversation();
-    jest.useFakeTimers();
+    installFakeTimers();
 
     await act(() => socket.emitEvent(TYPING_EVENT));
     expect(screen.getByText('Jonas Lind is typing…')).toBeOnTheScreen();

@@ -3,7 +3,13 @@ import { subHours } from 'date-fns';
 import { setStringAsync } from 'expo-clipboard';
 
 import { buildMessage, COLLEAGUE_ID, USER_ID } from '../../../testing';
-import { openMessageMenu, pressControl, renderConversation, selectMenuItem, typeMessage } from './renderChat';
+import {
+  openMessageMenu,
+  pressControl,
+  renderConversation,
+  selectMenuItem,
+  typeMessage,
+} from './renderChat';
 
 jest.mock('expo-clipboard', () => ({ setStringAsync: jest.fn() }));
 
@@ -21,11 +27,20 @@ describe('available actions', () => {
   it('offers neither Edit nor Delete for another member’s message', async () => {
     const { message } = await renderMessage();
 
-    expect(await listMenuLabels(message)).toEqual(['Reply in thread', 'Create task', 'Copy text', 'Copy link', 'Pin']);
+    expect(await listMenuLabels(message)).toEqual([
+      'Reply in thread',
+      'Create task',
+      'Copy text',
+      'Copy link',
+      'Pin',
+    ]);
   });
 
   it('offers Delete to a manager of the conversation', async () => {
-    const { message } = await renderMessage({}, { permissions: { canPost: true, canManage: true } });
+    const { message } = await renderMessage(
+      {},
+      { permissions: { canPost: true, canManage: true } },
+    );
 
     expect(await listMenuLabels(message)).toContain('Delete');
   });
@@ -38,7 +53,10 @@ describe('available actions', () => {
   });
 
   it('offers no change in a read-only conversation', async () => {
-    const { message } = await renderMessage({ senderId: USER_ID }, { permissions: { canPost: false } });
+    const { message } = await renderMessage(
+      { senderId: USER_ID },
+      { permissions: { canPost: false } },
+    );
 
     expect(await listMenuLabels(message)).toEqual(['Create task', 'Copy text', 'Copy link']);
   });

@@ -15,7 +15,11 @@ import { ConversationView } from '../components/ConversationView';
 /** Renders `element` in a workspace with the project "Launch" and its conversation. */
 export function renderChat(element, { conversation = {}, ...store } = {}) {
   return renderComponent(element, {
-    store: { projects: [buildProject()], conversations: [buildConversation(conversation)], ...store },
+    store: {
+      projects: [buildProject()],
+      conversations: [buildConversation(conversation)],
+      ...store,
+    },
   });
 }
 
@@ -57,6 +61,11 @@ export async function selectMenuItem(message, name) {
 
 export function typeMessage(text, label = 'Message Launch') {
   return fireEvent.changeText(screen.getByLabelText(label), text);
+}
+
+/** Leaves real the functions through which React's `act` settles. */
+export function installFakeTimers() {
+  jest.useFakeTimers({ doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate'] });
 }
 
 export function advanceTimers(durationMs) {

@@ -12,13 +12,22 @@ import {
 } from '../../../testing';
 import { buildLink } from '../../../utils/links';
 import { ProjectChatPane } from '../components/ProjectChatPane';
-import { pressControl, renderChat, renderConversation, selectMenuItem, typeMessage } from './renderChat';
+import {
+  pressControl,
+  renderChat,
+  renderConversation,
+  selectMenuItem,
+  typeMessage,
+} from './renderChat';
 
 const TASK = buildTask({ title: 'Pricing page', statusId: 'todo' });
 const REFERENCE = { projectId: PROJECT_ID, taskId: TASK.id };
 
 function renderReference(reference = REFERENCE) {
-  return renderConversation({ tasks: [TASK], messages: [buildMessage({ taskReferences: [reference] })] });
+  return renderConversation({
+    tasks: [TASK],
+    messages: [buildMessage({ taskReferences: [reference] })],
+  });
 }
 
 describe('task references', () => {
@@ -36,7 +45,9 @@ describe('task references', () => {
     await pressControl('button', 'Status: To do');
     await pressControl('radio', 'Done');
 
-    expect(api.getRequests('PATCH /tasks/{taskId}')).toMatchObject([{ body: { statusId: 'done' } }]);
+    expect(api.getRequests('PATCH /tasks/{taskId}')).toMatchObject([
+      { body: { statusId: 'done' } },
+    ]);
   });
 
   it('shows "No access" for a project that I cannot read', async () => {
@@ -55,7 +66,7 @@ describe('task references', () => {
     const { socket } = await renderConversation({ tasks: [TASK] });
 
     await pressControl('button', 'Attach');
-    await pressControl('button', /^Task/);
+    await pressControl('button', /Task$/);
     await pressControl('radio', 'Pricing page');
     await pressControl('button', 'Send');
 
@@ -74,9 +85,18 @@ describe('pasted links', () => {
 
   it('shows a page link by its title', async () => {
     const page = buildPage({ title: 'Brand voice' });
-    const text = buildLink({ type: 'page', workspaceId: WORKSPACE_ID, spaceId: SPACE_ID, pageId: page.id });
+    const text = buildLink({
+      type: 'page',
+      workspaceId: WORKSPACE_ID,
+      spaceId: SPACE_ID,
+      pageId: page.id,
+    });
 
-    await renderConversation({ docSpaces: [buildDocSpace()], pages: [page], messages: [buildMessage({ text })] });
+    await renderConversation({
+      docSpaces: [buildDocSpace()],
+      pages: [page],
+      messages: [buildMessage({ text })],
+    });
 
     expect(await screen.findByRole('link', { name: /Brand voice/ })).toBeOnTheScreen();
   });
@@ -97,12 +117,19 @@ describe('creating a task from a message', () => {
   });
 
   it('warns when the project has readers outside the conversation', async () => {
-    const conversation = { kind: 'channel', projectId: null, isPrivate: true, memberIds: [USER_ID] };
+    const conversation = {
+      kind: 'channel',
+      projectId: null,
+      isPrivate: true,
+      memberIds: [USER_ID],
+    };
     await renderConversation({ messages: [message], conversation });
 
     await selectMenuItem(message, 'Create task');
 
-    expect(screen.getByText(/^1 person outside this conversation can read Launch/)).toBeOnTheScreen();
+    expect(
+      screen.getByText(/^1 person outside this conversation can read Launch/),
+    ).toBeOnTheScreen();
   });
 
   it('does not warn in the project’s own conversation', async () => {

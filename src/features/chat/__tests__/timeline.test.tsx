@@ -5,6 +5,7 @@ import { ThreadView } from '../components/ThreadView';
 import * as textParser from '../services/parseMessageText';
 import {
   advanceTimers,
+  installFakeTimers,
   buildNumberedMessages,
   buildUnreadState,
   pressControl,
@@ -25,7 +26,10 @@ describe('opening position', () => {
   });
 
   it('opens at a first unread message that is older than the cache', async () => {
-    await renderConversation({ messages: LONG_HISTORY, conversation: buildUnreadState(LONG_HISTORY, 100) });
+    await renderConversation({
+      messages: LONG_HISTORY,
+      conversation: buildUnreadState(LONG_HISTORY, 100),
+    });
 
     expect(await screen.findByText('Message 101')).toBeOnTheScreen();
     expect(screen.getByRole('heading', { name: 'New' })).toBeOnTheScreen();
@@ -41,7 +45,10 @@ describe('opening position', () => {
     const root = buildMessage({ replyCount: 1 });
     const reply = buildMessage({ sequence: 2, parentId: root.id });
 
-    const { onOpenThread } = await renderConversation({ messages: [root, reply], props: { messageId: reply.id } });
+    const { onOpenThread } = await renderConversation({
+      messages: [root, reply],
+      props: { messageId: reply.id },
+    });
 
     expect(onOpenThread.mock.calls).toEqual([[root.id, reply.id]]);
   });
@@ -54,7 +61,8 @@ describe('opening position', () => {
 });
 
 describe('a history that opened far back', () => {
-  const renderFarBack = () => renderConversation({ messages: LONG_HISTORY, props: { messageId: LONG_HISTORY[99].id } });
+  const renderFarBack = () =>
+    renderConversation({ messages: LONG_HISTORY, props: { messageId: LONG_HISTORY[99].id } });
 
   it('jumps to the latest message', async () => {
     await renderFarBack();
@@ -78,12 +86,17 @@ describe('a history that opened far back', () => {
 
 describe('read state', () => {
   async function renderUnread(messages, props = {}) {
-    jest.useFakeTimers({ advanceTimers: true });
-    const backend = await renderConversation({ messages, props, conversation: buildUnreadState(messages, 0) });
+    installFakeTimers();
+    const backend = await renderConversation({
+      messages,
+      props,
+      conversation: buildUnreadState(messages, 0),
+    });
     await advanceTimers(1000);
     return backend;
   }
-  const listReadSequences = (socket) => socket.getSentEvents('read').map(({ sequence }) => sequence);
+  const listReadSequences = (socket) =>
+    socket.getSentEvents('read').map(({ sequence }) => sequence);
 
   it('marks the conversation as read when its end is visible', async () => {
     const { socket } = await renderUnread(buildNumberedMessages(3));
@@ -145,7 +158,9 @@ describe('threads', () => {
   });
 
   it('sends the first reply of a task’s discussion, which has no root yet', async () => {
-    const { socket } = await renderChat(<ThreadView conversationId={CONVERSATION_ID} parentId="task-id" isRootHidden />);
+    const { socket } = await renderChat(
+      <ThreadView conversationId={CONVERSATION_ID} parentId="task-id" isRootHidden />,
+    );
 
     await typeMessage('Any news?', 'Reply');
     await pressControl('button', 'Send reply');

@@ -114,6 +114,7 @@ function LoadedChatPanel({
             scope={scope}
             root={parentId === null ? undefined : root.message}
             target={target}
+            highlightedId={interaction?.message.id ?? target?.id}
             unreadRange={unreadRange}
           />
         )}

@@ -3,6 +3,7 @@ import { useEffect, useEffectEvent, useRef, useSyncExternalStore } from 'react';
 import { AppState } from 'react-native';
 
 import type { Conversation } from '../../../api/generated';
+import { useWorkspaceList } from '../../../contexts/WorkspaceContext';
 import { useOutbox } from '../../../sync';
 
 /** Scrolling through unread messages sends one `read` event for each pause, not for each row. */
@@ -26,12 +27,17 @@ export function useMarkAsRead(
   visibleSequence: number,
 ): void {
   const { enqueue } = useOutbox();
+  const { data: notifications = [] } = useWorkspaceList('notifications');
   const isFocused = useIsFocused();
   const appState = useSyncExternalStore(subscribeToAppState, () => AppState.currentState);
   // Reading a thread does not advance `lastReadSequence`, so that alone cannot prevent a repeat.
   const markedSequenceRef = useRef(0);
   const isVisible = isFocused && appState === 'active' && !isCovered;
-  const hasVisibleUnread = isVisible && visibleSequence > conversation.lastReadSequence;
+  // A reply's notification outlasts reading the conversation, until the thread itself is read.
+  const hasThreadNotification =
+    parentId !== null && notifications.some((item) => !item.isRead && item.parentId === parentId);
+  const hasVisibleUnread =
+    isVisible && (visibleSequence > conversation.lastReadSequence || hasThreadNotification);
 
   const markAsRead = useEffectEvent((sequence: number) => {
     if (sequence <= markedSequenceRef.current) return;

@@ -56,7 +56,7 @@ export function EditComposer({
       isTextOptional={message.attachments.length + message.taskReferences.length > 0}
       header={
         <View style={styles.header}>
-          <Icon name="pencil" size={13} color="accentText" />
+          <Icon name="create-outline" size={13} color="accentText" />
           <AppText variant="caption" color="accentText">
             {t('composer.editing')}
           </AppText>

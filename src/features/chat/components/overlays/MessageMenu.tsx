@@ -104,7 +104,7 @@ export function MessageMenu({
         },
         canChange &&
           canEditMessage(message, user.id) && {
-            icon: 'pencil-outline',
+            icon: 'create-outline',
             label: t('edit'),
             onPress: onEdit,
           },

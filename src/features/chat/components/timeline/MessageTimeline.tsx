@@ -15,8 +15,9 @@ interface MessageTimelineProps extends ReadTarget {
   scope: LocalMessageScope;
   /** Listed above the first reply of a thread. */
   root: LocalMessage | undefined;
-  /** The message to open at and highlight. */
+  /** The message to open at. */
   target: LocalMessage | undefined;
+  highlightedId: string | undefined;
   unreadRange: UnreadRange | null;
 }
 
@@ -24,6 +25,7 @@ export function MessageTimeline({
   scope,
   root,
   target,
+  highlightedId,
   unreadRange,
   ...readTarget
 }: MessageTimelineProps): ReactNode {
@@ -87,7 +89,7 @@ export function MessageTimeline({
       rows={rows}
       timeline={timeline}
       initialIndex={isReset ? undefined : findInitialIndex(rows, target?.id)}
-      highlightedId={target?.id}
+      highlightedId={highlightedId}
       isBottomAligned={!isThread}
       readTarget={readTarget}
       lastSequence={getLastSequence(isThread ? scopedMessages : scope.messages)}

@@ -1,11 +1,15 @@
 import { buildAttachment, buildMessage } from '../../../../testing/builders';
 import { deriveTaskText } from '../deriveTaskText';
 
-const deriveFrom = (overrides, title) => deriveTaskText(buildMessage(overrides), () => 'Ana', title);
+const deriveFrom = (overrides, title) =>
+  deriveTaskText(buildMessage(overrides), () => 'Ana', title);
 
 describe('deriveTaskText', () => {
   it('leaves the description empty when the title holds the whole text', () => {
-    expect(deriveFrom({ text: 'Fix the logo' })).toEqual({ title: 'Fix the logo', description: '' });
+    expect(deriveFrom({ text: 'Fix the logo' })).toEqual({
+      title: 'Fix the logo',
+      description: '',
+    });
   });
 
   it('keeps a text of several lines as the description', () => {

@@ -21,7 +21,9 @@ describe('addTypedMentions', () => {
   const editableText = { text: 'Ask @Maya Okafor', mentions: [] };
 
   it('mentions a member whose full name was typed', () => {
-    expect(addTypedMentions(editableText, [TOMAS, MAYA]).mentions).toEqual([{ userId: 'maya', label: 'Maya Okafor' }]);
+    expect(addTypedMentions(editableText, [TOMAS, MAYA]).mentions).toEqual([
+      { userId: 'maya', label: 'Maya Okafor' },
+    ]);
   });
 
   it('mentions nobody when two members have the typed name', () => {

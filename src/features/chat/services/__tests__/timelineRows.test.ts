@@ -1,7 +1,8 @@
 import { buildMessage } from '../../../../testing/builders';
 import { buildTimelineRows, findInitialIndex } from '../timelineRows';
 
-const buildMessageAt = (time, overrides = {}) => buildMessage({ sentAt: `2027-01-08T${time}:00`, ...overrides });
+const buildMessageAt = (time, overrides = {}) =>
+  buildMessage({ sentAt: `2027-01-08T${time}:00`, ...overrides });
 
 describe('buildTimelineRows', () => {
   const first = buildMessageAt('23:50');

@@ -1,0 +1,148 @@
+import { range } from 'es-toolkit';
+
+import { expect, setOffline, test } from './support';
+import {
+  getComposer,
+  getMessageRow,
+  openMessageMenu,
+  selectMessageAction,
+  sendMessage,
+  sendReply,
+} from './support/chat';
+
+async function createDirectConversation({ workspaceId, owner, member }) {
+  const { id } = await owner.api.post('/conversations/direct', {
+    workspaceId,
+    memberIds: [member.id],
+  });
+  return { id, path: `conversations/${id}` };
+}
+
+/** Returns the number and vertical position of each rendered "Note <number>", top to bottom. */
+function measureNotes(page) {
+  return page.getByTestId('message-list').evaluate((list) => {
+    const bounds = list.getBoundingClientRect();
+    return [...list.querySelectorAll('article')]
+      .map((row) => ({
+        number: Number(/Note (\d+)\./.exec(row.textContent)[1]),
+        bottom: row.getBoundingClientRect().bottom,
+      }))
+      .filter(({ bottom }) => bottom > bounds.top && bottom <= bounds.bottom + 1)
+      .sort((first, second) => first.bottom - second.bottom);
+  });
+}
+
+test('two members see each other type, reply and react', async ({ team, openDevice }) => {
+  const { path } = await createDirectConversation(team);
+  const tablet = await openDevice(team.owner, { path });
+  const phone = await openDevice(team.member, { path, size: 'phone' });
+  await expect(getComposer(phone)).toBeVisible();
+
+  await sendMessage(tablet, 'Which **poster** do we print?');
+  await expect(getMessageRow(phone, 'Which poster do we print?')).toBeVisible();
+
+  await getComposer(phone).fill('Let me look');
+  await expect(tablet.getByText('Jonas Lind is typing…')).toBeVisible();
+
+  await openMessageMenu(phone, 'do we print?');
+  await phone.getByRole('button', { name: 'React with 👀' }).click();
+  await expect(tablet.getByRole('checkbox', { name: '👀 1 reaction' })).toBeVisible();
+
+  await selectMessageAction(phone, 'do we print?', 'Reply in thread');
+  await sendReply(phone, 'The sunset one');
+  await tablet.getByRole('button', { name: /1 reply/ }).click();
+  await expect(getMessageRow(tablet, 'The sunset one')).toBeVisible();
+});
+
+test('an edit and a deletion reach a reader who was offline', async ({ team, openDevice }) => {
+  const { id, path } = await createDirectConversation(team);
+  await team.owner.api.sendMessage(id, 'Lunch at one');
+  await team.owner.api.sendMessage(id, 'Wrong chat');
+  const writer = await openDevice(team.owner, { path });
+  const reader = await openDevice(team.member, { path, size: 'phone' });
+  await expect(getMessageRow(reader, 'Wrong chat')).toBeVisible();
+  await setOffline(reader, true);
+
+  await selectMessageAction(writer, 'Lunch at one', 'Edit');
+  await writer.getByRole('textbox', { name: 'Edit message' }).fill('Lunch at two');
+  await writer.getByRole('button', { name: 'Save' }).click();
+  await selectMessageAction(writer, 'Wrong chat', 'Delete');
+  await writer.getByRole('button', { name: 'Delete' }).click();
+  await setOffline(reader, false);
+
+  await expect(getMessageRow(reader, 'Lunch at two (edited)')).toBeVisible();
+  await expect(getMessageRow(reader, 'Message deleted')).toBeVisible();
+});
+
+test('both forms of the heart count as one reaction', async ({ team, openDevice }) => {
+  const { id, path } = await createDirectConversation(team);
+  const messageId = await team.member.api.sendMessage(id, 'We shipped');
+  await team.member.api.put(`/messages/${messageId}/reactions/\u2764`);
+  const page = await openDevice(team.owner, { path });
+
+  await openMessageMenu(page, 'We shipped');
+  await page.getByRole('button', { name: 'React with \u2764\uFE0F' }).click();
+
+  await expect(page.getByRole('checkbox', { name: '2 reactions' })).toBeChecked();
+});
+
+test('reading on one device clears the badge on another', async ({ team, openDevice }) => {
+  const { id, path } = await createDirectConversation(team);
+  await team.member.api.sendMessage(id, 'Are you in today?');
+  const phone = await openDevice(team.owner, { size: 'phone' });
+  await expect(phone.getByLabel('Chat, 1 unread')).toBeVisible();
+
+  await openDevice(team.owner, { path });
+
+  await expect(phone.getByLabel('Chat, 1 unread')).toBeHidden();
+});
+
+test('a draft keeps its mention, emoji and file across a restart', async ({ team, openDevice }) => {
+  const { path } = await createDirectConversation(team);
+  const page = await openDevice(team.owner, { path, size: 'phone' });
+  await getComposer(page).pressSequentially('For @jo');
+  await page.getByRole('menuitem', { name: 'Jonas Lind' }).click();
+  await page.getByRole('button', { name: 'Add emoji' }).click();
+  await page.getByPlaceholder('Search emoji').fill('fox');
+  await page.getByText('🦊').click();
+  await page.getByRole('button', { name: 'Attach' }).click();
+  const fileChooser = page.waitForEvent('filechooser');
+  await page.getByRole('button', { name: 'File', exact: true }).click();
+  await (
+    await fileChooser
+  ).setFiles({ name: 'Brief.txt', mimeType: 'text/plain', buffer: Buffer.from('Brief') });
+  await expect(page.getByText('Brief.txt')).toBeVisible();
+
+  await page.reload();
+
+  await expect(getComposer(page)).toHaveValue('For @Jonas Lind 🦊');
+  await expect(page.getByText('Brief.txt')).toBeVisible();
+});
+
+test('history scrolls back to a reaction 1,000 messages old without a gap or a jump', async ({
+  team,
+  openDevice,
+}) => {
+  const scrollDistance = 900;
+  const { id, path } = await createDirectConversation(team);
+  const firstMessageId = await team.owner.api.sendMessage(id, 'Note 0.');
+  for (const number of range(1, 1001)) await team.owner.api.sendMessage(id, `Note ${number}.`);
+  const page = await openDevice(team.owner, { path, size: 'portrait' });
+  await expect(getMessageRow(page, 'Note 1000.')).toBeInViewport();
+  await team.member.api.put(`/messages/${firstMessageId}/reactions/🎉`);
+  await page.getByTestId('message-list').hover();
+
+  let [topNote] = await measureNotes(page);
+  while (topNote.number > 0) {
+    await page.mouse.wheel(0, -scrollDistance);
+    await expect(async () => {
+      const notes = await measureNotes(page);
+      const numbers = notes.map(({ number }) => number);
+      expect(numbers).toEqual(range(numbers[0], numbers[0] + numbers.length));
+      expect(numbers.slice(1)).toContain(topNote.number);
+      topNote = notes[0];
+    }).toPass({ timeout: 5000 });
+  }
+
+  await expect(page.getByRole('checkbox', { name: '🎉 1 reaction' })).toBeVisible();
+});
