@@ -73,20 +73,26 @@ export function ComposerInput(props: ComposerInputProps): ReactNode {
         {props.header}
         <View style={styles.row}>
           {props.leadingButton}
-          <TextInput
-            ref={inputRef}
-            {...editing.inputProps}
-            multiline
-            autoFocus={props.autoFocus}
-            aria-label={label}
-            placeholder={label}
-            placeholderTextColor={colors.textMuted}
-            keyboardAppearance={isDark ? 'dark' : 'light'}
-            maxFontSizeMultiplier={2}
-            onFocus={() => handleFocusChange(true)}
-            onBlur={() => handleFocusChange(false)}
-            style={[styles.input, { color: colors.text }]}
-          />
+          <View style={styles.field}>
+            {/* The native placeholder of a multiline input wraps a long name instead of truncating it. */}
+            {value.text === '' && (
+              <AppText aria-hidden color="textMuted" numberOfLines={1} style={styles.placeholder}>
+                {label}
+              </AppText>
+            )}
+            <TextInput
+              ref={inputRef}
+              {...editing.inputProps}
+              multiline
+              autoFocus={props.autoFocus}
+              aria-label={label}
+              keyboardAppearance={isDark ? 'dark' : 'light'}
+              maxFontSizeMultiplier={2}
+              onFocus={() => handleFocusChange(true)}
+              onBlur={() => handleFocusChange(false)}
+              style={[styles.input, { color: colors.text }]}
+            />
+          </View>
           <IconButton
             icon="happy-outline"
             label={t('composer.addEmoji')}
@@ -112,9 +118,10 @@ export function ComposerInput(props: ComposerInputProps): ReactNode {
 const styles = StyleSheet.create({
   frame: { padding: 3, borderWidth: 1, borderRadius: radius.card },
   row: { flexDirection: 'row', alignItems: 'flex-end' },
+  field: { flex: 1, justifyContent: 'center' },
+  placeholder: { position: 'absolute', left: 0, right: 0, pointerEvents: 'none' },
   input: {
     ...typography.input,
-    flex: 1,
     minHeight: sizes.touchTarget,
     maxHeight: 136,
     paddingVertical: spacing.md,

@@ -39,7 +39,7 @@ export function MessageHeader({ message, hasDate = false }: MessageHeaderProps):
           </AppText>
         </View>
       )}
-      <PendingMark state={message.localState} hasLabel />
+      <PendingMark state={message.localState} hasLabel={isUnsent(message)} />
     </View>
   );
 }

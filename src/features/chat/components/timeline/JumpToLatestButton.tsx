@@ -1,29 +1,35 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
+import { Badge } from '../../../../components/Badge';
 import { Button } from '../../../../components/Button';
 import { radius, spacing, useTheme } from '../../../../theme';
 
-export function JumpToLatestButton({ onPress }: { onPress: () => void }): ReactNode {
+interface JumpToLatestButtonProps {
+  unreadCount: number;
+  onPress: () => void;
+}
+
+export function JumpToLatestButton({ unreadCount, onPress }: JumpToLatestButtonProps): ReactNode {
   const { t } = useTranslation('chat');
   const { colors, shadows } = useTheme();
   return (
-    <Button
-      variant="secondary"
-      icon="arrow-down"
-      label={t('timeline.jumpToLatest')}
-      onPress={onPress}
-      style={[styles.button, { backgroundColor: colors.card, boxShadow: shadows.raised }]}
-    />
+    <View style={styles.container}>
+      <Button
+        variant="secondary"
+        icon="arrow-down"
+        label={t('timeline.jumpToLatest')}
+        onPress={onPress}
+        style={[styles.button, { backgroundColor: colors.card, boxShadow: shadows.raised }]}
+      />
+      <Badge count={unreadCount} style={styles.badge} />
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  button: {
-    position: 'absolute',
-    bottom: spacing.sm,
-    alignSelf: 'center',
-    borderRadius: radius.full,
-  },
+  container: { position: 'absolute', bottom: spacing.sm, alignSelf: 'center' },
+  button: { borderRadius: radius.full },
+  badge: { position: 'absolute', top: -spacing.xs, right: -spacing.xs },
 });

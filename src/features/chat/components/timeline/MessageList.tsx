@@ -22,8 +22,6 @@ interface MessageListProps {
   /** The row to open at. Undefined opens at the end. */
   initialIndex: number | undefined;
   highlightedId: string | undefined;
-  /** Whether a short list rests on the composer. A thread starts at the top, with its root. */
-  isBottomAligned: boolean;
   readTarget: ReadTarget;
   /** What counts as read once the last row is visible; it may belong to an unlisted reply. */
   lastSequence: number;
@@ -35,12 +33,14 @@ interface MessageListProps {
 export function MessageList(props: MessageListProps): ReactNode {
   const { rows, timeline, highlightedId, lastSequence, lastUnsentId } = props;
   const { hasOlder, hasNewer, hasError } = timeline;
+  const { conversation, parentId } = props.readTarget;
+  const isThread = parentId !== null;
   const listRef = useRef<FlashListRef<TimelineRow>>(null);
   const [isFarFromEnd, setIsFarFromEnd] = useState(false);
   // Ids rather than indexes, which a prepended page shifts.
-  const [visibleIds, setVisibleIds] = useState<string[]>([]);
+  const [visibleIds, setVisibleIds] = useState(new Set<string>());
 
-  const isRowVisible = (row: TimelineRow) => visibleIds.includes(row.message.id);
+  const isRowVisible = (row: TimelineRow) => visibleIds.has(row.message.id);
   const lastVisibleIndex = rows.findLastIndex(isRowVisible);
   const lastVisibleRow = rows[lastVisibleIndex];
   const rowCountAbove = lastVisibleRow ? rows.findIndex(isRowVisible) : rows.length;
@@ -72,7 +72,7 @@ export function MessageList(props: MessageListProps): ReactNode {
   }: {
     viewableItems: ViewToken<TimelineRow>[];
   }) {
-    setVisibleIds(viewableItems.map((token) => token.key));
+    setVisibleIds(new Set(viewableItems.map((token) => token.key)));
   }
 
   return (
@@ -87,7 +87,8 @@ export function MessageList(props: MessageListProps): ReactNode {
         )}
         initialScrollIndex={props.initialIndex ?? Math.max(rows.length - 1, 0)}
         maintainVisibleContentPosition={{
-          startRenderingFromBottom: props.isBottomAligned,
+          // A short conversation rests on the composer; a thread starts at the top, with its root.
+          startRenderingFromBottom: !isThread,
           // Following the end of a detached history would load every newer page in turn.
           autoscrollToBottomThreshold: hasNewer ? undefined : AUTOSCROLL_THRESHOLD,
           animateAutoScrollToBottom: false,
@@ -102,8 +103,14 @@ export function MessageList(props: MessageListProps): ReactNode {
         onViewableItemsChanged={handleViewableItemsChange}
         onScroll={(event) => handleScroll(event.nativeEvent)}
         keyboardShouldPersistTaps="handled"
+        keyboardDismissMode="interactive"
       />
-      {(isFarFromEnd || hasNewer) && <JumpToLatestButton onPress={jumpToLatest} />}
+      {(isFarFromEnd || hasNewer) && (
+        <JumpToLatestButton
+          unreadCount={isThread ? 0 : conversation.unreadCount}
+          onPress={jumpToLatest}
+        />
+      )}
     </View>
   );
 }

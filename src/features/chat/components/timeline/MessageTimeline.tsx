@@ -90,7 +90,6 @@ export function MessageTimeline({
       timeline={timeline}
       initialIndex={isReset ? undefined : findInitialIndex(rows, target?.id)}
       highlightedId={highlightedId}
-      isBottomAligned={!isThread}
       readTarget={readTarget}
       lastSequence={getLastSequence(isThread ? scopedMessages : scope.messages)}
       lastUnsentId={scopedMessages.findLast(isUnsent)?.id}
