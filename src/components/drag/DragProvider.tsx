@@ -1,6 +1,6 @@
 import { useEffect, useMemo, useRef, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Gesture, GestureDetector, type PanGesture } from 'react-native-gesture-handler';
+import { Gesture, GestureDetector, State, type PanGesture } from 'react-native-gesture-handler';
 import { useSharedValue, type SharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
@@ -69,9 +69,9 @@ function createPanGesture(
       'worklet';
       translation.set({ x: 0, y: 0 });
     })
-    .onTouchesMove((_event, stateManager) => {
+    .onTouchesMove(({ state }, stateManager) => {
       'worklet';
-      if (startPoint.get()) stateManager.activate();
+      if (state !== State.ACTIVE && startPoint.get()) stateManager.activate();
     })
     .onStart(trackPointer)
     .onUpdate(trackPointer)

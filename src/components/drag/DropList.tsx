@@ -1,6 +1,6 @@
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
 import { isEqual } from 'es-toolkit';
-import { useRef, useState, type ReactElement, type ReactNode } from 'react';
+import { useRef, useState, type ReactElement, type ReactNode, type RefObject } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useStore } from 'zustand';
@@ -21,6 +21,7 @@ const END_PADDING = 140;
 type ListProps<Item> = Pick<FlashListProps<Item>, 'renderItem' | 'refreshControl'>;
 
 interface DropListProps<Item> extends ListProps<Item>, Pick<ViewProps, 'aria-label' | 'style'> {
+  listRef: RefObject<FlashListRef<Item> | null>;
   items: Item[];
   /** Pinned above the items, and part of the drop zone. */
   header: ReactNode;
@@ -35,6 +36,7 @@ interface DropListProps<Item> extends ListProps<Item>, Pick<ViewProps, 'aria-lab
 
 /** A virtualized vertical list that opens a slot for a dragged item. Needs a `DragProvider`. */
 export function DropList<Item extends { id: string }>({
+  listRef,
   items,
   header,
   emptyView,
@@ -51,7 +53,6 @@ export function DropList<Item extends { id: string }>({
   const isMotionReduced = useReducedMotion();
   const zoneRef = useRef<View>(null);
   const viewportRef = useRef<View>(null);
-  const listRef = useRef<FlashListRef<Item>>(null);
   const autoScrollProps = useAutoScroll('vertical', viewportRef, listRef);
   const [hoveredSlot, setHoveredSlot] = useState<DropSlot | null>(null);
   // The store's update renders synchronously with the dropped item; `hoveredSlot` follows later.

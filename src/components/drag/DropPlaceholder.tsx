@@ -1,8 +1,10 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
-import { radius, spacing, useTheme } from '../../theme';
+import { applyOpacity, radius, spacing, useTheme } from '../../theme';
 import { AppText } from '../AppText';
+
+const TINT_OPACITY = 0.09;
 
 interface DropPlaceholderProps {
   label?: string;
@@ -17,12 +19,12 @@ export function DropPlaceholder({ label, style }: DropPlaceholderProps): ReactNo
       testID="drop-placeholder"
       style={[
         styles.placeholder,
-        { borderColor: colors.accent, backgroundColor: colors.accentTint },
+        { borderColor: colors.accent, backgroundColor: applyOpacity(colors.accent, TINT_OPACITY) },
         style,
       ]}
     >
       {label !== undefined && (
-        <AppText variant="secondary" weight="semibold" color="accentText">
+        <AppText variant="callout" weight="semibold" color="accentText">
           {label}
         </AppText>
       )}
@@ -33,7 +35,7 @@ export function DropPlaceholder({ label, style }: DropPlaceholderProps): ReactNo
 const styles = StyleSheet.create({
   placeholder: {
     padding: spacing.md,
-    borderWidth: 1.5,
+    borderWidth: 2,
     borderStyle: 'dashed',
     borderRadius: radius.card,
   },

@@ -21,7 +21,7 @@ export const views = {
     hint: 'Add the first one to get this project moving.',
     column: 'Nothing here yet',
     noMatches: 'No matching tasks',
-    noMatchesHint: 'Change the filter, or clear it to see everything.',
+    noMatchesHint: 'Try a different filter, or clear it.',
   },
   quickAdd: { label: 'New task title', placeholder: 'What needs doing?' },
   newTask: {

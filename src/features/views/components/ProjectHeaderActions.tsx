@@ -13,7 +13,9 @@ import { ProjectMenu } from '../../projects/components/ProjectMenu';
 import { PROJECT_ROUTE_ICONS } from '../../projects/services/projectRoutes';
 import { FilterControl } from './filter/FilterControl';
 
-const LABELS_MIN_WIDTH = 700;
+/** The header's width without its title, when every button has its label. */
+const LABELLED_HEADER_WIDTH = { private: 580, public: 440 };
+const AVERAGE_TITLE_CHARACTER_WIDTH = 14;
 const LINKS_MIN_WIDTH = 420;
 
 const LINKED_ROUTES = ['ProjectFields', 'Automations', 'ProjectMembers'] as const;
@@ -26,7 +28,7 @@ interface ProjectHeaderActionsProps {
   onToggleChat: () => void;
 }
 
-/** As `width` shrinks the buttons lose their labels, and a phone has the links in its menu. */
+/** The buttons lose their labels before the title truncates. A phone has the links in its menu. */
 export function ProjectHeaderActions({
   project,
   width,
@@ -42,7 +44,10 @@ export function ProjectHeaderActions({
     conversations?.find(({ id }) => id === project.conversationId)?.unreadCount ?? 0;
   const chatLabel =
     unreadCount > 0 ? t('header.unreadChat', { count: unreadCount }) : t('header.chat');
-  const hasLabels = width >= LABELS_MIN_WIDTH * fontScale;
+  const labelledWidth =
+    LABELLED_HEADER_WIDTH[project.isPrivate ? 'private' : 'public'] +
+    project.name.length * AVERAGE_TITLE_CHARACTER_WIDTH;
+  const hasLabels = !isCompact && width >= labelledWidth * fontScale;
   const hasLinks = !isCompact && width >= LINKS_MIN_WIDTH;
   const routes = LINKED_ROUTES.filter((route) => route !== 'ProjectMembers' || project.isPrivate);
 

@@ -2,8 +2,7 @@ import type { FlashListRef } from '@shopify/flash-list';
 import { useEffect, useState, type RefObject } from 'react';
 import type { LayoutChangeEvent } from 'react-native';
 
-/** Room for an error message below the row. */
-const BOTTOM_MARGIN = 48;
+import { sizes } from '../../../theme';
 
 /**
  * Keeps the row at `rowIndex` (-1 for none) in view when the keyboard shrinks the list, which iOS
@@ -19,7 +18,7 @@ export function useRevealRow<Item>(
     const list = listRef.current;
     const layout = rowIndex === -1 ? undefined : list?.getLayout(rowIndex);
     if (!list || !layout) return;
-    const minOffset = layout.y + layout.height + BOTTOM_MARGIN - viewportHeight;
+    const minOffset = layout.y + layout.height + sizes.floatingButtonClearance - viewportHeight;
     if (list.getAbsoluteLastScrollOffset() < minOffset) list.scrollToOffset({ offset: minOffset });
   }, [listRef, rowIndex, viewportHeight]);
 

@@ -10,11 +10,14 @@ import { formatPropertyValue } from '../../services/propertyText';
 import {
   buildPropertyPatch,
   getPropertyValue,
+  type PropertyType,
   type TaskValue,
 } from '../../services/taskProperties';
 import { PropertyInput } from './PropertyInput';
 import { PropertyValue, type PropertyValueProps } from './PropertyValue';
 import { ValuePicker } from './ValuePicker';
+
+const PILL_TYPES: PropertyType[] = ['status', 'priority', 'select'];
 
 interface PropertyEditorProps extends PropertyValueProps {
   isReadOnly: boolean;
@@ -63,7 +66,11 @@ export function PropertyEditor({
         aria-label={`${property.name}: ${valueText}`}
         aria-disabled={isReadOnly}
         onPress={isReadOnly ? undefined : () => setEditedTaskId(task.id)}
-        style={[styles.control, isCompact ? styles.cell : styles.row]}
+        style={[
+          styles.control,
+          isCompact ? styles.cell : styles.row,
+          PILL_TYPES.includes(property.type) && styles.pill,
+        ]}
       >
         <PropertyValue {...valueProps} />
       </Touchable>
@@ -84,5 +91,6 @@ const styles = StyleSheet.create({
   control: { flexGrow: 1, justifyContent: 'center', minHeight: sizes.touchTarget },
   cell: { paddingHorizontal: spacing.md },
   row: { paddingVertical: spacing.xs },
+  pill: { alignItems: 'flex-start' },
   rowCheckbox: { marginLeft: -spacing.md },
 });

@@ -73,7 +73,7 @@ export function BoardCardMenu({
     isKanban &&
       index > 1 && {
         label: t('menu.moveToTop'),
-        icon: 'push-outline',
+        icon: 'arrow-up-circle-outline',
         onPress: () => moveToIndex(0),
       },
     isKanban &&

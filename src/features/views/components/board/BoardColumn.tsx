@@ -1,4 +1,5 @@
-import { useCallback, useState, type ReactNode } from 'react';
+import type { FlashListRef } from '@shopify/flash-list';
+import { useCallback, useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -40,7 +41,12 @@ export function BoardColumn({
   const refreshControl = useRefreshControl(onRefresh);
   // Null while quick add is closed. It advances, so that tasks appear in the order typed.
   const [quickAddIndex, setQuickAddIndex] = useState<number | null>(null);
-  const openQuickAdd = canEdit ? () => setQuickAddIndex(0) : undefined;
+  const listRef = useRef<FlashListRef<LocalTask>>(null);
+
+  const openQuickAdd = () => {
+    setQuickAddIndex(0);
+    listRef.current?.scrollToTop();
+  };
 
   const renderCard = useCallback(
     ({ item }: { item: LocalTask }) => (
@@ -57,7 +63,7 @@ export function BoardColumn({
 
   const header = (
     <>
-      <BoardColumnHeader column={column} onAdd={openQuickAdd} />
+      <BoardColumnHeader column={column} onAdd={canEdit ? openQuickAdd : undefined} />
       {canEdit && quickAddIndex !== null && (
         <QuickAddField
           groupId={columnId}
@@ -77,15 +83,14 @@ export function BoardColumn({
       <AppText variant="callout" color="textMuted" align="center">
         {t(isFiltered ? 'empty.noMatches' : 'empty.column')}
       </AppText>
-      {openQuickAdd && (
-        <Button variant="link" icon="add" label={t('addTask')} onPress={openQuickAdd} />
-      )}
+      {canEdit && <Button variant="link" icon="add" label={t('addTask')} onPress={openQuickAdd} />}
     </View>
   );
 
   return (
     <DropList
       aria-label={column.name}
+      listRef={listRef}
       items={column.tasks}
       renderItem={renderCard}
       header={header}

@@ -28,6 +28,7 @@ export function ActiveFilterBar({ visibleCount, totalCount }: ActiveFilterBarPro
     <View style={[styles.bar, { paddingRight: gutter }]}>
       <ScrollView
         horizontal
+        style={styles.scrollView}
         showsHorizontalScrollIndicator={false}
         contentContainerStyle={[styles.chips, { paddingLeft: gutter }]}
       >
@@ -92,6 +93,7 @@ const styles = StyleSheet.create({
     marginTop: -spacing.xs,
     marginBottom: spacing.sm,
   },
+  scrollView: { flex: 1 },
   chips: { gap: spacing.sm },
   chip: { maxWidth: 280 },
 });

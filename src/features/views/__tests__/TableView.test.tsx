@@ -1,0 +1,76 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+import { range } from 'es-toolkit';
+
+import { buildField, flushUpdates } from '../../../testing';
+import { expectTaskPatch, pressControl, renderProject } from './renderProject';
+
+async function enterText(label, text) {
+  await fireEvent.changeText(screen.getByLabelText(label), text);
+  await fireEvent(screen.getByLabelText(label), 'blur');
+  await flushUpdates();
+}
+
+it('updates the sum when a number cell is edited', async () => {
+  await renderProject({ view: 'table' });
+  await pressControl('Estimate: 5');
+
+  await enterText('Estimate', '2.5');
+
+  expect(screen.getByText('Sum 10.5')).toBeOnTheScreen();
+});
+
+it('shows an error for text in a number cell and saves nothing', async () => {
+  const { api } = await renderProject({ view: 'table' });
+  await pressControl('Estimate: 5');
+
+  await enterText('Estimate', 'abc');
+
+  expect(screen.getByRole('alert')).toHaveTextContent('Enter a number');
+  expect(api.getRequests('PATCH /tasks/{taskId}')).toEqual([]);
+});
+
+it('sums only the rows that pass a column filter', async () => {
+  await renderProject({ view: 'table' });
+  await pressControl('Sort or filter by Estimate');
+
+  await enterText('At least', '6');
+
+  expect(screen.getByText('Sum 8', { includeHiddenElements: true })).toBeOnTheScreen();
+});
+
+it('clears the sort when its direction is selected again', async () => {
+  await renderProject({ view: 'table' });
+  await pressControl('Sort or filter by Priority');
+  await pressControl('Sort descending');
+
+  await pressControl('Sort or filter by Priority, sorted descending');
+  await pressControl('Sort descending');
+
+  expect(screen.getByLabelText('Sort or filter by Priority')).toBeOnTheScreen();
+});
+
+it('renames a task inline from the row menu', async () => {
+  const { api } = await renderProject({ view: 'table' });
+  await fireEvent(screen.getByText('Task A'), 'longPress');
+  await pressControl('Rename');
+
+  await enterText('Title', 'Renamed');
+
+  await expectTaskPatch(api, { title: 'Renamed' });
+});
+
+it('renders only the columns near the viewport', async () => {
+  const fields = range(30).map((order) => buildField({ name: `Field ${order}`, order }));
+
+  await renderProject({ view: 'table', store: { fields } });
+
+  expect(screen.getAllByLabelText(/^Sort or filter by/).length).toBeLessThan(10);
+});
+
+it('offers to add a task when the project is empty', async () => {
+  await renderProject({ view: 'table', store: { tasks: [] } });
+
+  await pressControl('Add task');
+
+  expect(screen.getByLabelText('Create task')).toBeOnTheScreen();
+});
