@@ -14,40 +14,44 @@ async function limitUploadRate(session, bytesPerSecond) {
   });
 }
 
-test('attachments', async ({ team, openDevice }) => {
-  const { items } = await team.owner.api.get('/conversations', { workspaceId: team.workspaceId });
-  const page = await openDevice(team.owner, {
-    path: `conversations/${items[0].id}`,
-    storage: { 'permission:camera': 'denied' },
+// A change of layout remounts the composer, which closes its sheet, so each size has its own page.
+for (const size of ['tablet', 'phone'] as const) {
+  test(`attachments on a ${size}`, async ({ team, openDevice }) => {
+    const { items } = await team.owner.api.get('/conversations', { workspaceId: team.workspaceId });
+    const page = await openDevice(team.owner, {
+      path: `conversations/${items[0].id}`,
+      size,
+      storage: { 'permission:camera': 'denied' },
+    });
+    await openAttachSheet(page);
+    await pickFiles(page, [
+      createFile('Press kit v3.pdf', 'application/pdf', 5_452_595),
+      await createImageFile(page, 'Sunset.png'),
+      await createImageFile(page, 'Harbour.png', { hue: 170, width: 800, height: 1200 }),
+      createFile('Print run and paper costs for the spring menu.csv', 'text/csv', 18_400),
+      createFile('Setup.exe', 'application/octet-stream', 1),
+    ]);
+    await expect(page.getByText('can’t be attached')).toBeVisible();
+    await captureScreenshots(page, 'attachments-sheet', [size]);
+
+    await page.getByRole('button', { name: 'Close' }).click();
+    await captureScreenshots(page, 'attachments-tray', [size]);
+
+    const session = await page.context().newCDPSession(page);
+    await session.send('Network.enable');
+    await limitUploadRate(session, 500_000);
+    await page.getByRole('button', { name: 'Send', exact: true }).click();
+    await expect(page.getByText(/\d\d% of 5.2 MB/)).toBeVisible();
+    await captureScreenshots(page, 'attachments-uploading', [size]);
+
+    await limitUploadRate(session, -1);
+    await expect(page.getByRole('button', { name: 'View Sunset.png' })).toBeVisible();
+    await captureScreenshots(page, 'attachments-sent', [size]);
+
+    await page.getByRole('button', { name: 'View Sunset.png' }).click();
+    await captureScreenshots(page, 'attachments-viewer', [size]);
   });
-  await openAttachSheet(page);
-  await pickFiles(page, [
-    createFile('Press kit v3.pdf', 'application/pdf', 5_452_595),
-    await createImageFile(page, 'Sunset.png'),
-    await createImageFile(page, 'Harbour.png', { hue: 170, width: 800, height: 1200 }),
-    createFile('Print run and paper costs for the spring menu.csv', 'text/csv', 18_400),
-    createFile('Setup.exe', 'application/octet-stream', 1),
-  ]);
-  await expect(page.getByText('can’t be attached')).toBeVisible();
-  await captureScreenshots(page, 'attachments-sheet');
-
-  await page.getByRole('button', { name: 'Close' }).click();
-  await captureScreenshots(page, 'attachments-tray');
-
-  const session = await page.context().newCDPSession(page);
-  await session.send('Network.enable');
-  await limitUploadRate(session, 500_000);
-  await page.getByRole('button', { name: 'Send', exact: true }).click();
-  await expect(page.getByText(/\d\d% of 5.2 MB/)).toBeVisible();
-  await captureScreenshots(page, 'attachments-uploading');
-
-  await limitUploadRate(session, -1);
-  await expect(page.getByRole('button', { name: 'View Sunset.png' })).toBeVisible();
-  await captureScreenshots(page, 'attachments-sent');
-
-  await page.getByRole('button', { name: 'View Sunset.png' }).click();
-  await captureScreenshots(page, 'attachments-viewer');
-});
+}
 
 test('avatar', async ({ team, openDevice }) => {
   const page = await openDevice(team.owner);

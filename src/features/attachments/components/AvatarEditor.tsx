@@ -1,52 +1,71 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
 import { Avatar } from '../../../components/Avatar';
-import { Button } from '../../../components/Button';
-import { InlineError } from '../../../components/InlineError';
+import { Icon } from '../../../components/Icon';
+import { Touchable } from '../../../components/Touchable';
 import { useUser } from '../../../contexts/SessionContext';
-import { getErrorText } from '../../../i18n';
-import { spacing } from '../../../theme';
+import { useIsOnline } from '../../../sync';
+import { radius, useTheme } from '../../../theme';
 import { useUpdateAvatar } from '../hooks/useUpdateAvatar';
 import { AttachSheet } from './AttachSheet';
 
 export function AvatarEditor(): ReactNode {
   const { t } = useTranslation('attachments');
-  const { displayName, email, avatarUrl } = useUser();
-  const updateAvatar = useUpdateAvatar();
+  const { colors } = useTheme();
+  const { displayName, avatarUrl } = useUser();
+  const isOnline = useIsOnline();
+  const { mutate: updateAvatar, isPending } = useUpdateAvatar();
   const [isSheetVisible, setIsSheetVisible] = useState(false);
+  const badgeColors = { backgroundColor: colors.accentFill, borderColor: colors.background };
   const removeOption = {
     icon: 'trash' as const,
     label: t('avatar.remove'),
-    onPress: () => updateAvatar.mutate(null),
+    onPress: () => updateAvatar(null),
   };
 
   return (
-    <View style={styles.editor}>
-      <Avatar name={displayName || email} avatarUrl={avatarUrl} size={88} />
-      <Button
-        variant="link"
-        icon="camera-outline"
-        label={t(avatarUrl ? 'avatar.change' : 'avatar.add')}
-        isLoading={updateAvatar.isPending}
-        requiresConnection
+    <>
+      <Touchable
+        aria-label={t(avatarUrl ? 'avatar.change' : 'avatar.add')}
+        aria-busy={isPending}
+        accessibilityHint={isOnline ? undefined : t('connection.required')}
+        isDisabled={isPending || !isOnline}
         onPress={() => setIsSheetVisible(true)}
-      />
-      <InlineError message={updateAvatar.error && getErrorText(updateAvatar.error)} />
+      >
+        <Avatar name={displayName} avatarUrl={avatarUrl} size={88} />
+        <View style={[styles.badge, badgeColors]}>
+          {isPending ? (
+            <ActivityIndicator color={colors.onAccent} />
+          ) : (
+            <Icon name="camera" size={16} color="onAccent" />
+          )}
+        </View>
+      </Touchable>
       <AttachSheet
         isVisible={isSheetVisible}
         remainingCount={1}
         isImageOnly
         isCropped
         extraOption={avatarUrl ? removeOption : undefined}
-        onPick={([file]) => file && updateAvatar.mutate(file)}
+        onPick={([file]) => file && updateAvatar(file)}
         onClose={() => setIsSheetVisible(false)}
       />
-    </View>
+    </>
   );
 }
 
 const styles = StyleSheet.create({
-  editor: { alignItems: 'center', gap: spacing.xs },
+  badge: {
+    position: 'absolute',
+    right: -4,
+    bottom: -4,
+    alignItems: 'center',
+    justifyContent: 'center',
+    width: 36,
+    height: 36,
+    borderRadius: radius.full,
+    borderWidth: 3,
+  },
 });

@@ -6,7 +6,8 @@ import { useTranslation } from 'react-i18next';
 import type { Conversation } from '../../../api/generated';
 import { AppText } from '../../../components/AppText';
 import { Divider } from '../../../components/Divider';
-import { EmptyView } from '../../../components/EmptyView';
+import { IconTile } from '../../../components/IconTile';
+import { ListRow } from '../../../components/ListRow';
 import { QueryView } from '../../../components/QueryView';
 import { useWorkspaceList } from '../../../contexts/WorkspaceContext';
 import { ConversationListItem } from '../../conversations/components/ConversationListItem';
@@ -51,12 +52,14 @@ function UnreadConversations({ conversations }: { conversations: Conversation[] 
 
   if (unreadConversations.length === 0) {
     return (
-      <EmptyView
-        size="small"
-        illustration="chat"
-        title={t('unread.emptyTitle')}
-        hint={t('unread.emptyHint')}
-      />
+      <>
+        <Divider />
+        <ListRow
+          leading={<IconTile icon="checkmark-done" tone="green" />}
+          title={t('unread.emptyTitle')}
+          subtitle={t('unread.emptyHint')}
+        />
+      </>
     );
   }
   return (

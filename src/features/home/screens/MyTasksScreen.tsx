@@ -8,7 +8,7 @@ import { Screen } from '../../../components/Screen';
 import { useRefreshControl } from '../../../components/useRefreshControl';
 import { useWorkspace } from '../../../contexts/WorkspaceContext';
 import { useMyTasks } from '../../../sync';
-import { sizes, useLayout } from '../../../theme';
+import { sizes, spacing, useLayout } from '../../../theme';
 import { MyTaskRow } from '../components/MyTaskRow';
 import { MyTasksEmptyView } from '../components/MyTasksEmptyView';
 import { NewTaskDialog } from '../components/NewTaskDialog';
@@ -49,6 +49,7 @@ export function MyTasksScreen(): ReactNode {
                 maintainVisibleContentPosition={{ disabled: true }}
                 refreshControl={refreshControl}
                 contentContainerStyle={{
+                  paddingTop: spacing.sm,
                   paddingHorizontal: gutter,
                   paddingBottom: sizes.floatingButtonClearance,
                 }}
