@@ -1,17 +1,28 @@
 import { setOffline } from '../support';
-import { captureScreenshots, expect, findSeededItem, test } from '../support/screenshots';
+import {
+  captureScreenshots,
+  expect,
+  findSeededItem,
+  signInSeededUser,
+  test,
+} from '../support/screenshots';
 
 async function getConversationPath(user, name) {
   const conversation = await findSeededItem(user, '/conversations', name);
   return `conversations/${conversation.id}`;
 }
 
-test('conversation list and its dialogs', async ({ maya, openDevice }) => {
+test('conversation list', async ({ maya, openDevice }) => {
   const page = await openDevice(maya, { size: 'phone' });
   await page.getByRole('tab', { name: 'Chat' }).click();
   await expect(page.getByRole('button', { name: '#leads' })).toBeVisible();
   await captureScreenshots(page, 'conversations-list', ['phone']);
+});
 
+// A wide layout opens #general, which must stay unread for Maya in the other scenes.
+test('dialogs and channel browser', async ({ openDevice }) => {
+  const page = await openDevice(await signInSeededUser('jonas'));
+  await page.getByRole('tab', { name: 'Chat' }).click();
   await page.getByRole('button', { name: 'New direct message' }).click();
   await page.getByRole('checkbox', { name: 'Priya Rao' }).click();
   await captureScreenshots(page, 'conversations-new-direct');

@@ -13,6 +13,8 @@ export const conversations = {
   },
   create: { channel: 'New channel', project: 'New project', direct: 'New direct message' },
   filter: 'Find a conversation',
+  unreadFilter: 'Unread',
+  noUnread: 'You’ve read everything.',
   noMatches: 'No conversation matches “{{query}}”.',
   unreadLabel_one: '{{title}}, {{count}} unread message',
   unreadLabel_other: '{{title}}, {{count}} unread messages',

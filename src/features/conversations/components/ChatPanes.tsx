@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { PaneHeader } from '../../../components/PaneHeader';
@@ -17,38 +17,40 @@ import { NoConversationView } from './NoConversationView';
 
 const SIDE_PANE_WIDTH = 332;
 
-type SidePaneState = { conversationId: string } & (
+export type SidePaneState = { conversationId: string } & (
   { type: 'thread'; parentId: string; messageId?: string } | { type: 'details' }
 );
 
 interface ChatPanesProps {
   conversationId: string | undefined;
   messageId?: string;
-  initialPane?: SidePaneState;
+  /** Displayed only while its own conversation is selected. */
+  requestedPane: SidePaneState | undefined;
+  onPaneChange: (pane: SidePaneState | undefined) => void;
   onSelect: (conversationId: string) => void;
   /** Called to move on from a conversation that was left, deleted or denied. */
   onDeselect: () => void;
   onBack?: () => void;
 }
 
-/** The list, a conversation, and its thread or details, side by side. */
+/** The list, a conversation, and its thread or details. A compact layout has only the list. */
 export function ChatPanes({
   conversationId,
   messageId,
-  initialPane,
+  requestedPane,
+  onPaneChange,
   onSelect,
   onDeselect,
   onBack,
 }: ChatPanesProps): ReactNode {
   const { t } = useTranslation('conversations');
-  const { isExpanded } = useLayout();
+  const { isCompact, isExpanded } = useLayout();
   const query = useConversationQuery(conversationId);
-  const [requestedPane, setRequestedPane] = useState(initialPane);
   const pane = requestedPane?.conversationId === conversationId ? requestedPane : undefined;
-  const closePane = () => setRequestedPane(undefined);
+  const closePane = () => onPaneChange(undefined);
   const isDetailsOpen = pane?.type === 'details';
 
-  const sidePane = pane && query.data && (
+  const sidePane = !isCompact && pane && query.data && (
     <SidePane width={SIDE_PANE_WIDTH} onClose={closePane}>
       <PaneHeader
         title={t(`${pane.type}.title`)}
@@ -77,7 +79,7 @@ export function ChatPanes({
             onPressDetails={() =>
               isDetailsOpen
                 ? closePane()
-                : setRequestedPane({ type: 'details', conversationId: conversation.id })
+                : onPaneChange({ type: 'details', conversationId: conversation.id })
             }
           />
           <ConversationView
@@ -85,7 +87,7 @@ export function ChatPanes({
             messageId={messageId}
             isCovered={pane !== undefined && !isExpanded}
             onOpenThread={(parentId, replyId) =>
-              setRequestedPane({
+              onPaneChange({
                 type: 'thread',
                 conversationId: conversation.id,
                 parentId,

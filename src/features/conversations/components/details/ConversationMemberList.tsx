@@ -52,7 +52,12 @@ export function ConversationMemberList({
   }
 
   const addButton = canManage && (
-    <Button variant="link" label={t('details.addMembers')} onPress={() => setIsAdding(true)} />
+    <Button
+      variant="link"
+      requiresConnection
+      label={t('details.addMembers')}
+      onPress={() => setIsAdding(true)}
+    />
   );
   return (
     <>

@@ -34,7 +34,7 @@ export function PinnedMessageList({
           ListEmptyComponent={
             <EmptyView
               size="small"
-              graphic={<IconTile icon="pin" tone="orange" size={56} />}
+              graphic={<IconTile icon="bookmark" tone="orange" size={56} />}
               title={t('details.noPinsTitle')}
               hint={t('details.noPinsHint')}
             />

@@ -13,7 +13,11 @@ export function BrowseChannelsRow(): ReactNode {
   const navigation = useNavigation();
   const { isCompact } = useLayout();
   return (
-    <Touchable onPress={() => navigation.navigate('ChannelBrowser')} style={styles.row}>
+    <Touchable
+      aria-label={t('browser.title')}
+      onPress={() => navigation.navigate('ChannelBrowser')}
+      style={styles.row}
+    >
       <View style={[styles.icon, isCompact && styles.compactIcon]}>
         <Icon name="compass-outline" size={19} color="textMuted" />
       </View>

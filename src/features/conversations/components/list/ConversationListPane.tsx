@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 
 import type { ConversationKind } from '../../../../api/generated';
 import { AppText } from '../../../../components/AppText';
+import { Chip } from '../../../../components/Chip';
 import { PaneHeader } from '../../../../components/PaneHeader';
 import { QueryView } from '../../../../components/QueryView';
 import { SearchField } from '../../../../components/SearchField';
@@ -13,6 +14,7 @@ import { matchesSearchQuery } from '../../../../utils/text';
 import { NewProjectDialog } from '../../../projects/components/NewProjectDialog';
 import { useConversationTitleLookup } from '../../hooks/useConversationTitle';
 import { buildConversationSections } from '../../services/conversationSections';
+import { getBadgeCount } from '../../services/unread';
 import { NewChannelDialog } from '../dialogs/NewChannelDialog';
 import { NewDirectConversationDialog } from '../dialogs/NewDirectConversationDialog';
 import { ConversationSectionList } from './ConversationSectionList';
@@ -36,14 +38,17 @@ export function ConversationListPane({
   const getTitle = useConversationTitleLookup();
   const query = useWorkspaceList('conversations');
   const [filterText, setFilterText] = useState('');
+  const [isUnreadOnly, setIsUnreadOnly] = useState(false);
   const [dialogKind, setDialogKind] = useState<ConversationKind | null>(null);
   const closeDialog = () => setDialogKind(null);
 
   const conversations = query.data ?? [];
-  const isFiltered = filterText !== '';
-  const matches = isFiltered
-    ? conversations.filter((item) => matchesSearchQuery(getTitle(item), filterText))
-    : conversations;
+  const hasFilterText = filterText !== '';
+  const isFiltered = hasFilterText || isUnreadOnly;
+  const matches = conversations.filter(
+    (item) =>
+      (!isUnreadOnly || getBadgeCount(item) > 0) && matchesSearchQuery(getTitle(item), filterText),
+  );
   const sections = buildConversationSections(matches, canUseChannels).filter(
     (section) => !isFiltered || section.data.length > 0,
   );
@@ -54,9 +59,16 @@ export function ConversationListPane({
         title={t('title')}
         titleVariant="title"
         onBack={onBack}
-        style={[styles.header, { paddingLeft: gutter }]}
+        actions={
+          <Chip
+            label={t('unreadFilter')}
+            isSelected={isUnreadOnly}
+            onPress={() => setIsUnreadOnly(!isUnreadOnly)}
+          />
+        }
+        style={[styles.header, { paddingLeft: gutter, paddingRight: gutter }]}
       />
-      {(isFiltered || conversations.length >= FILTER_MIN_CONVERSATION_COUNT) && (
+      {(hasFilterText || conversations.length >= FILTER_MIN_CONVERSATION_COUNT) && (
         <SearchField
           label={t('filter')}
           value={filterText}
@@ -66,7 +78,7 @@ export function ConversationListPane({
       )}
       {sections.length === 0 && (
         <AppText color="textMuted" align="center" style={styles.noMatches}>
-          {t('noMatches', { query: filterText })}
+          {hasFilterText ? t('noMatches', { query: filterText }) : t('noUnread')}
         </AppText>
       )}
       <QueryView query={query}>
