@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, TextInput, View } from 'react-native';
 
 import type { Conversation, Member } from '../../../../api/generated';
+import { AppText } from '../../../../components/AppText';
 import type { IconName } from '../../../../components/Icon';
 import { IconButton } from '../../../../components/IconButton';
 import { radius, sizes, spacing, typography, useTheme } from '../../../../theme';
