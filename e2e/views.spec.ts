@@ -165,7 +165,7 @@ test('an offline edit and message survive a restart and then sync', async ({
     openDevice(team.member, { path }),
   ]);
   const composer = page.getByRole('textbox', { name: /^Message/ });
-  const banner = page.getByText('Offline – changes will sync');
+  const banner = page.getByRole('status').getByText('Offline – changes will sync');
   await expect(composer).toBeVisible();
   await page.waitForFunction(() => Object.values(localStorage).join().includes('Write copy'));
 
@@ -197,7 +197,8 @@ test('a message dropped on a column becomes a task there', async ({ team, openDe
     openDevice(team.member, { path }),
   ]);
 
-  await startDrag(ownerPage.getByText('We need screenshots'), getCard(ownerPage, 'Write copy'));
+  const message = ownerPage.getByRole('complementary').getByText('We need screenshots');
+  await startDrag(message, getCard(ownerPage, 'Write copy'));
   await expect(getColumn(ownerPage, 'Doing').getByText('Drop to create a task')).toBeVisible();
   await ownerPage.mouse.up();
 

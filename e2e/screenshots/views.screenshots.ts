@@ -32,7 +32,10 @@ test('drags', async ({ maya, openDevice }) => {
   await captureScreenshots(page, 'views-drag-card-to-chat', ['tablet']);
   await cancelDrag();
 
-  await startDrag(page.getByText(/tablet screenshots/), getColumn(page, 'Doing'));
+  await startDrag(
+    page.getByRole('complementary').getByText(/tablet screenshots/),
+    getColumn(page, 'Doing'),
+  );
   await page.mouse.move(550, 580);
   await captureScreenshots(page, 'views-drag-message', ['tablet']);
   await cancelDrag();

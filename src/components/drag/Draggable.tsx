@@ -31,7 +31,7 @@ interface DraggableProps {
 /** Starts a drag on a long press. Outside a `DragProvider` it only reports the long press. */
 export function Draggable(props: DraggableProps): ReactNode {
   const context = use(DragContext);
-  if (!context || props.isDragDisabled) return <LongPressView {...props} />;
+  if (!context) return <LongPressView {...props} />;
   return <DragSource {...props} context={context} />;
 }
 
@@ -54,6 +54,7 @@ function DragSource({
   payload,
   renderPreview,
   onLongPress,
+  isDragDisabled,
   testID,
   style,
   children,
@@ -74,7 +75,10 @@ function DragSource({
     controller.startDrag({ bounds, session: { payload, renderPreview, onLongPress, ...geometry } });
   };
 
-  const gesture = useDragStartGesture(context, startDrag, testID);
+  const gesture = useDragStartGesture(context, isDragDisabled ? () => onLongPress?.() : startDrag, {
+    isDragDisabled,
+    testID,
+  });
 
   return (
     <GestureDetector gesture={gesture} touchAction="manipulation">
@@ -89,14 +93,14 @@ function DragSource({
 function useDragStartGesture(
   { panGesture, startPoint }: DragContextValue,
   onStart: (touchPoint: Point) => void,
-  testID: string | undefined,
+  { isDragDisabled, testID }: Pick<DraggableProps, 'isDragDisabled' | 'testID'>,
 ): LongPressGesture {
   return createLongPressGesture(testID)
     .simultaneousWithExternalGesture(panGesture)
     .onStart(({ x, y, absoluteX, absoluteY }) => {
       'worklet';
       if (startPoint.get()) return;
-      startPoint.set({ x: absoluteX, y: absoluteY });
+      if (!isDragDisabled) startPoint.set({ x: absoluteX, y: absoluteY });
       scheduleOnRN(onStart, { x, y });
     });
 }

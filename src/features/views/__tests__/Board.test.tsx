@@ -22,21 +22,19 @@ jest.mock('../../../components/drag/measureView', () => ({
 
 const [taskA, taskB, taskC] = TASKS;
 
-async function fireGesture(testId, events) {
+async function fireGesture(testId, x, y, finalState = State.END) {
+  const states = [State.BEGAN, State.ACTIVE, finalState];
+  const events = states.map((state) => ({ state, x, y, absoluteX: x, absoluteY: y }));
   await act(() => fireGestureHandler(getByGestureTestId(testId), events));
   await flushUpdates();
 }
 
 function longPressCard(task) {
-  return fireGesture(`card-${task.id}`, [{ x: 100, y: 100, absoluteX: 100, absoluteY: 100 }]);
+  return fireGesture(`card-${task.id}`, 100, 100);
 }
 
-function releasePointer(absoluteX, absoluteY, finalState = State.END) {
-  const states = [State.BEGAN, State.ACTIVE, finalState];
-  return fireGesture(
-    'drag-pan',
-    states.map((state) => ({ state, absoluteX, absoluteY })),
-  );
+function releasePointer(x, y, finalState) {
+  return fireGesture('drag-pan', x, y, finalState);
 }
 
 function openCardMenu(title) {

@@ -1,5 +1,5 @@
 import { clamp } from 'es-toolkit';
-import { useRef, useState, type ReactNode } from 'react';
+import { useEffect, useEffectEvent, useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, FlatList, StyleSheet, useWindowDimensions, View } from 'react-native';
 
@@ -28,6 +28,7 @@ interface BoardProps extends TaskViewProps {
 
 /** The horizontally virtualized columns of Kanban and People. */
 export function Board({ columns, tasks, width, ...columnProps }: BoardProps): ReactNode {
+  const { selectedTaskId } = columnProps;
   const { t } = useTranslation('views');
   const { projectId, taskActions } = useProjectView();
   const { isCompact, gutter } = useLayout();
@@ -45,6 +46,17 @@ export function Board({ columns, tasks, width, ...columnProps }: BoardProps): Re
   const columnWidth = isCompact
     ? maxColumnWidth
     : clamp(Math.floor(innerWidth / columns.length), MIN_COLUMN_WIDTH * fontScale, maxColumnWidth);
+
+  // A docking pane can cover the open task's column. In People the task has no single column.
+  const revealSelectedColumn = useEffectEvent((taskId: string) => {
+    const statusId = tasks.find(({ id }) => id === taskId)?.statusId;
+    const index = columns.findIndex(({ id }) => id === statusId);
+    if (index !== -1) listRef.current?.scrollToIndex({ index, viewPosition: 0.5 });
+  });
+
+  useEffect(() => {
+    if (selectedTaskId) revealSelectedColumn(selectedTaskId);
+  }, [selectedTaskId, width]);
 
   const moveTask = (move: TaskMove) => {
     const patch = getMovePatch(move);
