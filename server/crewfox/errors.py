@@ -6,6 +6,7 @@ from typing import Self, TypeVar
 
 from pydantic import MISSING, BaseModel, ValidationError
 from sqlalchemy.exc import OperationalError
+from sqlalchemy.exc import TimeoutError as PoolTimeoutError
 from werkzeug.exceptions import HTTPException
 
 from crewfox.schemas import NO_NUL_PATTERN, Schema
@@ -118,8 +119,8 @@ def convert_exception(error: Exception) -> ApiError:
     if isinstance(error, HTTPException):
         return _convert_http_exception(error)
     logger.error("Unhandled exception", exc_info=error)
-    if isinstance(error, OperationalError):
-        return ServiceUnavailableError("The database aborted the transaction. Retry the request.")
+    if isinstance(error, OperationalError | PoolTimeoutError):
+        return ServiceUnavailableError("The database is unavailable or busy. Retry the request.")
     return ApiError("The server failed to process the request.")
 
 

@@ -1,13 +1,15 @@
-"""Behaviour that only real gunicorn processes show."""
+"""The production configuration, mostly on real gunicorn processes."""
 
 import subprocess
 from collections import Counter
 from concurrent.futures import ThreadPoolExecutor
 
 import pytest
+from flask import request
 from sqlalchemy import text
 from websockets import ConnectionClosed
 
+from crewfox.app import create_app
 from crewfox.extensions import db
 from tests.support.database import create_temporary_database
 from tests.support.factories import create_token
@@ -40,6 +42,15 @@ def test_request_log_omits_token_and_query_string(settings, owner, tmp_path):
     log = log_path.read_text()
     assert "GET /sign-in 200" in log
     assert token not in log
+
+
+def test_trusted_proxy_sets_client_address(settings):
+    app = create_app(settings.model_copy(update={"trusted_proxy_count": 1}))
+
+    with app.test_client() as client:
+        client.get("/sign-in", headers={"X-Forwarded-For": "192.0.2.1, 192.0.2.2"})
+
+        assert request.remote_addr == "192.0.2.2"
 
 
 def test_sigterm_stops_server_with_open_socket(settings, owner, monkeypatch):

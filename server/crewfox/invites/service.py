@@ -27,6 +27,13 @@ MAILS_PER_INVITEE = RateLimit("invite mails per e-mail address", 10, timedelta(h
 def create_invites(workspace: Workspace, inviter: User, values: InviteCreate) -> InviteBatch:
     """Invite each address that is not a member's. The caller holds the workspace's lock."""
     _validate_project_ids(workspace.id, values)
+    # Locked before the members are read, so that a concurrent acceptance is seen as one of them.
+    earlier_invites = db.session.scalars(
+        select(Invite)
+        .where(Invite.workspace_id == workspace.id, Invite.email.in_(values.emails))
+        .with_for_update(of=Invite)
+    )
+    invites_by_email = {invite.email: invite for invite in earlier_invites}
     member_emails = db.session.scalars(
         select(User.email)
         .join(Membership)
@@ -36,9 +43,7 @@ def create_invites(workspace: Workspace, inviter: User, values: InviteCreate) ->
     invites = []
     for email in sorted(set(values.emails).difference(member_emails)):
         # An earlier invite keeps its id, so the link in its mail stays valid.
-        invite = db.session.scalar(
-            select(Invite).where(Invite.workspace_id == workspace.id, Invite.email == email)
-        ) or Invite(id=uuid4(), workspace=workspace, email=email)
+        invite = invites_by_email.get(email) or Invite(id=uuid4(), workspace=workspace, email=email)
         invite.role = values.role
         invite.project_ids = list(dict.fromkeys(values.project_ids))
         _send_invite(invite, inviter)
