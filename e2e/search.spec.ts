@@ -17,7 +17,7 @@ test('a result opens a message that is older than the cached ones', async ({
   }
   const page = await openDevice(team.owner);
 
-  await page.getByRole('button', { name: 'Search', exact: true }).click();
+  await page.getByRole('button', { name: 'Search tasks' }).click();
   await page.getByRole('searchbox').fill('CAFE opens');
   await page.getByRole('button', { name: /The café opens at nine/ }).click();
 
@@ -31,7 +31,7 @@ test('search finds a cached task while offline', async ({ team, openDevice }) =>
   await expect(page.getByText('Pricing page')).toBeVisible();
   await setOffline(page, true);
 
-  await page.getByRole('button', { name: 'Search', exact: true }).click();
+  await page.getByRole('button', { name: 'Search tasks' }).click();
   await page.getByRole('searchbox').fill('pric');
 
   await expect(page.getByText(/saved on this device/)).toBeVisible();

@@ -3,11 +3,11 @@ import { captureScreenshots, expect, test } from '../support/screenshots';
 
 test('search', async ({ maya, openDevice }) => {
   const page = await openDevice(maya);
-  await page.getByRole('button', { name: 'Search', exact: true }).click();
+  await page.getByRole('button', { name: 'Search tasks' }).click();
   await expect(page.getByText('What are you looking for?')).toBeVisible();
   await captureScreenshots(page, 'search-prompt');
 
-  await page.getByRole('searchbox').fill('pri');
+  await page.getByRole('searchbox').fill('pric');
   await expect(page.getByRole('heading', { name: 'Tasks', exact: true })).toBeVisible();
   await captureScreenshots(page, 'search-results');
 

@@ -15,7 +15,7 @@ export const search = {
   seeAllLabel: 'See all: {{type}}',
   prompt: {
     title: 'What are you looking for?',
-    hint: 'Search tasks, messages, files and more. Put "quotes" around an exact phrase.',
+    hint: 'Search tasks, messages, files and more. Put “quotes” around an exact phrase.',
   },
   empty: {
     title: 'No results for “{{query}}”',
@@ -23,7 +23,7 @@ export const search = {
     clearFilter: 'Search everything',
   },
   queryTooLong: 'A search can have up to {{maxLength}} characters.',
-  offlineNotice: 'You’re offline, so this searches only what’s saved on this device.',
+  offlineNotice: 'Searching only what’s saved on this device.',
   resultCount_one: '{{count}} result',
   resultCount_other: '{{count}} results',
   errors: {},

@@ -15,8 +15,8 @@ import { HighlightedText } from './HighlightedText';
 
 const ICON_SIZE = 36;
 const TILES = {
-  project: { icon: 'folder-outline', tone: 'orange' },
-  task: { icon: 'checkmark-circle-outline', tone: 'green' },
+  project: { icon: 'briefcase-outline', tone: 'orange' },
+  task: { icon: 'clipboard-outline', tone: 'yellow' },
   message: { icon: 'flash', tone: 'orange' },
   page: { icon: 'document-text-outline', tone: 'blue' },
   file: { icon: 'attach', tone: 'purple' },

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 
@@ -19,9 +19,18 @@ export function TypeFilter({ value, onChange }: TypeFilterProps): ReactNode {
   const { gutter } = useLayout();
   const { canUseDocs } = useWorkspace().permissions;
   const types = RESULT_TYPES.filter((type) => canUseDocs || type !== 'page');
+  const scrollViewRef = useRef<ScrollView>(null);
+
+  // "See all" can select a chip that is outside a phone's viewport.
+  const isNearEnd = value !== undefined && types.indexOf(value) >= types.length / 2;
+  useEffect(() => {
+    if (isNearEnd) scrollViewRef.current?.scrollToEnd();
+    else scrollViewRef.current?.scrollTo({ x: 0 });
+  }, [isNearEnd]);
 
   return (
     <ScrollView
+      ref={scrollViewRef}
       horizontal
       role="radiogroup"
       aria-label={t('filterLabel')}

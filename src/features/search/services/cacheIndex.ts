@@ -123,9 +123,9 @@ function convertPage({
   return { type: 'page', id, spaceId, pageId: id, title, excerpt, timestamp: updatedAt };
 }
 
-/** Ends each block with a space, so that the words of adjacent list items stay apart. */
+/** Ends each block with a line break, so that the words of adjacent list items stay apart. */
 function extractText({ text, content = [] }: JSONContent): string {
-  return text ?? `${content.map(extractText).join('')} `;
+  return text ?? `${content.map(extractText).join('')}\n`;
 }
 
 function convertMember({ userId, displayName, email }: Member): SearchMatch {

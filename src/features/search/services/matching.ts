@@ -19,7 +19,10 @@ export function parseTerms(query: string): string[] {
 
 /** Splits `text` into matching and other segments, cropped to start near the first match. */
 export function buildExcerptSegments(text: string, terms: string[]): TextSegment[] {
-  const characters = Array.from(text.normalize('NFC').replace(/\s+/g, ' ').trim());
+  const line = text
+    .trim()
+    .replace(/\s+/g, (whitespace) => (whitespace.includes('\n') ? ' · ' : ' '));
+  const characters = Array.from(line.normalize('NFC'));
   const matchFlags = findMatchFlags(characters, terms);
   const startIndex = findExcerptStart(characters, matchFlags.indexOf(true));
   const endIndex = startIndex + MAX_EXCERPT_CHARACTER_COUNT;

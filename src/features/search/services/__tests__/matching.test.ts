@@ -28,6 +28,12 @@ describe('buildExcerptSegments', () => {
     expect(renderExcerpt(text, query)).toBe(expected);
   });
 
+  it('separates the lines of a page with a dot', () => {
+    expect(renderExcerpt('Agree the date\n\nFreeze copy', 'date')).toBe(
+      'Agree the [date] · Freeze copy',
+    );
+  });
+
   it('starts at a word shortly before a distant match', () => {
     expect(renderExcerpt(`${'paragraph '.repeat(30)}budget`, 'budget')).toBe(
       '…paragraph paragraph [budget]',
