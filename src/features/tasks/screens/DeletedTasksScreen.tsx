@@ -31,7 +31,7 @@ export function DeletedTasksScreen({ route }: StaticScreenProps<{ projectId: str
               tasks.length > 0 ? <AppText color="textMuted">{hint}</AppText> : null
             }
             ListEmptyComponent={
-              <EmptyView illustration="tasks" title={t('recentlyDeleted.emptyTitle')} hint={hint} />
+              <EmptyView illustration="trash" title={t('recentlyDeleted.emptyTitle')} hint={hint} />
             }
             contentContainerStyle={[styles.list, { paddingHorizontal: gutter }]}
           />

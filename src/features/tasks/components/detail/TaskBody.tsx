@@ -49,7 +49,7 @@ function DeletedTaskView({ projectId }: { projectId: string }): ReactNode {
   const navigation = useNavigation();
   return (
     <EmptyView
-      illustration="tasks"
+      illustration="trash"
       title={t('detail.missingTitle')}
       hint={t('detail.missingHint')}
       secondaryAction={{
