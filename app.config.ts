@@ -11,8 +11,9 @@ const ACCENT_COLOR = '#EB5F1C';
 const ASYNC_STORAGE_SIZE_MB = '512';
 
 // react-native.config.js links Firebase on the same condition.
-const { GOOGLE_SERVICES_JSON, GOOGLE_SERVICES_PLIST } = process.env;
-const isCrashReportingEnabled = Boolean(GOOGLE_SERVICES_JSON && GOOGLE_SERVICES_PLIST);
+const androidFirebaseFile = process.env.GOOGLE_SERVICES_JSON;
+const iosFirebaseFile = process.env.GOOGLE_SERVICES_PLIST;
+const isCrashReportingEnabled = Boolean(androidFirebaseFile && iosFirebaseFile);
 
 const crashReportingPlugins: ExpoConfig['plugins'] = [
   ['@react-native-firebase/app', { ios: { disableSPM: true } }],
@@ -47,12 +48,12 @@ const config: ExpoConfig = {
   ios: {
     bundleIdentifier: APPLICATION_ID,
     supportsTablet: true,
-    googleServicesFile: GOOGLE_SERVICES_PLIST,
+    googleServicesFile: iosFirebaseFile,
     config: { usesNonExemptEncryption: false },
   },
   android: {
     package: APPLICATION_ID,
-    googleServicesFile: GOOGLE_SERVICES_JSON,
+    googleServicesFile: androidFirebaseFile,
     // A restored backup would hold a team's cached content and replay a stale outbox.
     allowBackup: false,
     adaptiveIcon: {
@@ -65,7 +66,7 @@ const config: ExpoConfig = {
     '@react-native-community/datetimepicker',
     'expo-background-task',
     'expo-localization',
-    ['expo-dev-client', { addGeneratedScheme: false }],
+    'expo-dev-client',
     [
       'expo-image-picker',
       {

@@ -14,7 +14,7 @@ import { ProfileButton } from '../features/profile/components/ProfileButton';
 import { WorkspaceSwitcher } from '../features/workspaces/components/WorkspaceSwitcher';
 import { radius, sizes, spacing, useLayout, useTheme } from '../theme';
 
-export function AppBar(): ReactNode {
+export function AppBar({ isSearchOpen = false }: { isSearchOpen?: boolean }): ReactNode {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   return (
@@ -30,7 +30,7 @@ export function AppBar(): ReactNode {
         <View style={styles.switcher}>
           <WorkspaceSwitcher />
         </View>
-        <SearchButton />
+        {!isSearchOpen && <SearchButton />}
         <NotificationButton />
         <ProfileButton />
       </View>

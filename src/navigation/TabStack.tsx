@@ -20,7 +20,7 @@ export function TabStack({ rootRouteName }: { rootRouteName: WorkspaceRouteName 
   );
   return (
     <Stack.Navigator
-      initialRouteName={rootRouteName in workspaceScreens ? rootRouteName : 'NoAccess'}
+      initialRouteName={rootRouteName}
       screenOptions={{ headerShown: false }}
       screenLayout={({ route, children }) => (
         <ScreenLayout routeName={route.name}>{children}</ScreenLayout>

@@ -42,10 +42,11 @@ function WindowLayout({
   state,
   children,
 }: PropsWithChildren<{ state: NavigationState }>): ReactNode {
-  const { appBar } = useNavigationBars(getFocusedRouteName(state));
+  const routeName = getFocusedRouteName(state);
+  const { appBar } = useNavigationBars(routeName);
   return (
     <>
-      {appBar === 'window' && <AppBar />}
+      {appBar === 'window' && <AppBar isSearchOpen={routeName === 'Search'} />}
       {children}
       <FailedSaveHandler />
     </>

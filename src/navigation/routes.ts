@@ -64,7 +64,6 @@ export type ScreenTable = {
 
 declare global {
   // React Navigation reads its route types from this namespace and interface.
-  // eslint-disable-next-line @typescript-eslint/no-namespace
   namespace ReactNavigation {
     // eslint-disable-next-line @typescript-eslint/no-empty-object-type
     interface RootParamList extends AppParamList {}

@@ -16,6 +16,13 @@ export function SittingFox({ expression }: { expression: FoxExpression }): React
       <Path id="paws" d="M62.3 150H80v10H60zM101.7 150H84v10h20z" fill={brandColors.brown} />
       <Path id="leg-gap" d="M82 138l2 12v10h-4v-10z" fill={brandColors.rust} />
       <G transform="translate(40.4 28) scale(1.3)">
+        <Path
+          id="jaw"
+          d="M6 35.6 32 58.7l26-23.1"
+          fill="none"
+          stroke={brandColors.orange}
+          strokeWidth={2}
+        />
         <FoxHead expression={expression} />
       </G>
     </>

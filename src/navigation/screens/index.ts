@@ -9,7 +9,7 @@ import { searchScreens } from './searchScreens';
 import { taskScreens } from './taskScreens';
 import { viewScreens } from './viewScreens';
 
-export const workspaceScreens: ScreenTable = {
+export const workspaceScreens: Required<ScreenTable> = {
   ...accountScreens,
   ...conversationScreens,
   ...docScreens,

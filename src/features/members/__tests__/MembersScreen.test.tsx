@@ -7,7 +7,6 @@ import {
   buildMessage,
   buildProject,
   COLLEAGUE_ID,
-  PROJECT_ID,
   renderApp,
 } from '../../../testing';
 import { buildInvite } from '../../../testing/buildInvite';
