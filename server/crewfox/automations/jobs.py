@@ -49,7 +49,9 @@ def _handle_passed_due_dates(project: Project, time_zone: ZoneInfo) -> None:
     if automations_by_task:
         increment_project_revision(project)
     for task, automations in automations_by_task.items():
-        run_automations(project, task, automations)
+        # Failures on earlier tasks may have disabled an automation.
+        enabled_automations = [automation for automation in automations if automation.enabled]
+        run_automations(project, task, enabled_automations)
 
 
 def _list_newly_overdue_tasks(automation: Automation, time_zone: ZoneInfo) -> Sequence[Task]:

@@ -81,8 +81,8 @@ def list_deleted_tasks(project: Project) -> DeletedTaskList:
 def _load_task_rows(task_ids: Select[UUID]) -> list[dict[str, object]]:
     """Return the selected tasks as dicts, which load and validate faster than ORM instances."""
     rows = db.session.execute(task_ids.with_only_columns(*COLUMNS)).all()
+    tasks = [dict(zip(COLUMN_NAMES, row, strict=True)) for row in rows]
     attachments = load_attachments(OwnerKind.TASK, task_ids)
-    return [
-        dict(zip(COLUMN_NAMES, row, strict=True), attachments=attachments.get(row.id, []))
-        for row in rows
-    ]
+    for task in tasks:
+        task["attachments"] = attachments.get(task["id"], [])
+    return tasks

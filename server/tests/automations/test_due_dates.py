@@ -121,6 +121,16 @@ def test_archived_project_is_ignored(project, automation, run_job_at):
     assert automation.run_count == 0
 
 
+def test_automation_stops_after_third_failure_in_one_job(project, automation, run_job_at):
+    for _ in range(5):
+        create_task(project, due_date=DUE_DATE)
+    automation.deleted_names = {"status-id": "Review"}
+
+    run_job_at("2027-03-13T00:00Z")
+
+    assert automation.run_count == 3
+
+
 def test_two_server_processes_fire_trigger_once(settings, project, automation):
     create_task(project, due_date=get_current_time().date() - timedelta(days=1))
     variables = {name.upper(): str(value) for name, value in settings if value is not None}

@@ -46,15 +46,18 @@ export function ReorderableRow({
     // Activates before the enclosing scroll view does.
     .minDistance(0)
     .onStart(() => {
+      'worklet';
       scheduleOnRN(onDragStart);
     })
     .onUpdate(({ translationY }) => {
+      'worklet';
       const ids = displayedIds.get();
       const offset = clamp(index * height + translationY, 0, (ids.length - 1) * height);
       dragOffset.set(offset);
       displayedIds.set(moveItem(ids, id, Math.round(offset / height)));
     })
     .onEnd((_event, isCompleted) => {
+      'worklet';
       dragOffset.set(null);
       scheduleOnRN(onDrop, isCompleted ? displayedIds.get().indexOf(id) : index);
     });

@@ -46,9 +46,9 @@ export function ProjectMemberList({
       <RolePill role={member.role} />
       {project.permissions.canManage && (
         <IconButton
-          icon="person-remove-outline"
+          icon="remove-circle-outline"
           label={t('members.remove', { name: member.displayName })}
-          size={20}
+          color="textMuted"
           isDisabled={!isOnline}
           onPress={() => setRemovedMember(member)}
           style={styles.removeButton}

@@ -1,45 +1,31 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import type { Project } from '../../../api/generated';
 import { QueryView } from '../../../components/QueryView';
-import { Screen } from '../../../components/Screen';
 import type { LocalQueryResult } from '../../../sync';
-import { sizes } from '../../../theme';
-import { canConfigureProject } from '../services/canConfigureProject';
-import type { ProjectRouteName } from '../services/projectRoutes';
-import { AddButton, type AddButtonProps } from './AddButton';
+import { ProjectRouteFrame, type ProjectRouteFrameProps } from './ProjectRouteFrame';
 import { ReadOnlyNotice } from './ReadOnlyNotice';
 
-interface ProjectSubscreenProps<Data> {
-  routeName: ProjectRouteName;
+interface ProjectSubscreenProps<Data> extends Pick<
+  ProjectRouteFrameProps,
+  'routeName' | 'addButton' | 'pane'
+> {
   query: LocalQueryResult<Data | null>;
-  /** Displayed only to a user who can configure the project. */
-  addButton?: AddButtonProps;
-  pane?: ReactNode;
   children: (data: Data) => ReactNode;
 }
 
-/** The frame of the screens that list a project's statuses, fields and automations. */
+/** The scrolling screen of a project's statuses, fields or automations, with its query states. */
 export function ProjectSubscreen<Data extends { project: Project }>({
-  routeName,
   query,
-  addButton,
-  pane,
   children,
+  ...frameProps
 }: ProjectSubscreenProps<Data>): ReactNode {
-  const { t } = useTranslation('projects');
-  const project = query.data?.project;
-
   return (
-    <Screen
-      title={t(`routes.${routeName}`)}
-      subtitle={project?.name}
-      maxWidth={sizes.listWidth}
+    <ProjectRouteFrame
+      project={query.data?.project}
       isScrollable
       onRefresh={query.refetch}
-      actions={project && addButton && canConfigureProject(project) && <AddButton {...addButton} />}
-      pane={pane}
+      {...frameProps}
     >
       <QueryView query={query}>
         {(data) => (
@@ -49,6 +35,6 @@ export function ProjectSubscreen<Data extends { project: Project }>({
           </>
         )}
       </QueryView>
-    </Screen>
+    </ProjectRouteFrame>
   );
 }

@@ -32,7 +32,7 @@ export function ProjectListScreen(): ReactNode {
   // A task change sends no `list.changed`, so the progress figures refresh on focus.
   useFocusEffect(useCallback(() => void refreshList('projects'), [refreshList]));
 
-  const toolbar = (
+  const toolbar = query.data?.length !== 0 && (
     <ProjectListToolbar
       searchQuery={searchQuery}
       filter={filter}

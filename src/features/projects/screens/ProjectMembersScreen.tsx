@@ -3,14 +3,11 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { QueryView } from '../../../components/QueryView';
-import { Screen } from '../../../components/Screen';
 import { useWorkspaceList } from '../../../contexts/WorkspaceContext';
-import { sizes } from '../../../theme';
-import { AddButton } from '../components/AddButton';
 import { AddProjectMembersDialog } from '../components/AddProjectMembersDialog';
 import { ProjectMemberList } from '../components/ProjectMemberList';
+import { ProjectRouteFrame } from '../components/ProjectRouteFrame';
 import { useProjectQuery } from '../hooks/useProjectQuery';
-import { canConfigureProject } from '../services/canConfigureProject';
 
 export function ProjectMembersScreen({
   route,
@@ -19,22 +16,16 @@ export function ProjectMembersScreen({
   const projectQuery = useProjectQuery(route.params.projectId);
   const membersQuery = useWorkspaceList('members');
   const [isAdding, setIsAdding] = useState(false);
-  const canAdd = projectQuery.data && canConfigureProject(projectQuery.data);
 
   return (
-    <Screen
-      title={t('routes.ProjectMembers')}
-      subtitle={projectQuery.data?.name}
-      maxWidth={sizes.listWidth}
-      actions={
-        canAdd && (
-          <AddButton
-            label={t('members.add')}
-            icon="person-add-outline"
-            onPress={() => setIsAdding(true)}
-          />
-        )
-      }
+    <ProjectRouteFrame
+      routeName="ProjectMembers"
+      project={projectQuery.data}
+      addButton={{
+        label: t('members.add'),
+        icon: 'person-add-outline',
+        onPress: () => setIsAdding(true),
+      }}
     >
       <QueryView query={projectQuery}>
         {(project) => (
@@ -48,6 +39,6 @@ export function ProjectMembersScreen({
           </>
         )}
       </QueryView>
-    </Screen>
+    </ProjectRouteFrame>
   );
 }
