@@ -1,5 +1,6 @@
 import './preview.css';
 
+import NetInfo from '@react-native-community/netinfo';
 import { noop } from 'es-toolkit';
 import { registerRootComponent } from 'expo';
 import { BackHandler } from 'react-native';
@@ -13,6 +14,10 @@ import { SERVER_URL_STORAGE_KEY } from './storageKeys';
 BackHandler.addEventListener = () => ({ remove: noop });
 
 installDragEventGuards();
+
+// NetInfo follows navigator.connection, which does not report every switch of the offline mode.
+window.addEventListener('online', () => NetInfo.refresh());
+window.addEventListener('offline', () => NetInfo.refresh());
 
 function getServerUrl(): string {
   const serverUrl =

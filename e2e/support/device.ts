@@ -33,13 +33,18 @@ function servePreviewFile(route: Route): Promise<void> {
   return route.fulfill(existsSync(filePath) ? { path: filePath } : { status: 404 });
 }
 
+/** Runs in the page before each load. A reload keeps what the app has stored since. */
+function fillEmptyStorage(entries: Record<string, string>): void {
+  if (location.protocol === 'http:' && localStorage.length === 0) {
+    Object.assign(localStorage, entries);
+  }
+}
+
 export async function createDeviceContext(
   browser: Browser,
   user: TestUser | null,
   options: DeviceOptions,
 ): Promise<BrowserContext> {
-  const storageEntries = Object.entries(buildDeviceStorage(user, options));
-  const localStorage = storageEntries.map(([name, value]) => ({ name, value }));
   const context = await browser.newContext({
     baseURL: PREVIEW_ORIGIN,
     viewport: VIEWPORTS[options.size ?? 'tablet'],
@@ -47,8 +52,8 @@ export async function createDeviceContext(
     timezoneId: options.timeZone ?? 'UTC',
     colorScheme: 'dark',
     permissions: ['clipboard-read', 'clipboard-write', 'local-network-access'],
-    storageState: { cookies: [], origins: [{ origin: PREVIEW_ORIGIN, localStorage }] },
   });
+  await context.addInitScript(fillEmptyStorage, buildDeviceStorage(user, options));
   await context.route(`${PREVIEW_ORIGIN}/**`, servePreviewFile);
   return context;
 }
