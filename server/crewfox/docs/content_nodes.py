@@ -22,7 +22,8 @@ class HeadingAttributes(Attributes):
 
 
 class OrderedListAttributes(Attributes):
-    start: int
+    # The editor stores null for a pasted list whose `start` is not a number.
+    start: int | None
 
 
 class TaskItemAttributes(Attributes):

@@ -30,7 +30,7 @@ export type ListItemNode =
 
 export type ListNode =
   | { type: 'bulletList' | 'taskList'; content: ListItemNode[] }
-  | { type: 'orderedList'; attrs?: { start: number }; content: ListItemNode[] };
+  | { type: 'orderedList'; attrs?: { start: number | null }; content: ListItemNode[] };
 
 export type BlockNode =
   | { type: 'paragraph'; content?: InlineNode[] }
