@@ -1,4 +1,3 @@
-from crewfox.messages.models import MessageKind
 from datetime import datetime
 from enum import StrEnum
 from typing import Annotated
@@ -6,6 +5,7 @@ from uuid import UUID
 
 from pydantic import Field
 
+from crewfox.messages.models import MessageKind
 from crewfox.schemas import Counter, Schema, TrimmedText
 
 

@@ -1,8 +1,7 @@
 from functools import cached_property
 
-from crewfox.projects.models import ProjectMember
-
 from crewfox.extensions import db
+from crewfox.projects.models import ProjectMember
 from crewfox.workspaces.models import Role
 from tests.support.factories import create_member, create_user, create_workspace
 

@@ -16,13 +16,13 @@ interface TypeFilterProps {
 
 export function TypeFilter({ value, onChange }: TypeFilterProps): ReactNode {
   const { t } = useTranslation('search');
-  const { gutter } = useLayout();
+  const { gutter, isCompact } = useLayout();
   const { canUseDocs } = useWorkspace().permissions;
   const types = RESULT_TYPES.filter((type) => canUseDocs || type !== 'page');
   const scrollViewRef = useRef<ScrollView>(null);
 
   // "See all" can select a chip that is outside a phone's viewport.
-  const isNearEnd = value !== undefined && types.indexOf(value) >= types.length / 2;
+  const isNearEnd = isCompact && value !== undefined && types.indexOf(value) >= types.length / 2;
   useEffect(() => {
     if (isNearEnd) scrollViewRef.current?.scrollToEnd();
     else scrollViewRef.current?.scrollTo({ x: 0 });

@@ -4,6 +4,7 @@ import { normalizeSearchText } from '../../../utils/text';
 
 /** A phrase in double quotes, or a word, as on the server. */
 const TERM_PATTERN = /"([^"]+)"|([^\s"]+)/g;
+const LINE_SEPARATOR = '·';
 const MAX_LEADING_CHARACTER_COUNT = 28;
 const MAX_EXCERPT_CHARACTER_COUNT = 240;
 
@@ -21,7 +22,7 @@ export function parseTerms(query: string): string[] {
 export function buildExcerptSegments(text: string, terms: string[]): TextSegment[] {
   const line = text
     .trim()
-    .replace(/\s+/g, (whitespace) => (whitespace.includes('\n') ? ' · ' : ' '));
+    .replace(/\s+/g, (whitespace) => (whitespace.includes('\n') ? ` ${LINE_SEPARATOR} ` : ' '));
   const characters = Array.from(line.normalize('NFC'));
   const matchFlags = findMatchFlags(characters, terms);
   const startIndex = findExcerptStart(characters, matchFlags.indexOf(true));
@@ -67,5 +68,6 @@ function findExcerptStart(characters: string[], firstMatchIndex: number): number
   const earliestIndex = firstMatchIndex - MAX_LEADING_CHARACTER_COUNT;
   if (earliestIndex <= 0) return 0;
   // Starts at a word, unless the text has no space there, as in Chinese and Japanese.
-  return earliestIndex + characters.slice(earliestIndex, firstMatchIndex).indexOf(' ') + 1;
+  const index = earliestIndex + characters.slice(earliestIndex, firstMatchIndex).indexOf(' ') + 1;
+  return characters[index] === LINE_SEPARATOR ? index + 1 : index;
 }
