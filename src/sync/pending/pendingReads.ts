@@ -1,7 +1,7 @@
 import type { Conversation } from '../../api/generated';
 import type { OutboxEntry } from '../outbox/Mutation';
 
-/** Clears the unread count of each conversation whose read marker is still in the outbox. */
+/** Lowers the unread count of each conversation whose read marker is still in the outbox. */
 export function applyPendingReads(
   conversations: Conversation[],
   entries: OutboxEntry[],
@@ -14,8 +14,8 @@ export function applyPendingReads(
   }
   return conversations.map((conversation) => {
     const lastReadSequence = readSequences.get(conversation.id) ?? 0;
-    return lastReadSequence > conversation.lastReadSequence
-      ? { ...conversation, lastReadSequence, unreadCount: 0 }
-      : conversation;
+    const readCount = lastReadSequence - conversation.lastReadSequence;
+    const unreadCount = Math.max(0, conversation.unreadCount - readCount);
+    return readCount > 0 ? { ...conversation, lastReadSequence, unreadCount } : conversation;
   });
 }
