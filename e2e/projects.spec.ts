@@ -68,7 +68,7 @@ test('deleting a project returns to the project list', async ({ team, openDevice
   await expect(page.getByRole('heading', { name: 'No projects yet' })).toBeVisible();
 });
 
-test('a deleted status hands its cards to a new one', async ({ team, openDevice }) => {
+test('deleting a status moves its tasks to a new status', async ({ team, openDevice }) => {
   const project = await createProject(team);
   await team.owner.api.post('/tasks', { projectId: project.id, title: 'Write the brief' });
   const page = await openDevice(team.owner, { path: `projects/${project.id}` });

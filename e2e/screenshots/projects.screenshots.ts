@@ -37,6 +37,27 @@ test('project settings', async ({ maya, openDevice }) => {
   await captureScreenshots(page, 'projects-delete');
 });
 
+test('archived project with a long name', async ({ team, openDevice }) => {
+  const name = 'International spring campaign for every region, channel and partner we work with';
+  const project = await team.owner.api.post('/projects', {
+    workspaceId: team.workspaceId,
+    name,
+    description: name,
+    isPrivate: true,
+  });
+  await team.owner.api.patch(`/projects/${project.id}`, { archived: true });
+  const page = await openDevice(team.owner);
+  await page.getByRole('tab', { name: 'Projects' }).click();
+  await page.getByRole('button', { name: 'Active' }).click();
+  await page.getByRole('radio', { name: 'Archived' }).click();
+  await captureScreenshots(page, 'projects-archived');
+  await page.getByRole('button', { name }).click();
+  await page.getByRole('button', { name: 'Project options' }).click();
+  await captureScreenshots(page, 'projects-menu');
+  await page.getByRole('menuitem', { name: 'Project settings' }).click();
+  await captureScreenshots(page, 'projects-settings-archived');
+});
+
 test('project members', async ({ maya, openDevice }) => {
   const page = await openProjectScreen(maya, openDevice, 'Members');
   await captureScreenshots(page, 'projects-members');

@@ -1,8 +1,7 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
-import { ConfirmDialog } from './ConfirmDialog';
+import { DiscardDialog } from './DiscardDialog';
 
 interface DiscardConfirmation {
   /** Calls `discard`, after asking when there are unsaved changes. */
@@ -12,7 +11,6 @@ interface DiscardConfirmation {
 
 /** Asks before leaving the screen while `isDirty`. The caller renders `discardDialog`. */
 export function useDiscardConfirmation(isDirty: boolean): DiscardConfirmation {
-  const { t } = useTranslation();
   const navigation = useNavigation();
   const [request, setRequest] = useState<{ discard: () => void } | null>(null);
   const confirmDiscard = (discard: () => void) => (isDirty ? setRequest({ discard }) : discard());
@@ -21,15 +19,7 @@ export function useDiscardConfirmation(isDirty: boolean): DiscardConfirmation {
   return {
     confirmDiscard,
     discardDialog: request && (
-      <ConfirmDialog
-        title={t('discardDialog.title')}
-        message={t('discardDialog.message')}
-        confirmLabel={t('discard')}
-        cancelLabel={t('discardDialog.keepEditing')}
-        isDestructive
-        onConfirm={request.discard}
-        onClose={() => setRequest(null)}
-      />
+      <DiscardDialog onDiscard={request.discard} onClose={() => setRequest(null)} />
     ),
   };
 }
