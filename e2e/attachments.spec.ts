@@ -1,4 +1,4 @@
-import { randomBytes } from 'node:crypto';
+import { randomBytes, randomUUID } from 'node:crypto';
 import { readFile, truncate, writeFile } from 'node:fs/promises';
 
 import { expect, setOffline, test } from './support';
@@ -96,4 +96,32 @@ test('a double tap zooms a sent image in the viewer', async ({ team, openDevice 
   await expect
     .poll(async () => (await image.boundingBox()).width)
     .toBeGreaterThan(2 * page.viewportSize().width);
+});
+
+test('Retry sends a message whose upload failed', async ({ team, openDevice }) => {
+  const page = await openDevice(team.owner, { path });
+  await page.context().route('**/uploads', (route) => route.fulfill({ status: 413 }), { times: 1 });
+  await sendFiles(page, PDF_FILE);
+
+  await page.getByRole('article').getByRole('button', { name: 'Retry' }).click();
+
+  await expect(getDownloadButton(page)).toBeVisible();
+});
+
+test('a file is attached to a task and removed', async ({ team, openDevice }) => {
+  const { api } = team.owner;
+  const project = await api.post('/projects', { workspaceId: team.workspaceId, name: 'Launch' });
+  const taskId = randomUUID();
+  await api.post('/tasks', { id: taskId, projectId: project.id, title: 'Press kit' });
+  const page = await openDevice(team.owner, { path: `projects/${project.id}/tasks/${taskId}` });
+  await page.getByRole('button', { name: 'Add attachment' }).click();
+  await pickFiles(page, PDF_FILE);
+  await expect(getDownloadButton(page)).toBeVisible();
+
+  await page.getByRole('button', { name: `Remove ${PDF_FILE.name}` }).click();
+  await page.getByRole('button', { name: 'Remove', exact: true }).click();
+
+  await expect
+    .poll(() => api.get('/tasks', { projectId: project.id }))
+    .toMatchObject({ items: [{ attachments: [] }] });
 });
