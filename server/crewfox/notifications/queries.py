@@ -9,6 +9,7 @@ from crewfox.auth.models import User
 from crewfox.conversations.models import Conversation
 from crewfox.conversations.permissions import READER_JOIN
 from crewfox.extensions import db
+from crewfox.members.visibility import build_visibility_condition
 from crewfox.mentions import build_excerpt, find_mentioned_user_ids, replace_mentions
 from crewfox.messages.models import Message
 from crewfox.notifications.models import Notification, NotificationKind
@@ -26,9 +27,6 @@ TITLE_TEMPLATES = {
     NotificationKind.ASSIGNMENT: "{actor} assigned you a task in {source}",
     NotificationKind.GUEST_MESSAGE: "{actor} (guest) wrote in {source}",
 }
-
-# Keyed by workspace id and user id.
-DisplayNames = Mapping[tuple[UUID, UUID], str]
 
 _SELECT_VISIBLE_NOTIFICATIONS = (
     select(
@@ -48,6 +46,7 @@ _SELECT_VISIBLE_NOTIFICATIONS = (
         func.coalesce(Message.text, "").label("message_text"),
         Task.id.label("task_id"),
         Task.title.label("task_title"),
+        Membership,
     )
     .select_from(READER_JOIN)
     .join(
@@ -74,25 +73,27 @@ def list_notifications(user_id: UUID, condition: ColumnElement[bool]) -> list[No
     """Return the user's newest notifications whose subject they can still read."""
     statement = _SELECT_VISIBLE_NOTIFICATIONS.where(Notification.user_id == user_id, condition)
     rows = db.session.execute(statement).mappings().all()
-    display_names = _load_display_names(rows) if rows else {}
-    return [_build_schema(row, display_names) for row in rows]
+    viewers = {row["Membership"] for row in rows}
+    names_by_viewer = {viewer: _load_display_names(viewer, rows) for viewer in viewers}
+    return [_build_schema(row, names_by_viewer[row["Membership"]]) for row in rows]
 
 
-def _load_display_names(rows: Sequence[RowMapping]) -> DisplayNames:
+def _load_display_names(viewer: Membership, rows: Sequence[RowMapping]) -> dict[UUID, str]:
+    """Return the names of the actors and mentioned users in `rows` whom `viewer` may see."""
     user_ids = {row["actor_id"] for row in rows if row["actor_id"]}
     for row in rows:
         user_ids |= find_mentioned_user_ids(build_excerpt(row["message_text"]))
     members = db.session.execute(
-        select(Membership.workspace_id, User.id, User.display_name)
-        .join(Membership.user)
-        .where(User.id.in_(user_ids))
+        select(Membership.user_id, User.display_name)
+        .join(User)
+        .where(build_visibility_condition(viewer), User.id.in_(user_ids))
     )
-    return {(workspace_id, user_id): name for workspace_id, user_id, name in members}
+    return {member.user_id: member.display_name for member in members}
 
 
-def _build_schema(row: RowMapping, display_names: DisplayNames) -> NotificationSchema:
+def _build_schema(row: RowMapping, display_names: Mapping[UUID, str]) -> NotificationSchema:
     def get_display_name(user_id: UUID) -> str:
-        return display_names.get((row["workspace_id"], user_id), "Former member")
+        return display_names.get(user_id, "Former member")
 
     actor_name = get_display_name(row["actor_id"]) if row["actor_id"] else "An automation"
     title = TITLE_TEMPLATES[row["kind"]].format(actor=actor_name, source=_describe_source(row))

@@ -2,8 +2,13 @@ from datetime import timedelta
 
 from crewfox.notifications.jobs import delete_expired_notifications
 from crewfox.notifications.models import Notification
-from tests.conversations.factories import build_read_event, create_channel, create_message
-from tests.projects.factories import create_task
+from tests.conversations.factories import (
+    build_read_event,
+    create_channel,
+    create_message,
+    get_project_conversation,
+)
+from tests.projects.factories import create_project, create_task
 from tests.support.database import count_rows, run_job
 
 
@@ -12,6 +17,16 @@ def test_notification_names_actor_source_and_mentions(fetch_inbox, mention_messa
 
     assert item["title"] == "Olivia Owner mentioned you in #design"
     assert item["text"] == "Hello @Mia Member"
+
+
+def test_guest_does_not_learn_name_of_user_outside_their_projects(
+    fetch_inbox, workspace, owner, member, guest
+):
+    project = create_project(workspace, members=[guest], is_private=True)
+
+    create_message(get_project_conversation(project), owner, f"<@{guest.id}> <@{member.id}>")
+
+    assert fetch_inbox(guest)[0]["text"] == "@Gus Guest @Former member"
 
 
 def test_deleted_message_leaves_inbox(fetch_inbox, owner_client, mention_message, member):
