@@ -42,9 +42,14 @@ function SheetFrame({ title, isFullWidth = false, onClose, children }: SheetFram
   const dragOffset = useSharedValue(0);
   const dragStyle = useAnimatedStyle(() => ({ transform: [{ translateY: dragOffset.get() }] }));
   const dismissGesture = Gesture.Pan()
+    .withTestId('sheet-dismissal')
     .activeOffsetY(spacing.sm)
-    .onUpdate((event) => dragOffset.set(Math.max(0, event.translationY)))
+    .onUpdate((event) => {
+      'worklet';
+      dragOffset.set(Math.max(0, event.translationY));
+    })
     .onEnd((event) => {
+      'worklet';
       if (event.translationY > DISMISS_DISTANCE) scheduleOnRN(onClose);
       else dragOffset.set(withTiming(0, TIMING));
     });

@@ -6,6 +6,7 @@ export const members = {
   memberCount_other: '{{count}} members',
   inviteCount_one: '{{count}} pending invite',
   inviteCount_other: '{{count}} pending invites',
+  invitesUnavailable: 'Couldn’t load the pending invites.',
   noMatchesTitle: 'Nobody found',
   noMatchesHint: 'Try another name or e-mail address.',
   actions: 'Actions for {{name}}',

@@ -13,20 +13,25 @@ import { buildInvite } from '../../../testing/buildInvite';
 import { fillField, pressButton, pressControl } from '../../../testing/userSteps';
 
 const MEMBER_PATH = '/workspaces/{workspaceId}/members/{userId}';
+const LIST_INVITES_ROUTE = 'GET /workspaces/{workspaceId}/invites';
+
+async function selectMembersMenuItem() {
+  await pressButton('Workspace: Acme Design');
+  await pressControl('menuitem', 'Members');
+}
 
 async function openMembers({ sentInvites = [], ...rows } = {}) {
   const backend = await renderApp({
     size: 'tablet',
     store: { projects: [buildProject()], ...rows },
   });
-  backend.api.setHandler('GET /workspaces/{workspaceId}/invites', () => ({ items: sentInvites }));
+  backend.api.setHandler(LIST_INVITES_ROUTE, () => ({ items: sentInvites }));
   backend.api.setHandler('POST /invites', ({ body: { emails, role, projectIds } }) => {
     sentInvites.push(...emails.map((email) => buildInvite({ id: email, email, role, projectIds })));
     return { items: sentInvites, existingMemberEmails: [] };
   });
   backend.api.setHandler('DELETE /invites/{inviteId}', () => void sentInvites.pop());
-  await pressButton('Workspace: Acme Design');
-  await pressControl('menuitem', 'Members');
+  await selectMembersMenuItem();
   return backend;
 }
 
@@ -114,6 +119,15 @@ describe('invites', () => {
     await pressControl('checkbox', 'Launch');
     await pressButton('Send invite');
     expect(screen.getByText('Guest of Launch · expires in 5 days')).toBeOnTheScreen();
+  });
+
+  it('loads the list on Retry after a failure', async () => {
+    const { api } = await renderApp({ size: 'tablet' });
+    api.setHandler(LIST_INVITES_ROUTE, () => ({ items: [buildInvite()] }));
+    api.failNextRequest(LIST_INVITES_ROUTE, 400, 'internal_error');
+    await selectMembersMenuItem();
+    await pressButton('Retry');
+    expect(screen.getByText('1 pending invite')).toBeOnTheScreen();
   });
 
   it('resends an expired invite', async () => {

@@ -3,9 +3,11 @@ import { useTranslation } from 'react-i18next';
 import { SectionList, StyleSheet, View } from 'react-native';
 
 import type { Invite, Member } from '../../../api/generated';
+import { Button } from '../../../components/Button';
 import { Card } from '../../../components/Card';
 import { Divider } from '../../../components/Divider';
 import { EmptyView } from '../../../components/EmptyView';
+import { InlineError } from '../../../components/InlineError';
 import { SectionLabel } from '../../../components/SectionLabel';
 import { useRefreshControl } from '../../../components/useRefreshControl';
 import { useRefreshList } from '../../../sync';
@@ -13,14 +15,18 @@ import { spacing, useLayout } from '../../../theme';
 import { MemberRow } from './MemberRow';
 import { SentInviteRow } from './SentInviteRow';
 
+interface MemberSectionsProps {
+  members: Member[];
+  invites: Invite[];
+  hasInvitesError: boolean;
+}
+
 /** Each section looks like one card, but its rows are virtualized. */
 export function MemberSections({
   members,
   invites,
-}: {
-  members: Member[];
-  invites: Invite[];
-}): ReactNode {
+  hasInvitesError,
+}: MemberSectionsProps): ReactNode {
   const { t } = useTranslation('members');
   const { gutter } = useLayout();
   const refreshList = useRefreshList();
@@ -59,6 +65,18 @@ export function MemberSections({
         </Card>
       )}
       renderSectionFooter={() => <View style={styles.sectionGap} />}
+      ListFooterComponent={
+        hasInvitesError ? (
+          <View style={styles.error}>
+            <InlineError message={t('invitesUnavailable')} />
+            <Button
+              variant="link"
+              label={t('retry')}
+              onPress={() => refreshList('workspaceInvites')}
+            />
+          </View>
+        ) : null
+      }
       ListEmptyComponent={
         <EmptyView illustration="search" title={t('noMatchesTitle')} hint={t('noMatchesHint')} />
       }
@@ -72,4 +90,5 @@ const styles = StyleSheet.create({
   openTop: { borderTopWidth: 0, borderTopLeftRadius: 0, borderTopRightRadius: 0 },
   openBottom: { borderBottomWidth: 0, borderBottomLeftRadius: 0, borderBottomRightRadius: 0 },
   sectionGap: { height: spacing.lg },
+  error: { alignItems: 'center' },
 });

@@ -27,7 +27,7 @@ export function MembersScreen({ route }: MembersScreenProps): ReactNode {
   const { isCompact, gutter } = useLayout();
   const { canManageMembers } = useWorkspace().permissions;
   const membersQuery = useWorkspaceList('members');
-  const invites = useWorkspaceInvitesQuery().data ?? [];
+  const { data: invites = [], isError: hasInvitesError } = useWorkspaceInvitesQuery();
   const [searchQuery, setSearchQuery] = useState(route.params?.searchQuery ?? '');
   const [isInviting, setIsInviting] = useState(route.params?.isInviting ?? false);
   const InviteButton = isCompact ? IconButton : Button;
@@ -59,6 +59,7 @@ export function MembersScreen({ route }: MembersScreenProps): ReactNode {
       <QueryView query={membersQuery}>
         {(members) => (
           <MemberSections
+            hasInvitesError={hasInvitesError}
             members={sortBy(
               members.filter(({ displayName, email }) =>
                 matchesSearchQuery(`${displayName} ${email ?? ''}`, searchQuery),
