@@ -221,3 +221,17 @@ test('a card dropped on the chat is shared and stays current', async ({ team, op
   await updateTask('Write copy', { statusId: project.statuses[1].id });
   await expect(memberChat.getByText('Doing')).toBeVisible();
 });
+
+test('the open task’s card stays in view beside the task and the chat', async ({
+  team,
+  openDevice,
+}) => {
+  const { path } = await createBoard(team, [], [], ['Write copy']);
+  const page = await openDevice(team.owner, { path });
+  await getCard(page, 'Write copy').click();
+
+  await page.getByRole('button', { name: 'Chat', expanded: false }).click();
+
+  await expect(page.getByRole('complementary')).toHaveCount(2);
+  await expect(getCard(page, 'Write copy')).toBeInViewport({ ratio: 1 });
+});

@@ -1,7 +1,14 @@
 import { clamp } from 'es-toolkit';
-import { useEffect, useEffectEvent, useRef, useState, type ReactNode } from 'react';
+import { useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo, FlatList, StyleSheet, useWindowDimensions, View } from 'react-native';
+import {
+  AccessibilityInfo,
+  FlatList,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+  type LayoutChangeEvent,
+} from 'react-native';
 
 import { useAutoScroll, type DragPayload } from '../../../../components/drag';
 import { spacing, useLayout } from '../../../../theme';
@@ -35,6 +42,7 @@ export function Board({ columns, tasks, width, ...columnProps }: BoardProps): Re
   const { fontScale } = useWindowDimensions();
   const createTaskFromMessage = useCreateTaskFromMessage(projectId);
   const viewportRef = useRef<View>(null);
+  const measuredWidthRef = useRef(0);
   const listRef = useRef<FlatList<TaskColumn>>(null);
   const autoScrollProps = useAutoScroll('horizontal', viewportRef, listRef);
   const [menuTarget, setMenuTarget] = useState<CardMenuTarget | null>(null);
@@ -48,15 +56,15 @@ export function Board({ columns, tasks, width, ...columnProps }: BoardProps): Re
     : clamp(Math.floor(innerWidth / columns.length), MIN_COLUMN_WIDTH * fontScale, maxColumnWidth);
 
   // A docking pane can cover the open task's column. In People the task has no single column.
-  const revealSelectedColumn = useEffectEvent((taskId: string) => {
-    const statusId = tasks.find(({ id }) => id === taskId)?.statusId;
+  const revealSelectedColumn = ({ nativeEvent: { layout } }: LayoutChangeEvent) => {
+    if (layout.width === measuredWidthRef.current) return;
+    measuredWidthRef.current = layout.width;
+    const statusId = tasks.find(({ id }) => id === selectedTaskId)?.statusId;
     const index = columns.findIndex(({ id }) => id === statusId);
-    if (index !== -1) listRef.current?.scrollToIndex({ index, viewPosition: 0.5 });
-  });
-
-  useEffect(() => {
-    if (selectedTaskId) revealSelectedColumn(selectedTaskId);
-  }, [selectedTaskId, width]);
+    if (index === -1) return;
+    const columnCenter = padding + (index + 0.5) * columnWidth;
+    listRef.current?.scrollToOffset({ offset: Math.max(0, columnCenter - layout.width / 2) });
+  };
 
   const moveTask = (move: TaskMove) => {
     const patch = getMovePatch(move);
@@ -80,7 +88,12 @@ export function Board({ columns, tasks, width, ...columnProps }: BoardProps): Re
   };
 
   return (
-    <View ref={viewportRef} collapsable={false} style={styles.viewport}>
+    <View
+      ref={viewportRef}
+      collapsable={false}
+      onLayout={revealSelectedColumn}
+      style={styles.viewport}
+    >
       <FlatList
         {...autoScrollProps}
         ref={listRef}

@@ -74,7 +74,9 @@ function FieldPill({ task, property }: { task: LocalTask; property: TaskProperty
   const { getMember } = useProjectView();
   if (property.type === 'checkbox') return <Pill icon="checkmark" label={property.name} />;
   const valueText = formatPropertyValue(property, getPropertyValue(task, property.id), getMember);
-  return <Pill label={property.type === 'select' ? valueText : `${property.name} ${valueText}`} />;
+  return (
+    <Pill label={property.type === 'select' ? valueText : `${property.name} · ${valueText}`} />
+  );
 }
 
 const styles = StyleSheet.create({
