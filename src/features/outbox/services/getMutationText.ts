@@ -2,7 +2,7 @@ import { compact } from 'es-toolkit';
 
 import type { TaskPatch } from '../../../api/generated';
 import type { Mutation } from '../../../sync';
-import { getPlainText, parseBlocks } from '../../docs/services/pageDocument';
+import { extractPageText } from '../../docs/services/pageText';
 
 function getTaskText({ title, description, customValues = {} }: TaskPatch): string {
   const customTexts = Object.values(customValues).filter((value) => typeof value !== 'boolean');
@@ -21,7 +21,7 @@ export function getMutationText(mutation: Mutation): string {
       return mutation.text;
     case 'page.create':
     case 'page.save':
-      return [mutation.title, ...parseBlocks(mutation.contentJson).map(getPlainText)].join('\n');
+      return `${mutation.title}\n${extractPageText(mutation.contentJson)}`;
     default:
       return '';
   }

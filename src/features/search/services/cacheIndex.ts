@@ -1,9 +1,9 @@
-import type { JSONContent } from '@tiptap/core';
 import { orderBy, partition } from 'es-toolkit';
 
 import type { Attachment, Member, Message, Project, Task } from '../../../api/generated';
 import type { CachedRows, LocalPageContent } from '../../../sync';
 import { normalizeSearchText } from '../../../utils/text';
+import { extractPageText } from '../../docs/services/pageText';
 import { MENTION_PATTERN } from '../../chat/services/mentions';
 import type { SearchMatch } from './results';
 
@@ -119,13 +119,8 @@ function convertPage({
   contentJson,
   updatedAt,
 }: LocalPageContent): SearchMatch {
-  const excerpt = extractText(JSON.parse(contentJson)).trim();
+  const excerpt = extractPageText(contentJson);
   return { type: 'page', id, spaceId, pageId: id, title, excerpt, timestamp: updatedAt };
-}
-
-/** Ends each block with a line break, so that the words of adjacent list items stay apart. */
-function extractText({ text, content = [] }: JSONContent): string {
-  return text ?? `${content.map(extractText).join('')}\n`;
 }
 
 function convertMember({ userId, displayName, email }: Member): SearchMatch {
