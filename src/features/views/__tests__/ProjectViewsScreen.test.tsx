@@ -1,8 +1,8 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { navigationRef } from '../../../navigation/navigationRef';
 import { buildConversation, PROJECT_ID, renderApp } from '../../../testing';
-import { expectRequestBodies, pressControl, renderProject } from './renderProject';
+import { expectRequestBodies, pressControl, renderProject, TASKS } from './renderProject';
 
 const ARCHIVED_PROJECT = { archived: true, permissions: { canManage: true, canEditTasks: false } };
 
@@ -77,6 +77,17 @@ describe('panes', () => {
     await fireEvent.press(screen.getByText('Task A'));
 
     expect(navigationRef.getCurrentRoute().name).toBe('Task');
+  });
+
+  it('turns a taskId parameter into the task route on a phone', async () => {
+    await renderProject({ size: 'phone' });
+
+    await act(() => navigationRef.setParams({ taskId: TASKS[0].id }));
+
+    expect(navigationRef.getCurrentRoute()).toMatchObject({
+      name: 'Task',
+      params: { taskId: TASKS[0].id },
+    });
   });
 
   it('opens the chat as a route on a phone', async () => {

@@ -1,4 +1,4 @@
-import { useNavigation, type NavigationProp } from '@react-navigation/native';
+import { useFocusEffect, useNavigation, type NavigationProp } from '@react-navigation/native';
 import { useCallback, useState } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -34,10 +34,10 @@ export function useProjectPanes(project: Project, openTaskId: string | undefined
   };
   const [isChatOpen, setIsChatOpen] = hasRoomForChat(paneState)
     ? [isChatDocked, setIsChatDocked]
-    : [isChatRequested, setIsChatRequested];
+    : [isChatRequested && !isCompact, setIsChatRequested];
 
   const toggleChat = () => {
-    if (isCompact && !isChatOpen) navigation.navigate('Conversation', { conversationId });
+    if (isCompact) navigation.navigate('Conversation', { conversationId });
     else setIsChatOpen(!isChatOpen);
   };
 
@@ -48,6 +48,15 @@ export function useProjectPanes(project: Project, openTaskId: string | undefined
       else navigation.setParams({ taskId });
     },
     [isCompact, navigation, projectId],
+  );
+
+  // A link, a rotation or split screen can leave `openTaskId` set on a compact window.
+  useFocusEffect(
+    useCallback(() => {
+      if (!isCompact || openTaskId === undefined) return;
+      navigation.setParams({ taskId: undefined });
+      openTask(openTaskId);
+    }, [isCompact, navigation, openTask, openTaskId]),
   );
 
   const closeTask = () => {
