@@ -125,12 +125,34 @@ for (const sizes of [['tablet', 'portrait'], ['phone']]) {
       await captureScreenshots(page, 'chat-failed', sizes);
     });
 
+    test('task discussion', async ({ team, openDevice }) => {
+      const { workspaceId, owner } = team;
+      const project = await owner.api.post('/projects', { workspaceId, name: 'Launch' });
+      const taskId = randomUUID();
+      await owner.api.post('/tasks', { id: taskId, projectId: project.id, title: 'Pricing page' });
+      const page = await openDevice(owner, {
+        path: `projects/${project.id}/tasks/${taskId}`,
+        size,
+      });
+      await expect(page.getByText('No replies yet')).toBeVisible();
+      await captureScreenshots(page, 'chat-discussion-empty', sizes);
+
+      const texts = range(1, 9).map((number) => `Draft ${number} is ready`);
+      await owner.api.sendMessages(project.conversationId, texts, { parentId: taskId });
+      const secondPage = await openDevice(owner, {
+        path: `projects/${project.id}/tasks/${taskId}`,
+        size,
+      });
+      await expect(secondPage.getByText('Draft 8 is ready')).toBeVisible();
+      await captureScreenshots(secondPage, 'chat-discussion', sizes);
+    });
+
     test('first unread message', async ({ team, openDevice }) => {
       const { workspaceId, owner, member } = team;
       const { id } = await owner.api.post('/conversations', { workspaceId, name: 'proofs' });
       await owner.api.sendMessage(id, 'Post each proof here, please.');
-      for (const number of range(1, 260))
-        await member.api.sendMessage(id, `Proof ${number} is ready`);
+      const texts = range(1, 260).map((number) => `Proof ${number} is ready`);
+      await member.api.sendMessages(id, texts);
       const page = await openDevice(owner, { path: `conversations/${id}`, size });
 
       await expect(getMessageRow(page, 'Proof 1 is ready')).toBeInViewport();

@@ -45,20 +45,36 @@ export class ApiClient {
 
   /** Sends a message over the socket, and resolves with its id once it is acknowledged. */
   async sendMessage(conversationId: string, text: string, fields: object = {}): Promise<string> {
-    const clientId = randomUUID();
-    const defaults = { parentId: null, attachmentHandles: [], taskReferences: [] };
-    const event = { type: 'send', clientId, conversationId, text, ...defaults, ...fields };
+    const [messageId] = await this.sendMessages(conversationId, [text], fields);
+    return messageId;
+  }
+
+  /** Sends `texts` in order over one socket, and resolves with the messages' ids. */
+  async sendMessages(
+    conversationId: string,
+    texts: string[],
+    fields: object = {},
+  ): Promise<string[]> {
+    const events = texts.map((text) => ({
+      type: 'send',
+      clientId: randomUUID(),
+      conversationId,
+      text,
+      ...fields,
+    }));
     const socketUrl = `${getTestEnvironment().serverUrl}/socket`;
     const socket = new WebSocket(socketUrl, { headers: this.headers });
     try {
       await once(socket, 'open');
-      socket.send(JSON.stringify(event));
-      for await (const [frame] of on(socket, 'message')) {
-        const reply = JSON.parse(frame);
-        if (reply.type === 'error') throw new Error(`send failed: ${frame}`);
-        if (reply.type === 'ack') break;
+      for (const event of events) {
+        socket.send(JSON.stringify(event));
+        for await (const [frame] of on(socket, 'message')) {
+          const reply = JSON.parse(frame);
+          if (reply.type === 'error') throw new Error(`send failed: ${frame}`);
+          if (reply.type === 'ack') break;
+        }
       }
-      return clientId;
+      return events.map((event) => event.clientId);
     } finally {
       socket.close();
     }

@@ -1,6 +1,7 @@
 export const chat = {
   timeline: {
     new: 'New',
+    start: 'This is the start of the conversation.',
     jumpToLatest: 'Jump to latest',
     loadFailed: 'Couldn’t load messages',
     offline: 'More messages will load when you’re back online.',
@@ -14,7 +15,7 @@ export const chat = {
     replyCount_other: '{{count, number}} replies',
     lastReplyAt: 'Last at {{time}}',
     emptyTitle: 'No replies yet',
-    emptyHint: 'What you write here also appears as a thread in the chat.',
+    emptyHint: 'Replies also appear in the project’s chat.',
   },
   message: {
     actions: 'Actions for the message from {{name}}',

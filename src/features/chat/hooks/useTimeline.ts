@@ -21,6 +21,9 @@ interface TimelineOptions {
 export interface Timeline {
   /** Consecutive messages, oldest first. */
   messages: LocalMessage[];
+  /** The first message of each history page and of the scope. */
+  pageStartIds: ReadonlySet<string | undefined>;
+  hasHistoryPages: boolean;
   isLoading: boolean;
   hasOlder: boolean;
   hasNewer: boolean;
@@ -71,8 +74,13 @@ export function useTimeline(options: TimelineOptions): Timeline {
     [isDetached, olderMessages, scope.messages, parentId],
   );
 
+  const scopeStartId = scope.messages.find((message) => message.parentId === parentId)?.id;
+  const historyStartIds = pages?.map(({ items }) => items[0]?.id) ?? [];
+
   return {
     messages,
+    pageStartIds: new Set([...historyStartIds, scopeStartId]),
+    hasHistoryPages: pages !== undefined,
     isLoading,
     hasOlder: pages ? history.hasPreviousPage : !isScopeComplete,
     hasNewer: isDetached,

@@ -3,7 +3,7 @@ import { useEffect, useEffectEvent } from 'react';
 import { useIsOnline } from '../../../sync';
 import type { Timeline } from './useTimeline';
 
-const PREFETCH_ROW_COUNT = 15;
+const PREFETCH_ROW_COUNT = 20;
 
 /**
  * Loads a page while few rows remain above or below the visible ones. FlashList's `onStartReached`

@@ -25,6 +25,8 @@ interface TimelineRowOptions {
   parentId?: string | null;
   /** Whether messages before the first one are not loaded. */
   hasOlder?: boolean;
+  /** These start a group, so a row keeps its height when a page is prepended to it. */
+  pageStartIds?: ReadonlySet<string | undefined>;
   firstUnreadId?: string;
   unreadParentIds?: ReadonlySet<string | null>;
 }
@@ -43,7 +45,7 @@ function isSameGroup(previous: LocalMessage, message: LocalMessage): boolean {
 
 export function buildTimelineRows(
   messages: LocalMessage[],
-  { parentId, hasOlder, firstUnreadId, unreadParentIds }: TimelineRowOptions = {},
+  { parentId, hasOlder, pageStartIds, firstUnreadId, unreadParentIds }: TimelineRowOptions = {},
 ): TimelineRow[] {
   return messages.map((message, index) => {
     const previous = messages[index - 1];
@@ -56,7 +58,12 @@ export function buildTimelineRows(
       message,
       isFirstOfDay,
       isFirstUnread,
-      isFirstOfGroup: !previous || isFirstOfDay || isFirstUnread || !isSameGroup(previous, message),
+      isFirstOfGroup:
+        !previous ||
+        isFirstOfDay ||
+        isFirstUnread ||
+        pageStartIds?.has(message.id) ||
+        !isSameGroup(previous, message),
       isThreadRoot,
       hasUnreadReplies: unreadParentIds?.has(message.id) ?? false,
     };

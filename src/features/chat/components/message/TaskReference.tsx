@@ -1,4 +1,4 @@
-import { useNavigation } from '@react-navigation/native';
+import { StackActions, useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -43,7 +43,9 @@ function ReadableTaskReference({ project, taskId }: { project: Project; taskId: 
   if (!task) return <PlaceholderCard icon="trash-outline" text={t('reference.taskDeleted')} />;
 
   const status = statuses.find(({ id }) => id === task.statusId);
-  const openTask = () => navigation.navigate('Task', { projectId: project.id, taskId });
+  // `navigate` would replace the Task route that this discussion is on.
+  const openTask = () =>
+    navigation.dispatch(StackActions.push('Task', { projectId: project.id, taskId }));
   return (
     <Card style={[styles.card, { borderColor: colors.border }]}>
       {/* A sibling of the status button: a screen reader cannot reach a button inside a button. */}

@@ -29,7 +29,7 @@ export function ThreadSummary({
   return (
     <Touchable hitSlop={HIT_SLOP} onPress={onPress} style={styles.summary}>
       <MemberAvatarStack userIds={replySenderIds} size={20} />
-      <AppText variant="secondary" weight="semibold" color="accentText">
+      <AppText variant="secondary" weight="semibold" color="accentText" style={styles.count}>
         {t('thread.replyCount', { count: replyCount })}
       </AppText>
       {hasUnreadReplies && <Pill label={t('timeline.new')} tone="orange" style={styles.pill} />}
@@ -51,6 +51,7 @@ const styles = StyleSheet.create({
     gap: spacing.sm,
     minHeight: SUMMARY_HEIGHT,
   },
+  count: { flexShrink: 0 },
   pill: { alignSelf: 'center' },
   time: { flexShrink: 1 },
 });

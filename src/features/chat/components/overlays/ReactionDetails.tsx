@@ -32,11 +32,7 @@ export function ReactionDetails({ message, onClose }: ReactionDetailsProps): Rea
           <ListRow
             title={getName(userId)}
             leading={<MemberAvatar userId={userId} />}
-            trailing={
-              <AppText variant="heading" style={styles.emoji}>
-                {emoji}
-              </AppText>
-            }
+            trailing={<AppText variant="heading">{emoji}</AppText>}
           />
         )}
       />
@@ -45,6 +41,5 @@ export function ReactionDetails({ message, onClose }: ReactionDetailsProps): Rea
 }
 
 const styles = StyleSheet.create({
-  list: { flexGrow: 0, maxHeight: 440, paddingHorizontal: spacing.xs },
-  emoji: { marginRight: spacing.xs },
+  list: { flexGrow: 0, maxHeight: 440, paddingHorizontal: spacing.xl },
 });

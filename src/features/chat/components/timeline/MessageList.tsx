@@ -1,18 +1,18 @@
 import { FlashList, type FlashListRef, type ViewToken } from '@shopify/flash-list';
 import { useEffect, useEffectEvent, useRef, useState, type ReactNode } from 'react';
-import { StyleSheet, View, type NativeScrollEvent } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
+import { useListEnd } from '../../hooks/useListEnd';
 import { useMarkAsRead, type ReadTarget } from '../../hooks/useMarkAsRead';
 import type { Timeline } from '../../hooks/useTimeline';
 import { useTimelinePaging } from '../../hooks/useTimelinePaging';
 import type { TimelineRow } from '../../services/timelineRows';
 import { JumpToLatestButton } from './JumpToLatestButton';
-import { PagingIndicator } from './PagingIndicator';
+import { ConversationStart, PagingIndicator } from './PagingIndicator';
 import { TimelineItem } from './TimelineItem';
 
-/** Distances from the end of the list, as fractions of its height. */
+/** A new row scrolls into view within this distance of the end, as a fraction of the height. */
 const AUTOSCROLL_THRESHOLD = 0.15;
-const JUMP_BUTTON_THRESHOLD = 0.6;
 /** The default of 250 ms reports no row during a fling, which would delay paging. */
 const VIEWABILITY_CONFIG = { minimumViewTime: 0 };
 
@@ -36,7 +36,10 @@ export function MessageList(props: MessageListProps): ReactNode {
   const { conversation, parentId } = props.readTarget;
   const isThread = parentId !== null;
   const listRef = useRef<FlashListRef<TimelineRow>>(null);
-  const [isFarFromEnd, setIsFarFromEnd] = useState(false);
+  const { isFarFromEnd, scrollToEnd, listProps } = useListEnd(listRef, {
+    startsAtEnd: props.initialIndex === undefined,
+    hasNewer,
+  });
   // Ids rather than indexes, which a prepended page shifts.
   const [visibleIds, setVisibleIds] = useState(new Set<string>());
 
@@ -53,7 +56,7 @@ export function MessageList(props: MessageListProps): ReactNode {
 
   function jumpToLatest() {
     if (hasNewer) props.onResetToLatest();
-    else listRef.current?.scrollToEnd({ animated: false });
+    else scrollToEnd();
   }
 
   const [initialUnsentId] = useState(lastUnsentId);
@@ -61,11 +64,6 @@ export function MessageList(props: MessageListProps): ReactNode {
   useEffect(() => {
     if (lastUnsentId && lastUnsentId !== initialUnsentId) handleOwnMessage();
   }, [lastUnsentId, initialUnsentId]);
-
-  function handleScroll({ contentSize, contentOffset, layoutMeasurement }: NativeScrollEvent) {
-    const distanceFromEnd = contentSize.height - contentOffset.y - layoutMeasurement.height;
-    setIsFarFromEnd(distanceFromEnd > layoutMeasurement.height * JUMP_BUTTON_THRESHOLD);
-  }
 
   function handleViewableItemsChange({
     viewableItems,
@@ -75,10 +73,12 @@ export function MessageList(props: MessageListProps): ReactNode {
     setVisibleIds(new Set(viewableItems.map((token) => token.key)));
   }
 
+  const startMarker = timeline.hasHistoryPages && !isThread ? <ConversationStart /> : null;
   return (
     <View style={styles.container}>
       <FlashList
         ref={listRef}
+        {...listProps}
         testID="message-list"
         data={rows}
         keyExtractor={(row) => row.message.id}
@@ -94,14 +94,17 @@ export function MessageList(props: MessageListProps): ReactNode {
           animateAutoScrollToBottom: false,
         }}
         ListHeaderComponent={
-          hasOlder ? <PagingIndicator hasError={hasError} onRetry={timeline.loadOlder} /> : null
+          hasOlder ? (
+            <PagingIndicator hasError={hasError} onRetry={timeline.loadOlder} />
+          ) : (
+            startMarker
+          )
         }
         ListFooterComponent={
           hasNewer ? <PagingIndicator hasError={hasError} onRetry={timeline.loadNewer} /> : null
         }
         viewabilityConfig={VIEWABILITY_CONFIG}
         onViewableItemsChanged={handleViewableItemsChange}
-        onScroll={(event) => handleScroll(event.nativeEvent)}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="interactive"
       />

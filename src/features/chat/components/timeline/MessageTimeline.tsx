@@ -9,6 +9,7 @@ import { useTimeline } from '../../hooks/useTimeline';
 import { getLastSequence, isUnsent } from '../../services/messageRules';
 import { buildTimelineRows, findInitialIndex } from '../../services/timelineRows';
 import { isUnread, type UnreadRange } from '../../services/unreadRange';
+import { EmptyTimeline } from './EmptyTimeline';
 import { MessageList } from './MessageList';
 
 interface MessageTimelineProps extends ReadTarget {
@@ -45,6 +46,7 @@ export function MessageTimeline({
   const rows = buildTimelineRows(root && !hasOlder ? [root, ...messages] : messages, {
     parentId,
     hasOlder,
+    pageStartIds: timeline.pageStartIds,
     // The first loaded message may not be the first unread one, and a root has its own divider.
     firstUnreadId: unreadIndex === 0 && (hasOlder || root) ? undefined : messages[unreadIndex]?.id,
     unreadParentIds: new Set(
@@ -72,16 +74,7 @@ export function MessageTimeline({
     );
   }
   if (timeline.isLoading) return <Skeleton />;
-  if (rows.length === 0 && !hasOlder) {
-    return (
-      <EmptyView
-        size="small"
-        illustration="chat"
-        title={t(isThread ? 'thread.emptyTitle' : 'timeline.emptyTitle')}
-        hint={t(isThread ? 'thread.emptyHint' : 'timeline.emptyHint')}
-      />
-    );
-  }
+  if (rows.length === 0 && !hasOlder) return <EmptyTimeline isThread={isThread} />;
   return (
     <MessageList
       // None of the rows survive a reset, so a new list opens at the end.

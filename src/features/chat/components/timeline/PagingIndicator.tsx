@@ -34,6 +34,16 @@ export function PagingIndicator({ hasError, onRetry }: PagingIndicatorProps): Re
   );
 }
 
+/** Takes the indicator's height after the oldest page loads, so that the rows do not move. */
+export function ConversationStart(): ReactNode {
+  const { t } = useTranslation('chat');
+  return (
+    <View style={styles.indicator}>
+      <AppText variant="secondary">{t('timeline.start')}</AppText>
+    </View>
+  );
+}
+
 const styles = StyleSheet.create({
   indicator: {
     flexDirection: 'row',

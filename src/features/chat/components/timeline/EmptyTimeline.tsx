@@ -1,0 +1,43 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '../../../../components/AppText';
+import { EmptyView } from '../../../../components/EmptyView';
+import { IconTile } from '../../../../components/IconTile';
+import { spacing } from '../../../../theme';
+
+/** The only thread without rows is a task's discussion, which has room for just a few lines. */
+export function EmptyTimeline({ isThread }: { isThread: boolean }): ReactNode {
+  const { t } = useTranslation('chat');
+  if (!isThread) {
+    return (
+      <EmptyView
+        size="small"
+        illustration="chat"
+        title={t('timeline.emptyTitle')}
+        hint={t('timeline.emptyHint')}
+      />
+    );
+  }
+  return (
+    <View style={styles.thread}>
+      <IconTile icon="chatbubbles" tone="orange" />
+      <AppText variant="bodyStrong">{t('thread.emptyTitle')}</AppText>
+      <AppText variant="secondary" align="center">
+        {t('thread.emptyHint')}
+      </AppText>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  thread: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.xs,
+    paddingHorizontal: spacing.xl,
+    overflow: 'hidden',
+  },
+});
