@@ -70,6 +70,10 @@ export const browserFileStore: FileStore = {
   async deleteScopeFiles(scopeId) {
     await caches.delete(getScopeCacheName(scopeId));
   },
+  async deleteDownloads() {
+    const cacheNames = (await caches.keys()).filter((cacheName) => cacheName !== LOCAL_CACHE_NAME);
+    await Promise.all(cacheNames.map((cacheName) => caches.delete(cacheName)));
+  },
   async deleteAllFiles() {
     const cacheNames = await caches.keys();
     await Promise.all(cacheNames.map((cacheName) => caches.delete(cacheName)));

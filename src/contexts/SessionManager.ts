@@ -1,6 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { QueryObserver } from '@tanstack/react-query';
-import { noop } from 'es-toolkit';
+import { limitAsync, noop } from 'es-toolkit';
 import { createStore } from 'zustand';
 
 import { createQueryClient } from '../api/createQueryClient';
@@ -38,6 +38,8 @@ export class SessionManager {
     expiredEmail: null,
   }));
   private stopObservingUser: () => void = noop;
+  /** The sign-in screen appears before the last session's token and data have been erased. */
+  private readonly runExclusively = limitAsync((run: () => Promise<void>) => run(), 1);
 
   constructor(
     private readonly serverUrl: string,
@@ -59,12 +61,15 @@ export class SessionManager {
     this.store.setState({ isRestored: true });
   }
 
-  readonly signIn = async (authResult: AuthResult): Promise<void> => {
-    await this.stopSession();
-    await this.device.tokenStore.setToken(authResult.token);
-    await AsyncStorage.setItem(ACCOUNT_KEY, JSON.stringify(authResult.user));
-    await this.startSession(authResult);
-  };
+  readonly signIn = (authResult: AuthResult): Promise<void> =>
+    this.runExclusively(async () => {
+      await this.stopSession();
+      // A kill between the next steps must not pair the new token with another user's outbox.
+      await AsyncStorage.removeItem(ACCOUNT_KEY);
+      await this.device.tokenStore.setToken(authResult.token);
+      await storeAccount(authResult.user);
+      await this.startSession(authResult);
+    });
 
   /** Erases the user's data from the device, also when the server cannot be reached. */
   readonly signOut = async (): Promise<void> => {
@@ -106,12 +111,15 @@ export class SessionManager {
     await this.endSession(getAreaKeyPrefix(user.id, 'cache'));
   }
 
-  private async endSession(erasedKeyPrefix: string): Promise<void> {
-    await this.stopSession();
-    await this.device.tokenStore.deleteToken();
-    await AsyncStorage.removeItem(ACCOUNT_KEY);
-    await removeKeys(erasedKeyPrefix);
-    await this.device.notifications.clearNotifications();
+  private endSession(erasedKeyPrefix: string): Promise<void> {
+    return this.runExclusively(async () => {
+      await this.stopSession();
+      await this.device.tokenStore.deleteToken();
+      await AsyncStorage.removeItem(ACCOUNT_KEY);
+      await removeKeys(erasedKeyPrefix);
+      await this.device.fileStore.deleteDownloads();
+      await this.device.notifications.clearNotifications();
+    });
   }
 
   private observeUser(): void {
@@ -123,8 +131,13 @@ export class SessionManager {
     this.stopObservingUser = observer.subscribe(({ data: user }) => {
       if (user) {
         this.store.setState({ user });
-        AsyncStorage.setItem(ACCOUNT_KEY, JSON.stringify(user)).catch(noop);
+        void storeAccount(user);
       }
     });
   }
+}
+
+/** While storage is full, the session works but does not survive a restart. */
+function storeAccount(user: User): Promise<void> {
+  return AsyncStorage.setItem(ACCOUNT_KEY, JSON.stringify(user)).catch(noop);
 }

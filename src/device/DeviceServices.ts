@@ -63,6 +63,7 @@ export interface FileStore {
   readBase64(uri: string): Promise<string>;
   /** Deletes the downloads of one scope. */
   deleteScopeFiles(scopeId: string): Promise<void>;
+  deleteDownloads(): Promise<void>;
   /** Deletes every download and every local file. */
   deleteAllFiles(): Promise<void>;
 }

@@ -73,6 +73,7 @@ export const nativeFileStore: FileStore = {
   readBase64: (uri) => new File(uri).base64(),
   deleteScopeFiles: async (scopeId) =>
     deleteIfExists(new Directory(getDownloadDirectory(), scopeId)),
+  deleteDownloads: async () => deleteIfExists(getDownloadDirectory()),
   async deleteAllFiles() {
     deleteIfExists(getLocalDirectory());
     deleteIfExists(getDownloadDirectory());

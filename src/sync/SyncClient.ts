@@ -57,7 +57,13 @@ export class SyncClient {
     this.preferences = new PersistedMap(getAreaKeyPrefix(userId, 'preferences'), evictCache);
     this.outbox = new Outbox(entries, userId, fileStore);
     this.account = new AccountReplica(
-      { queryClient, storage, fileStore, runInBackground: (work) => this.runInBackground(work) },
+      {
+        queryClient,
+        storage,
+        fileStore,
+        onFetchError: (error) => this.handleFetchError(error),
+        runInBackground: (work) => this.runInBackground(work),
+      },
       (workspaceId) => this.resendAcknowledgedEntries(workspaceId),
     );
     this.socket = new SocketConnection({
@@ -115,12 +121,11 @@ export class SyncClient {
   }
 
   private handleFocusChange(isFocused: boolean): void {
-    if (!isFocused) {
-      // The system may end a background app without notice.
-      void Promise.allSettled(
-        [this.storage, ...this.getPersistedMaps()].map((store) => store.flush()),
-      );
-    } else if (onlineManager.isOnline()) {
+    // The system may end a background app without notice, and the user may return with free space.
+    void Promise.allSettled(
+      [...this.getPersistedMaps(), this.storage].map((store) => store.flush()),
+    );
+    if (isFocused && onlineManager.isOnline()) {
       this.socket.connect();
       this.syncAccount();
     }
@@ -153,10 +158,14 @@ export class SyncClient {
       if (!(error instanceof ApiError) && !isCancel(error)) {
         throw error;
       }
-      // After a 403 or 404, the `list.changed` event purges the scope.
-      if (error instanceof ApiError && error.isTransient) {
-        this.scheduleSyncRetry();
-      }
+      this.handleFetchError(error);
     });
+  }
+
+  /** A 403 or 404 needs no retry: the `list.changed` event purges the scope. */
+  private handleFetchError(error: unknown): void {
+    if (error instanceof ApiError && error.isTransient) {
+      this.scheduleSyncRetry();
+    }
   }
 }

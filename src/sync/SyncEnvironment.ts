@@ -8,6 +8,8 @@ export interface SyncEnvironment {
   queryClient: QueryClient;
   storage: CacheStorage;
   fileStore: DeviceServices['fileStore'];
-  /** Tracks work that nothing awaits. A transient failure schedules another full sync. */
+  /** Schedules another full sync if `error` is transient. */
+  onFetchError: (error: unknown) => void;
+  /** Tracks work that nothing awaits, and passes a failed request to `onFetchError`. */
   runInBackground: (work: Promise<unknown>) => void;
 }

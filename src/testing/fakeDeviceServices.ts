@@ -40,6 +40,7 @@ export function createFakeDeviceServices({ createSocket }: Pick<DeviceServices, 
       downloadFile: jest.fn(async ({ fileId }) => `file:///downloads/${fileId}`),
       readBase64: jest.fn(async () => 'AAAA'),
       deleteScopeFiles: jest.fn(async () => {}),
+      deleteDownloads: jest.fn(async () => {}),
       deleteAllFiles: jest.fn(async () => {}),
     },
     filePicker: {

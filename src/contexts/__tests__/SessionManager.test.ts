@@ -64,6 +64,21 @@ it("erases all of the user's data at sign-out", async () => {
   expect(backend.device.fileStore.deleteAllFiles).toHaveBeenCalled();
 });
 
+it('signs in while storage is full', async () => {
+  await manager.signOut();
+  AsyncStorage.setItem.mockRejectedValueOnce(new Error('database or disk is full'));
+
+  await signIn();
+
+  expect(manager.store.getState().user).toEqual(buildUser());
+});
+
+it('keeps the token of a sign-in that starts before the sign-out has finished', async () => {
+  await Promise.all([manager.signOut(), signIn()]);
+
+  expect(await backend.device.tokenStore.getToken()).not.toBeNull();
+});
+
 describe('after a 401 response', () => {
   beforeEach(async () => {
     backend.api.failNextRequest('PATCH /tasks/{taskId}', 401, 'unauthorized');
@@ -75,6 +90,10 @@ describe('after a 401 response', () => {
       user: null,
       expiredEmail: 'maya@example.com',
     });
+  });
+
+  it('deletes the downloaded files', () => {
+    expect(backend.device.fileStore.deleteDownloads).toHaveBeenCalled();
   });
 
   it('sends the retained outbox when the same user signs in', async () => {

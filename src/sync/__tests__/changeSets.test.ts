@@ -1,3 +1,5 @@
+import { range } from 'es-toolkit';
+
 import {
   buildDocSpace,
   buildMessage,
@@ -59,6 +61,39 @@ it('retries a gap whose fetch failed', async () => {
   await advanceTime(15_000);
 
   expect(getTitles(getScope(PROJECT_ID))).toEqual(['Missed', 'Received']);
+});
+
+it('removes a row that a change set from revision 0 omits', async () => {
+  const { store, socket, getScope } = await startSyncClient({ tasks: [buildTask()] });
+  Object.assign(store, { tasks: [], revision: 2 });
+
+  socket.emitEvent({ type: 'task.updated', changeSet: store.buildTaskChangeSet(PROJECT_ID) });
+  await advanceTime();
+
+  expect(getScope(PROJECT_ID).items).toEqual([]);
+});
+
+it('refetches a list after its query has used all its retries', async () => {
+  const { api, store, socket, getScope } = await startSyncClient();
+  store.saveRow('tasks', buildTask({ title: 'Missed' }));
+  range(3).forEach(() => api.failNextRequest('GET /projects', 503, 'service_unavailable'));
+
+  socket.closeConnection();
+  await advanceTime(20_000);
+
+  expect(getTitles(getScope(PROJECT_ID))).toEqual(['Missed']);
+});
+
+it('fetches page content although another space was deleted during the sync', async () => {
+  const { api, store, socket } = await startSyncClient();
+  const docSpaces = [buildDocSpace({ id: 'deleted-space' }), buildDocSpace()];
+  Object.assign(store, { docSpaces, pages: [buildPage()] });
+  api.failNextRequest('GET /docs', 403, 'forbidden');
+
+  socket.emitEvent({ type: 'list.changed', list: 'docSpaces' });
+  await advanceTime();
+
+  expect(api.getRequests('GET /docs/{pageId}')).toHaveLength(1);
 });
 
 it('keeps the identity of the rows that a change set does not touch', async () => {

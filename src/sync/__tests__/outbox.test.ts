@@ -1,5 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { onlineManager } from '@tanstack/react-query';
+import { range } from 'es-toolkit';
 
 import { ApiError } from '../../api/ApiError';
 import { buildTask } from '../../testing/builders';
@@ -149,6 +150,23 @@ describe('an entry with files', () => {
     await advanceTime(1_000);
 
     expect(device.uploader.uploadFile).toHaveBeenCalledTimes(2);
+  });
+
+  it('counts only consecutive upload failures', async () => {
+    const { device, store, enqueue } = await startSyncClient();
+    const files = range(6).map((index) => ({ ...file, id: `file-${index}` }));
+    const { uploadFile } = device.uploader;
+    const uploadSuccessfully = uploadFile.getMockImplementation();
+    files.forEach(() =>
+      uploadFile
+        .mockRejectedValueOnce(new Error('Connection reset'))
+        .mockImplementationOnce(uploadSuccessfully),
+    );
+
+    enqueue(buildSendMutation('Six photos', { files }));
+    await advanceTime(60_000);
+
+    expect(getTexts(store)).toEqual(['Six photos']);
   });
 
   it('deletes its local files after the acknowledgement', async () => {

@@ -92,17 +92,20 @@ it('refetches a scope whose stored chunk is corrupt', async () => {
   expect((await loadTaskScope(restarted)).items).toEqual([task]);
 });
 
-it('evicts cached scopes to make room for an outbox entry', async () => {
-  const { enqueue } = await startWithStoredCache({ tasks: [task] });
-  onlineManager.setOnline(false);
-  AsyncStorage.setItem.mockRejectedValueOnce(new Error('database or disk is full'));
+it('purges a scope that was stored right before a kill', async () => {
+  const sync = await startSyncClient({ tasks: [task] });
+  AsyncStorage.setItem.mockClear();
+  await advanceTime(CACHE_WRITE_MS);
+  await sync.client.stop();
+  const writes = AsyncStorage.setItem.mock.calls;
+  const scopeWriteIndex = writes.findIndex(([key]) => key.endsWith(`${PROJECT_ID}/state`));
+  await AsyncStorage.clear();
+  await AsyncStorage.multiSet(writes.slice(0, scopeWriteIndex + 1));
+  sync.store.projects = [];
 
-  enqueue(buildSendMutation('Queued'));
-  await advanceTime();
+  await sync.killAndRestart();
 
-  const storedText = (await readStoredValues()).join();
-  expect(storedText).toContain('Queued');
-  expect(storedText).not.toContain(task.title);
+  expect((await readStoredValues()).join()).not.toContain(task.title);
 });
 
 it.each(['projects', 'workspaces'])(

@@ -27,7 +27,7 @@ export class ListReplica<Items extends unknown[]> {
   }
 
   start(): void {
-    const { queryClient, storage } = this.environment;
+    const { queryClient, storage, onFetchError } = this.environment;
     const queryHash = hashKey(this.queryOptions.queryKey);
     this.unsubscribeCallbacks = [
       queryClient.getQueryCache().subscribe((event) => {
@@ -38,6 +38,8 @@ export class ListReplica<Items extends unknown[]> {
           if (!event.action.manual) {
             this.onFetched(items);
           }
+        } else if (isOwnUpdate && event.action.type === 'error') {
+          onFetchError(event.action.error);
         }
       }),
       new QueryObserver(queryClient, this.queryOptions).subscribe(noop),

@@ -67,6 +67,7 @@ export class OutboxSender {
     try {
       const handle = await this.uploads.uploadFile(entry, file);
       if (handle) {
+        this.retrySchedule.recordSuccess(entry.id);
         const uploadedHandles = { ...entry.uploadedHandles, [file.id]: handle };
         this.options.outbox.updateEntry(entry.id, { uploadedHandles });
       }

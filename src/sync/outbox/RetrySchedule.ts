@@ -29,6 +29,10 @@ export class RetrySchedule {
     return true;
   }
 
+  recordSuccess(entryId: string): void {
+    this.failureCounts.delete(entryId);
+  }
+
   reset(): void {
     this.timers.forEach((timer) => clearTimeout(timer));
     this.timers.clear();

@@ -58,7 +58,10 @@ export class ScopeCollection<
     return replica;
   }
 
-  /** Fetches the stale scopes a few at a time. One that a screen shows skips the queue. */
+  /**
+   * Fetches the stale scopes a few at a time; one that a screen shows skips the queue. Never
+   * rejects, so that a scope that was deleted meanwhile does not end the caller's sync.
+   */
   async fetchStaleScopes(listedScopes: ListedScope[]): Promise<void> {
     const fetches = listedScopes.map(async ({ id, revision }) => {
       const replica = this.getReplica(id);
@@ -67,7 +70,8 @@ export class ScopeCollection<
         await (replica.isObserved ? replica.fetchIfStale() : this.queueFetch(replica));
       }
     });
-    await Promise.all(fetches);
+    fetches.forEach(this.environment.runInBackground);
+    await Promise.allSettled(fetches);
   }
 
   /** Removes every scope that is not listed from memory, storage and the file cache. */

@@ -14,7 +14,7 @@ export interface ChangeSet {
 /** What differs between a project's tasks, a conversation's messages and a space's pages. */
 export interface ScopeDefinition<State extends ScopeState, Changes extends ChangeSet> {
   fetchChangeSet(scopeId: string, sinceRevision: number, signal: AbortSignal): Promise<Changes>;
-  /** `state` is undefined for the first change set, which starts at revision 0. */
+  /** `state` is undefined for a change set that starts at revision 0. */
   mergeChangeSet(state: State | undefined, changeSet: Changes): State;
   /** Returns the part of `state` to persist. The default is all of it. */
   trimForStorage?(state: State): State;

@@ -130,7 +130,9 @@ export class ScopeReplica<
     }
     const { queryClient, storage } = this.environment;
     const { workspaceId, queryKey, storageKey } = this.address;
-    const nextState = this.definition.mergeChangeSet(state, changeSet);
+    // A change set from revision 0 lists no deletions, so it replaces the rows.
+    const baseState = changeSet.sinceRevision === 0 ? undefined : state;
+    const nextState = this.definition.mergeChangeSet(baseState, changeSet);
     queryClient.setQueryData(queryKey, nextState);
     storage.writeRecord(storageKey, this.definition.trimForStorage?.(nextState) ?? nextState);
     this.definition.updateRelatedQueries?.(queryClient, workspaceId, nextState, changeSet);

@@ -11,6 +11,8 @@ import { listKeys } from './storageKeys';
 
 const WRITE_DELAY_MS = 1_000;
 const REVISION_INDEX_KEY = 'revisions';
+/** Lower than any revision, so the record counts as stale until it has been written or read. */
+const UNKNOWN_REVISION = -1;
 
 export interface CacheRecord extends ChunkedRecord {
   revision?: number;
@@ -43,11 +45,7 @@ export class CacheStorage {
 
   readRecord<Record extends CacheRecord>(key: string): Promise<Record | undefined> {
     return this.runExclusively(async () => {
-      const record =
-        this.unwrittenRecords.get(key) ?? (await readChunkedRecord(this.keyPrefix + key));
-      if (!record) {
-        this.revisions.delete(key);
-      }
+      const record = this.unwrittenRecords.get(key) ?? (await this.readStoredRecord(key));
       return record as Record | undefined;
     });
   }
@@ -65,7 +63,9 @@ export class CacheStorage {
     if (this.unwrittenRecords.size === 0) {
       return;
     }
-    for (const key of [...this.unwrittenRecords.keys()]) {
+    const keys = [...this.unwrittenRecords.keys()];
+    await this.runExclusively(() => this.indexNewRecords());
+    for (const key of keys) {
       await this.runExclusively(() => this.flushRecord(key));
     }
     await this.runExclusively(() => this.writeRevisions());
@@ -90,6 +90,28 @@ export class CacheStorage {
   evictScopes(): Promise<void> {
     const scopeKeys = new Set(this.revisions.keys());
     return this.removeRecords((key) => scopeKeys.has(key));
+  }
+
+  /** Also corrects the index, which lags behind the records after a kill during a flush. */
+  private async readStoredRecord(key: string): Promise<CacheRecord | undefined> {
+    const record: CacheRecord | undefined = await readChunkedRecord(this.keyPrefix + key);
+    if (record?.revision === undefined) {
+      this.revisions.delete(key);
+    } else {
+      this.revisions.set(key, record.revision);
+    }
+    return record;
+  }
+
+  /** Purge and eviction find records by the index, so it must name one before its first write. */
+  private async indexNewRecords(): Promise<void> {
+    const newRecords = [...this.unwrittenRecords].filter(
+      ([key, { revision }]) => revision !== undefined && !this.revisions.has(key),
+    );
+    if (newRecords.length > 0) {
+      newRecords.forEach(([key]) => this.revisions.set(key, UNKNOWN_REVISION));
+      await this.writeRevisions();
+    }
   }
 
   private async flushRecord(key: string): Promise<void> {

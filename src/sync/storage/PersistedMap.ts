@@ -1,5 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { limitAsync, omit } from 'es-toolkit';
+import { limitAsync, omit, partition } from 'es-toolkit';
 import { createStore } from 'zustand';
 
 import { readJson } from './chunkedRecord';
@@ -79,7 +79,12 @@ export class PersistedMap<Value> {
   }
 
   private async writeDirtyKeys(): Promise<void> {
-    for (const key of [...this.dirtyKeys]) {
+    const [deletedKeys, changedKeys] = partition(
+      [...this.dirtyKeys],
+      (key) => this.get(key) === undefined,
+    );
+    // Deletions free space, and must not wait behind a value that does not fit.
+    for (const key of [...deletedKeys, ...changedKeys]) {
       const value = this.get(key);
       if (value === undefined) {
         await AsyncStorage.removeItem(this.keyPrefix + key);
