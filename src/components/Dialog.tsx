@@ -1,7 +1,6 @@
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
-import { ConfirmDialog } from './ConfirmDialog';
+import { DiscardDialog } from './DiscardDialog';
 import { DialogFrame, type DialogFrameProps } from './overlay/DialogFrame';
 import { Overlay } from './overlay/Overlay';
 
@@ -17,7 +16,6 @@ export function Dialog({
   onClose,
   ...frameProps
 }: DialogProps): ReactNode {
-  const { t } = useTranslation();
   const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
   if (!isVisible) return null;
 
@@ -27,16 +25,9 @@ export function Dialog({
       <Overlay onClose={requestClose}>
         <DialogFrame {...frameProps} onClose={requestClose} />
       </Overlay>
-      <ConfirmDialog
-        isVisible={isConfirmingDiscard}
-        title={t('discardDialog.title')}
-        message={t('discardDialog.message')}
-        confirmLabel={t('discard')}
-        cancelLabel={t('discardDialog.keepEditing')}
-        isDestructive
-        onConfirm={onClose}
-        onClose={() => setIsConfirmingDiscard(false)}
-      />
+      {isConfirmingDiscard && (
+        <DiscardDialog onDiscard={onClose} onClose={() => setIsConfirmingDiscard(false)} />
+      )}
     </>
   );
 }

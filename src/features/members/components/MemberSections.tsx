@@ -4,8 +4,7 @@ import { SectionList, StyleSheet, View } from 'react-native';
 
 import type { Invite, Member } from '../../../api/generated';
 import { Button } from '../../../components/Button';
-import { Card } from '../../../components/Card';
-import { Divider } from '../../../components/Divider';
+import { CardSegment } from '../../../components/CardSegment';
 import { EmptyView } from '../../../components/EmptyView';
 import { InlineError } from '../../../components/InlineError';
 import { SectionLabel } from '../../../components/SectionLabel';
@@ -48,21 +47,14 @@ export function MemberSections({
       refreshControl={refreshControl}
       contentContainerStyle={[styles.content, { paddingHorizontal: gutter }]}
       renderSectionHeader={({ section }) => (
-        <Card style={[styles.segment, styles.openBottom]}>
+        <CardSegment isFirst>
           <SectionLabel label={section.title} />
-        </Card>
+        </CardSegment>
       )}
       renderItem={({ item, index, section }) => (
-        <Card
-          style={[
-            styles.segment,
-            styles.openTop,
-            index < section.data.length - 1 && styles.openBottom,
-          ]}
-        >
-          <Divider />
+        <CardSegment isLast={index === section.data.length - 1}>
           {'userId' in item ? <MemberRow member={item} /> : <SentInviteRow invite={item} />}
-        </Card>
+        </CardSegment>
       )}
       renderSectionFooter={() => <View style={styles.sectionGap} />}
       ListFooterComponent={
@@ -86,9 +78,6 @@ export function MemberSections({
 
 const styles = StyleSheet.create({
   content: { flexGrow: 1 },
-  segment: { paddingVertical: 0 },
-  openTop: { borderTopWidth: 0, borderTopLeftRadius: 0, borderTopRightRadius: 0 },
-  openBottom: { borderBottomWidth: 0, borderBottomLeftRadius: 0, borderBottomRightRadius: 0 },
   sectionGap: { height: spacing.lg },
   error: { alignItems: 'center' },
 });
