@@ -1,11 +1,14 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import { noop } from 'es-toolkit';
 
 import type { DeviceServices, SharedFile } from '../../src/device/DeviceServices';
+import { CACHE_STORE_STORAGE_KEY } from '../storageKeys';
 import { BrowserDatePicker } from './BrowserDatePicker';
 import { browserFilePicker } from './browserFilePicker';
 import { browserFileStore } from './browserFileStore';
 import { browserNotifications } from './browserNotifications';
 import { browserUploader } from './browserUploader';
+import { createIndexedDbStore } from './createIndexedDbStore';
 
 const TOKEN_KEY = 'sessionToken';
 
@@ -29,6 +32,10 @@ export const browserDeviceServices: DeviceServices = {
     setToken: async (token) => localStorage.setItem(TOKEN_KEY, token),
     deleteToken: async () => localStorage.removeItem(TOKEN_KEY),
   },
+  cacheStore:
+    localStorage.getItem(CACHE_STORE_STORAGE_KEY) === 'indexedDb'
+      ? createIndexedDbStore()
+      : AsyncStorage,
   createSocket,
   uploader: browserUploader,
   fileStore: browserFileStore,

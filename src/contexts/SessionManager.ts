@@ -117,6 +117,7 @@ export class SessionManager {
       await this.device.tokenStore.deleteToken();
       await AsyncStorage.removeItem(ACCOUNT_KEY);
       await removeKeys(erasedKeyPrefix);
+      await removeKeys(erasedKeyPrefix, this.device.cacheStore);
       await this.device.fileStore.deleteDownloads();
       await this.device.notifications.clearNotifications();
     });

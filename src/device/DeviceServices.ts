@@ -19,6 +19,13 @@ export interface TokenStore {
   deleteToken(): Promise<void>;
 }
 
+export interface KeyValueStore {
+  getItem(key: string): Promise<string | null>;
+  setItem(key: string, value: string): Promise<void>;
+  getAllKeys(): Promise<readonly string[]>;
+  multiRemove(keys: readonly string[]): Promise<void>;
+}
+
 export interface TransferOptions {
   /** `fraction` runs from 0 to 1. */
   onProgress?: (fraction: number) => void;
@@ -146,6 +153,8 @@ export interface CrashReporter {
 /** Everything that differs between a device, the browser preview and a test. */
 export interface DeviceServices {
   tokenStore: TokenStore;
+  /** Holds the cache of server data, which can exceed the 5 MB of AsyncStorage in a browser. */
+  cacheStore: KeyValueStore;
   createSocket(url: string, token: string): WebSocket;
   uploader: Uploader;
   fileStore: FileStore;

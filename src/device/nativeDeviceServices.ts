@@ -1,3 +1,4 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import { openSettings } from 'expo-linking';
 import { shareAsync } from 'expo-sharing';
 import { Platform } from 'react-native';
@@ -15,6 +16,7 @@ import { nativeUploader } from './nativeUploader';
 
 export const nativeDeviceServices: DeviceServices = {
   tokenStore: nativeTokenStore,
+  cacheStore: AsyncStorage,
   createSocket: createNativeSocket,
   uploader: nativeUploader,
   fileStore: nativeFileStore,

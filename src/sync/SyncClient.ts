@@ -46,10 +46,10 @@ export class SyncClient {
   constructor(
     readonly userId: string,
     private readonly queryClient: QueryClient,
-    { createSocket, fileStore, uploader }: DeviceServices,
+    { cacheStore, createSocket, fileStore, uploader }: DeviceServices,
   ) {
     queryClient.setQueryDefaults([SCOPE_KEY_PREFIX], SCOPE_QUERY_DEFAULTS);
-    const storage = new CacheStorage(getAreaKeyPrefix(userId, 'cache'));
+    const storage = new CacheStorage(getAreaKeyPrefix(userId, 'cache'), cacheStore);
     const evictCache = (): Promise<void> => storage.evictScopes();
     const entries = new PersistedMap<OutboxEntry>(getAreaKeyPrefix(userId, 'outbox'), evictCache);
     this.storage = storage;

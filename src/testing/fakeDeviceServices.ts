@@ -1,3 +1,5 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+
 import type { DeviceServices } from '../device/DeviceServices';
 import { FakeDatePicker } from './FakeDatePicker';
 
@@ -32,6 +34,7 @@ async function uploadFile({ file }) {
 export function createFakeDeviceServices({ createSocket }: Pick<DeviceServices, 'createSocket'>) {
   return {
     tokenStore: createFakeTokenStore(),
+    cacheStore: AsyncStorage,
     createSocket,
     uploader: { uploadFile: jest.fn(uploadFile) },
     fileStore: {

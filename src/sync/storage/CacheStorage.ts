@@ -1,6 +1,6 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
 import { limitAsync, noop } from 'es-toolkit';
 
+import type { KeyValueStore } from '../../device/DeviceServices';
 import {
   type ChunkedRecord,
   getRecordKey,
@@ -18,7 +18,7 @@ export interface CacheRecord extends ChunkedRecord {
   revision?: number;
 }
 
-/** Refetchable server data in AsyncStorage: written in batches, loaded on demand. */
+/** Refetchable server data: written in batches, loaded on demand. */
 export class CacheStorage {
   /** Tells whether a stored record is stale without loading it. */
   private revisions = new Map<string, number>();
@@ -27,7 +27,10 @@ export class CacheStorage {
   /** A record spans several entries, so storage operations must not interleave. */
   private readonly runExclusively = limitAsync(<Result>(run: () => Promise<Result>) => run(), 1);
 
-  constructor(private readonly keyPrefix: string) {}
+  constructor(
+    private readonly keyPrefix: string,
+    private readonly store: KeyValueStore,
+  ) {}
 
   async loadRevisions(): Promise<void> {
     const index = await this.readRecord<{ items: [string, number][] }>(REVISION_INDEX_KEY);
@@ -75,12 +78,12 @@ export class CacheStorage {
     deleteMapKeys(this.unwrittenRecords, isObsolete);
     return this.runExclusively(async () => {
       deleteMapKeys(this.revisions, isObsolete);
-      const storedKeys = await listKeys(this.keyPrefix);
+      const storedKeys = await listKeys(this.keyPrefix, this.store);
       const obsoleteKeys = storedKeys.filter((key) =>
         isObsolete(getRecordKey(key).slice(this.keyPrefix.length)),
       );
       if (obsoleteKeys.length > 0) {
-        await AsyncStorage.multiRemove(obsoleteKeys);
+        await this.store.multiRemove(obsoleteKeys);
         await this.writeRevisions().catch(noop);
       }
     });
@@ -94,7 +97,10 @@ export class CacheStorage {
 
   /** Also corrects the index, which lags behind the records after a kill during a flush. */
   private async readStoredRecord(key: string): Promise<CacheRecord | undefined> {
-    const record: CacheRecord | undefined = await readChunkedRecord(this.keyPrefix + key);
+    const record: CacheRecord | undefined = await readChunkedRecord(
+      this.keyPrefix + key,
+      this.store,
+    );
     if (record?.revision === undefined) {
       this.revisions.delete(key);
     } else {
@@ -119,7 +125,7 @@ export class CacheStorage {
     if (!record) {
       return;
     }
-    await writeChunkedRecord(this.keyPrefix + key, record);
+    await writeChunkedRecord(this.keyPrefix + key, record, this.store);
     if (record.revision !== undefined) {
       this.revisions.set(key, record.revision);
     }
@@ -129,7 +135,8 @@ export class CacheStorage {
   }
 
   private writeRevisions(): Promise<void> {
-    return writeChunkedRecord(this.keyPrefix + REVISION_INDEX_KEY, { items: [...this.revisions] });
+    const index = { items: [...this.revisions] };
+    return writeChunkedRecord(this.keyPrefix + REVISION_INDEX_KEY, index, this.store);
   }
 }
 

@@ -1,5 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 
+import type { KeyValueStore } from '../../device/DeviceServices';
+
 /** UTF-16 units a chunk: under 1 MB as UTF-8. Android cannot read an entry above about 2 MB. */
 const MAX_CHUNK_LENGTH = 300_000;
 
@@ -36,9 +38,12 @@ export function getRecordKey(entryKey: string): string {
 }
 
 /** Returns undefined when the entry is missing, unreadable or corrupt. */
-export async function readJson<Value>(key: string): Promise<Value | undefined> {
+export async function readJson<Value>(
+  key: string,
+  store: KeyValueStore = AsyncStorage,
+): Promise<Value | undefined> {
   try {
-    const json = await AsyncStorage.getItem(key);
+    const json = await store.getItem(key);
     return json === null ? undefined : (JSON.parse(json) as Value);
   } catch {
     return undefined;
@@ -49,25 +54,34 @@ export async function readJson<Value>(key: string): Promise<Value | undefined> {
  * Writes the chunks first and the manifest last, so a process that is killed midway leaves the
  * previous record intact.
  */
-export async function writeChunkedRecord(key: string, record: ChunkedRecord): Promise<void> {
+export async function writeChunkedRecord(
+  key: string,
+  record: ChunkedRecord,
+  store: KeyValueStore,
+): Promise<void> {
   const { items, ...properties } = record;
-  const previousManifest = await readJson<Manifest>(key);
+  const previousManifest = await readJson<Manifest>(key, store);
   const manifest: Manifest = { slot: previousManifest?.slot ? 0 : 1, chunkKeys: [], properties };
   for (const chunk of serializeChunks(items)) {
     const chunkKey = `${key}#${manifest.slot}.${manifest.chunkKeys.length}`;
-    await AsyncStorage.setItem(chunkKey, chunk);
+    await store.setItem(chunkKey, chunk);
     manifest.chunkKeys.push(chunkKey);
   }
-  await AsyncStorage.setItem(key, JSON.stringify(manifest));
-  await AsyncStorage.multiRemove(previousManifest?.chunkKeys ?? []);
+  await store.setItem(key, JSON.stringify(manifest));
+  await store.multiRemove(previousManifest?.chunkKeys ?? []);
 }
 
 /** Returns undefined unless the manifest and every chunk are intact. */
-export async function readChunkedRecord(key: string): Promise<ChunkedRecord | undefined> {
-  const manifest = await readJson<Manifest>(key);
+export async function readChunkedRecord(
+  key: string,
+  store: KeyValueStore,
+): Promise<ChunkedRecord | undefined> {
+  const manifest = await readJson<Manifest>(key, store);
   if (!Array.isArray(manifest?.chunkKeys)) {
     return undefined;
   }
-  const chunks = await Promise.all(manifest.chunkKeys.map(readJson<unknown[]>));
+  const chunks = await Promise.all(
+    manifest.chunkKeys.map((chunkKey) => readJson<unknown[]>(chunkKey, store)),
+  );
   return chunks.every(Array.isArray) ? { ...manifest.properties, items: chunks.flat() } : undefined;
 }

@@ -1,5 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 
+import type { KeyValueStore } from '../../device/DeviceServices';
+
 /** Raising the version needs a migration of the outbox and drafts; the cache can be refetched. */
 const KEY_PREFIX = 'crewfox/v1/';
 
@@ -15,11 +17,17 @@ export function getAreaKeyPrefix(userId: string, area: StorageArea): string {
   return `${getUserKeyPrefix(userId)}${area}/`;
 }
 
-export async function listKeys(keyPrefix: string): Promise<string[]> {
-  const keys = await AsyncStorage.getAllKeys();
+export async function listKeys(
+  keyPrefix: string,
+  store: KeyValueStore = AsyncStorage,
+): Promise<string[]> {
+  const keys = await store.getAllKeys();
   return keys.filter((key) => key.startsWith(keyPrefix));
 }
 
-export async function removeKeys(keyPrefix: string): Promise<void> {
-  await AsyncStorage.multiRemove(await listKeys(keyPrefix));
+export async function removeKeys(
+  keyPrefix: string,
+  store: KeyValueStore = AsyncStorage,
+): Promise<void> {
+  await store.multiRemove(await listKeys(keyPrefix, store));
 }
