@@ -1,9 +1,9 @@
-"""Removes users from assignees and person fields when they leave a project or lose access."""
+"""Removes users from tasks when they leave a project, lose access or delete their account."""
 
 from collections.abc import Collection, Sequence, Set
 from uuid import UUID
 
-from sqlalchemy import Text, cast, func, select
+from sqlalchemy import Text, cast, func, select, update
 
 from crewfox.extensions import db
 from crewfox.fields.models import FieldDef, FieldType
@@ -13,7 +13,7 @@ from crewfox.projects.permissions import select_readable_project_ids
 from crewfox.projects.revisions import increment_project_revision
 from crewfox.projects.signals import project_access_revoked, project_member_removed
 from crewfox.realtime.publishing import notify_list_changed
-from crewfox.signals import member_access_changed
+from crewfox.signals import member_access_changed, user_deleted
 from crewfox.tasks.models import Task
 
 
@@ -34,6 +34,19 @@ def remove_from_unreadable_projects(workspace_id: UUID, *, user_id: UUID, **_: o
     project_ids = [project.id for project in projects]
     _remove_assignments(project_ids, user_id)
     _clear_person_values(project_ids, [user_id])
+
+
+@user_deleted.connect
+def clear_task_creator(user_id: UUID) -> None:
+    """The foreign key would clear `created_by` too, but would publish no change set."""
+    project_ids = select(Task.project_id).where(Task.created_by == user_id)
+    statement = select(Project).where(Project.id.in_(project_ids)).order_by(Project.id)
+    for project in db.session.scalars(statement).all():
+        db.session.execute(
+            update(Task)
+            .filter_by(project_id=project.id, created_by=user_id)
+            .values(created_by=None, revision=increment_project_revision(project))
+        )
 
 
 def _remove_assignments(project_ids: Sequence[UUID], user_id: UUID) -> None:

@@ -68,6 +68,17 @@ def test_change_set_omits_unchanged_tasks(client, project, task, fetch_change_se
     assert [item["id"] for item in fetch_change_set(since_revision)["items"]] == [str(task.id)]
 
 
+def test_deleted_account_is_cleared_as_creator_in_change_set(
+    create_client, project, member, fetch_change_set
+):
+    create_task(project, creator=member)
+    since_revision = project.revision
+
+    create_client(member).delete("/me")
+
+    assert [item["createdBy"] for item in fetch_change_set(since_revision)["items"]] == [None]
+
+
 def test_list_tasks_has_constant_query_count(client, project, task, member):
     expected_count = client.get("/tasks", query={"projectId": project.id}).query_count
     for _ in range(3):
