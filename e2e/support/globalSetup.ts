@@ -8,7 +8,7 @@ import { findFreePort } from '../../dev/runner/network';
 import { ProcessGroup, runCommand } from '../../dev/runner/processes';
 import { setTestEnvironment } from './environment';
 
-async function exportPreview(): Promise<void> {
+export async function exportPreview(): Promise<void> {
   if (process.env.SKIP_EXPORT) return;
   await runCommand(buildExpoCommand(['export', 'dev', '--platform', 'web']));
 }
@@ -16,9 +16,12 @@ async function exportPreview(): Promise<void> {
 /** Exports the preview and starts a server on a temporary database. Returns the teardown. */
 export default async function setUpEnvironment(): Promise<() => Promise<void>> {
   await exportPreview();
+  return startTestServer(getDatabaseUrl(`crewfox_e2e_${process.pid}`));
+}
 
+/** Returns the teardown, which also drops the database of `databaseUrl`. */
+export async function startTestServer(databaseUrl: string): Promise<() => Promise<void>> {
   const processes = new ProcessGroup();
-  const databaseUrl = getDatabaseUrl(`crewfox_e2e_${process.pid}`);
   const dataDirectory = await mkdtemp(path.join(tmpdir(), 'crewfox-e2e-'));
   const port = await findFreePort();
   const serverUrl = `http://127.0.0.1:${port}`;

@@ -23,7 +23,7 @@ export interface Team {
   addUser(displayName: string, role?: string, projectIds?: string[]): Promise<TestUser>;
 }
 
-function buildTestUser(authResult: AuthResult): TestUser {
+export function buildTestUser(authResult: AuthResult): TestUser {
   const { id, email, displayName } = authResult.user;
   return { id, email, displayName, authResult, api: new ApiClient(authResult.token) };
 }
