@@ -38,7 +38,8 @@ class IdempotencyRecord(Base):
 INSERT_RECORD = text("""
     INSERT INTO idempotency_records (user_id, key, request_line, created_at)
     VALUES (:user_id, :key, :request_line, now())
-    ON CONFLICT DO NOTHING
+    ON CONFLICT (user_id, key) DO UPDATE SET request_line = excluded.request_line
+        WHERE idempotency_records.response_status IS NULL
     RETURNING key
 """)
 STORE_RESPONSE = text("""
@@ -51,7 +52,8 @@ def run_idempotently(key: str, create_response: Callable[[], Response]) -> Respo
     """Return the response recorded for `key`, or call `create_response` and record its result.
 
     The record is written in the request's transaction. A concurrent duplicate blocks on the
-    primary key until that transaction ends, and a failed request leaves no record.
+    primary key until that transaction ends. A failed request leaves no record, or one without a
+    response if it committed a rate limit hit; either way its key stays usable.
     """
     if len(key) > MAX_KEY_LENGTH or not key.isprintable():
         raise ValidationFailedError(

@@ -2,6 +2,7 @@ from datetime import timedelta
 
 from crewfox.idempotency import IdempotencyRecord, delete_expired_idempotency_records
 from crewfox.workspaces.models import Workspace
+from tests.auth.factories import create_user_with_password
 from tests.support.database import count_rows, run_job
 from tests.support.factories import create_user
 
@@ -48,3 +49,12 @@ def test_job_deletes_records_after_30_days(create_client, owner, advance_time):
     run_job(delete_expired_idempotency_records)
 
     assert count_rows(IdempotencyRecord) == 0
+
+
+def test_request_that_fails_after_commit_is_not_replayed_as_success(create_client):
+    client = create_client(create_user_with_password())
+    body = {"currentPassword": "incorrect", "newPassword": "a new password"}
+
+    responses = [client.put("/me/password", body, headers=HEADERS) for _ in range(2)]
+
+    assert [response.status_code for response in responses] == [422, 422]
