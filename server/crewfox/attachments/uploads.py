@@ -1,25 +1,14 @@
-"""Creates unattached uploads, and deletes the uploads and files that nothing refers to."""
-
-from datetime import timedelta
 from os import SEEK_END
 from typing import IO
 from uuid import UUID
 
-from sqlalchemy import delete, exists, select
-
 from crewfox.attachments.file_names import DEFAULT_MIME_TYPE, guess_mime_type, parse_display_name
-from crewfox.attachments.models import IS_UNATTACHED, Attachment, StoredFile
-from crewfox.attachments.storage import delete_content, store_file
-from crewfox.clock import get_current_time
+from crewfox.attachments.models import Attachment
+from crewfox.attachments.storage import store_file
 from crewfox.config import MAX_UPLOAD_BYTES, MEBIBYTE
 from crewfox.errors import PayloadTooLargeError
 from crewfox.extensions import db
-from crewfox.jobs import register_job
-from crewfox.signals import user_deleted
 from crewfox.workspaces.permissions import load_membership
-
-UNATTACHED_RETENTION_PERIOD = timedelta(days=7)
-DELETION_BATCH_SIZE = 1000
 
 
 def create_upload(
@@ -44,32 +33,3 @@ def create_upload(
         db.session.add(upload)
         db.session.flush()
     return upload
-
-
-@user_deleted.connect
-def delete_user_uploads(user_id: UUID) -> None:
-    db.session.execute(delete(Attachment).where(IS_UNATTACHED, Attachment.uploaded_by == user_id))
-
-
-@register_job(interval=timedelta(hours=1))
-def delete_expired_uploads() -> None:
-    cutoff = get_current_time() - UNATTACHED_RETENTION_PERIOD
-    db.session.execute(delete(Attachment).where(IS_UNATTACHED, Attachment.uploaded_at < cutoff))
-
-
-@register_job(interval=timedelta(minutes=1))
-def delete_unreferenced_files() -> None:
-    """Delete each file whose last attachment is gone.
-
-    Unlike a hook in the deleting request, a job also covers rows deleted by a foreign key cascade.
-    The row outlives the content, so an interrupted run is completed by the next one.
-    """
-    unreferenced_files = db.session.scalars(
-        select(StoredFile)
-        .where(~exists().where(Attachment.file_id == StoredFile.id))
-        .limit(DELETION_BATCH_SIZE)
-        .with_for_update(skip_locked=True)
-    ).all()
-    for file in unreferenced_files:
-        delete_content(file)
-        db.session.delete(file)

@@ -42,4 +42,4 @@ def download_image(client, url):
 
 
 def list_stored_paths():
-    return [path for path in get_settings().upload_directory.rglob("*") if path.is_file()]
+    return list(get_settings().upload_directory.glob("*/*"))

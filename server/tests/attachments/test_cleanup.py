@@ -1,9 +1,16 @@
 from datetime import timedelta
+from io import BytesIO
 
 import pytest
 
+from crewfox.attachments.cleanup import (
+    delete_expired_uploads,
+    delete_uncommitted_files,
+    delete_unreferenced_files,
+)
 from crewfox.attachments.models import Attachment
-from crewfox.attachments.uploads import delete_expired_uploads, delete_unreferenced_files
+from crewfox.attachments.uploads import create_upload
+from crewfox.extensions import db
 from tests.attachments.factories import (
     attach_to_message,
     attach_to_task,
@@ -109,3 +116,26 @@ def test_file_is_deleted_with_channel(client, private_channel, member):
     run_job(delete_unreferenced_files)
 
     assert list_stored_paths() == []
+
+
+@pytest.mark.parametrize(("age_in_minutes", "expected_count"), [(50, 1), (70, 0)])
+def test_uncommitted_file_is_deleted_after_one_hour(
+    member, advance_time, age_in_minutes, expected_count
+):
+    create_upload(BytesIO(b"content"), "Plan.pdf", user_id=member.id)
+    db.session.rollback()
+    advance_time(timedelta(minutes=age_in_minutes))
+
+    run_job(delete_uncommitted_files)
+
+    assert len(list_stored_paths()) == expected_count
+
+
+def test_committed_file_outlives_its_marker(client, settings, advance_time):
+    upload = upload_file(client)
+    advance_time(timedelta(hours=2))
+
+    run_job(delete_uncommitted_files)
+
+    assert list(settings.upload_directory.glob("*.pending")) == []
+    assert client.get(upload["url"]).status_code == 200
