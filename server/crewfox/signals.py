@@ -1,6 +1,7 @@
 """Signals through which lower packages reach higher ones.
 
-Receivers run synchronously in the sender's transaction. Each comment gives a receiver's signature.
+Receivers run synchronously in the sender's transaction. Their order is undefined, so all receivers
+of one signal may lock only one kind of scope. Each comment gives a receiver's signature.
 """
 
 from blinker import Signal

@@ -56,9 +56,13 @@ def delete_channel(channel: Conversation) -> None:
 
 
 def add_channel_members(channel: Conversation, user_ids: Collection[UUID]) -> None:
-    """Add `user_ids` to `channel`. Its earlier messages count as read for the new members."""
     lock_scope(channel)
     require_non_guest_members(channel.workspace_id, user_ids)
+    insert_channel_members(channel, user_ids)
+
+
+def insert_channel_members(channel: Conversation, user_ids: Collection[UUID]) -> None:
+    """Add `user_ids`, who are known to be non-guest members. Earlier messages count as read."""
     added_ids = db.session.scalars(
         insert(ChannelMember).on_conflict_do_nothing().returning(ChannelMember.user_id),
         [{"conversation_id": channel.id, "user_id": user_id} for user_id in user_ids],

@@ -1,11 +1,11 @@
-"""Keeps conversations in step with workspaces, memberships and projects."""
+"""Updates conversations after changes to workspaces, memberships and projects."""
 
 from uuid import UUID
 
 from sqlalchemy import delete, literal, select
 from sqlalchemy.dialects.postgresql import insert
 
-from crewfox.conversations.channels import add_channel_members, create_channel
+from crewfox.conversations.channels import create_channel, insert_channel_members
 from crewfox.conversations.models import (
     ChannelMember,
     Conversation,
@@ -63,7 +63,6 @@ def update_channel_memberships(workspace_id: UUID, *, user_id: UUID, role: Role 
     else:
         _join_default_channel(workspace_id, user_id)
     notify_list_changed("conversations", list_member_ids(workspace_id), workspace_id)
-    notify_list_changed("notifications", [user_id], workspace_id)
 
 
 def _mark_project_history_read(workspace_id: UUID, user_id: UUID) -> None:
@@ -83,7 +82,8 @@ def _join_default_channel(workspace_id: UUID, user_id: UUID) -> None:
     )
     # A user who left the channel still has a state row, and a role change must not re-add them.
     if channel and not db.session.get(ConversationUserState, (channel.id, user_id)):
-        add_channel_members(channel, [user_id])
+        # Without the channel's lock: another receiver may lock projects after this one.
+        insert_channel_members(channel, [user_id])
 
 
 def _leave_all_channels(workspace_id: UUID, user_id: UUID) -> None:

@@ -1,4 +1,4 @@
-"""Decides whom each message and assignment concerns."""
+"""Creates, updates and deletes notifications in response to other features' signals."""
 
 from collections.abc import Collection, Sequence
 from uuid import UUID
@@ -18,9 +18,12 @@ from crewfox.notifications.service import (
     mark_notifications_read,
 )
 from crewfox.projects.models import Project, ProjectMember
+from crewfox.realtime.publishing import notify_list_changed
+from crewfox.signals import member_access_changed
 from crewfox.tasks.models import Task
 from crewfox.tasks.signals import task_assignees_added
 from crewfox.workspaces.models import Role
+from crewfox.workspaces.permissions import list_member_ids
 
 
 @message_sent.connect
@@ -67,6 +70,12 @@ def update_mention_notifications(
     )
 
 
+@message_edited.connect
+def refresh_message_excerpts(message: Message, *, access: ConversationAccess, **_: object) -> None:
+    user_ids = db.session.scalars(select(Notification.user_id).filter_by(message_id=message.id))
+    notify_list_changed("notifications", user_ids, access.conversation.workspace_id)
+
+
 @message_deleted.connect
 def delete_message_notifications(message: Message, *, access: ConversationAccess) -> None:
     delete_notifications(access.conversation.workspace_id, Notification.message_id == message.id)
@@ -103,6 +112,13 @@ def notify_assignees(
         actor_id=actor_id,
         task_id=task.id,
     )
+
+
+@member_access_changed.connect
+def refresh_member_notifications(workspace_id: UUID, *, user_id: UUID, role: Role | None) -> None:
+    # A removed member's name is in the cached notification titles of the remaining members.
+    recipient_ids = [user_id] if role else list_member_ids(workspace_id)
+    notify_list_changed("notifications", recipient_ids, workspace_id)
 
 
 def _list_thread_user_ids(parent: Message, task: Task | None) -> list[UUID]:

@@ -61,6 +61,8 @@ def change_role(membership: Membership, role: Role) -> None:
     """The caller holds the workspace's lock."""
     membership.role = role
     _publish_access_change(membership, role)
+    # Each doc space carries permissions that depend on the role.
+    notify_list_changed("docSpaces", [membership.user_id], membership.workspace_id)
 
 
 def remove_member(membership: Membership) -> None:

@@ -1,6 +1,12 @@
 import pytest
+from sqlalchemy import select, text
 
+from crewfox.conversations.models import Conversation
+from crewfox.extensions import db
+from crewfox.workspaces.models import Role
+from crewfox.workspaces.service import add_member
 from tests.conversations.factories import create_direct_conversation
+from tests.support.factories import create_user
 
 
 @pytest.fixture
@@ -46,3 +52,14 @@ def test_removed_member_leaves_channels(
     owner_client.delete(f"/workspaces/{workspace.id}/members/{member.id}")
 
     assert fetch_conversations(owner)[0]["memberIds"] == [str(owner.id)]
+
+
+def test_joining_workspace_does_not_wait_for_channel_lock(fetch_conversations, workspace):
+    user = create_user()
+
+    with db.engine.begin() as connection:
+        connection.execute(select(Conversation.id).with_for_update(key_share=True))
+        db.session.execute(text("SET LOCAL lock_timeout = '1s'"))
+        add_member(workspace.id, user.id, Role.MEMBER)
+
+    assert fetch_conversations(user)[0]["isMember"]

@@ -5,6 +5,7 @@ from crewfox.notifications.models import Notification
 from tests.conversations.factories import (
     build_read_event,
     create_channel,
+    create_direct_conversation,
     create_message,
     get_project_conversation,
 )
@@ -121,3 +122,24 @@ def test_settings_patch_keeps_other_values(owner_client):
     settings = owner_client.patch("/notifications/settings", {"dueDate": False}).json
 
     assert {name for name, is_enabled in settings.items() if not is_enabled} == {"email", "dueDate"}
+
+
+def test_message_edit_changes_list_of_recipient(
+    connect_socket, owner_client, workspace, owner, member
+):
+    message = create_message(create_direct_conversation(workspace, owner, member), owner)
+    socket = connect_socket(member)
+
+    owner_client.patch(f"/messages/{message.id}", {"text": "Corrected"})
+
+    assert socket.receive_changed_lists() == {"notifications"}
+
+
+def test_account_deletion_changes_list_of_remaining_members(
+    connect_socket, create_client, owner, member
+):
+    socket = connect_socket(owner)
+
+    create_client(member).delete("/me")
+
+    assert "notifications" in socket.receive_changed_lists()
