@@ -1,12 +1,11 @@
 from flask import Flask
 from werkzeug.middleware.proxy_fix import ProxyFix
 
-from crewfox import health
 from crewfox.api import build_error_response
 from crewfox.auth.tokens import authenticate_request
 from crewfox.config import Settings, build_flask_config
 from crewfox.extensions import db, mail, migrate
-from crewfox.features import load_features
+from crewfox.features import BLUEPRINTS
 from crewfox.openapi import export_openapi
 
 
@@ -25,7 +24,7 @@ def create_app(settings: Settings | None = None) -> Flask:
 
     app.before_request(authenticate_request)
     app.register_error_handler(Exception, build_error_response)
-    for blueprint in (health.blueprint, *load_features()):
+    for blueprint in BLUEPRINTS:
         app.register_blueprint(blueprint)
     app.cli.add_command(export_openapi)
     return app

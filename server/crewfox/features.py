@@ -1,43 +1,61 @@
-"""Loads the feature packages."""
+"""The modules that make up the application.
 
-from importlib import import_module
-from pkgutil import walk_packages
+Importing a module registers its signal receivers, socket events and jobs, so each such module that
+no route imports is listed here. A test fails when one is missing.
+"""
 
-from flask import Blueprint
+import crewfox.activity.routes
+import crewfox.attachments.cleanup
+import crewfox.attachments.routes
+import crewfox.attachments.upload_routes
+import crewfox.auth.routes
+import crewfox.automations.jobs
+import crewfox.automations.references
+import crewfox.automations.routes
+import crewfox.automations.runner
+import crewfox.conversations.receivers
+import crewfox.conversations.routes
+import crewfox.docs.routes
+import crewfox.fields.routes
+import crewfox.health
+import crewfox.invites.routes
+import crewfox.mail.delivery
+import crewfox.members.routes
+import crewfox.messages.events
+import crewfox.messages.routes
+import crewfox.notifications.jobs
+import crewfox.notifications.receivers
+import crewfox.notifications.routes
+import crewfox.profile.routes
+import crewfox.projects.routes
+import crewfox.projects.status_routes
+import crewfox.realtime.routes
+import crewfox.search.routes
+import crewfox.tasks.cascades
+import crewfox.tasks.jobs
+import crewfox.tasks.routes
+import crewfox.tasks.user_references
+import crewfox.workspaces.routes
 
-# From the lowest layer to the highest.
-FEATURE_PACKAGES = (
-    "realtime",
-    "mail",
-    "auth",
-    "workspaces",
-    "projects",
-    "attachments",
-    "conversations",
-    "fields",
-    "activity",
-    "tasks",
-    "messages",
-    "docs",
-    "members",
-    "invites",
-    "profile",
-    "notifications",
-    "automations",
-    "search",
+BLUEPRINTS = (
+    crewfox.activity.routes.blueprint,
+    crewfox.attachments.routes.blueprint,
+    crewfox.attachments.upload_routes.blueprint,
+    crewfox.auth.routes.blueprint,
+    crewfox.automations.routes.blueprint,
+    crewfox.conversations.routes.blueprint,
+    crewfox.docs.routes.blueprint,
+    crewfox.fields.routes.blueprint,
+    crewfox.health.blueprint,
+    crewfox.invites.routes.blueprint,
+    crewfox.members.routes.blueprint,
+    crewfox.messages.routes.blueprint,
+    crewfox.notifications.routes.blueprint,
+    crewfox.profile.routes.blueprint,
+    crewfox.projects.routes.blueprint,
+    crewfox.projects.status_routes.blueprint,
+    crewfox.realtime.routes.blueprint,
+    crewfox.search.routes.blueprint,
+    crewfox.tasks.routes.blueprint,
+    crewfox.workspaces.routes.blueprint,
 )
-
-
-def load_features() -> list[Blueprint]:
-    """Import every module of `FEATURE_PACKAGES`, and return the modules' `blueprint` variables.
-
-    The import registers a module's models, signal receivers, socket events and jobs.
-    """
-    blueprints: list[Blueprint] = []
-    for package_name in FEATURE_PACKAGES:
-        package = import_module(f"crewfox.{package_name}")
-        for module_info in walk_packages(package.__path__, f"{package.__name__}."):
-            blueprint = getattr(import_module(module_info.name), "blueprint", None)
-            if blueprint and blueprint not in blueprints:
-                blueprints.append(blueprint)
-    return blueprints
