@@ -18,10 +18,19 @@ async function createDirectConversation({ workspaceId, owner, member }) {
   return { id, path: `conversations/${id}` };
 }
 
+function buildNoteTexts(count) {
+  return range(count).map((number) => `Note ${number}.`);
+}
+
 /** Returns the number of each visible "Note <number>.", from top to bottom. */
 function listVisibleNumbers(page) {
   return page.getByTestId('message-list').evaluate((list) => {
     const { top, bottom } = list.getBoundingClientRect();
+    // A page that is still loading will put rows where its indicator is.
+    if (
+      list.querySelector('[role=progressbar]')?.parentElement.getBoundingClientRect().bottom > top
+    )
+      return [];
     return [...list.querySelectorAll('article')]
       .map((row) => ({ text: row.textContent, bounds: row.getBoundingClientRect() }))
       .filter(({ bounds }) => bounds.bottom > top && bounds.top < bottom)
@@ -118,6 +127,26 @@ test('a draft keeps its mention, emoji and file across a restart', async ({ team
   await expect(page.getByText('Brief.txt')).toBeVisible();
 });
 
+test('a link opens an old message in context, and the list then follows new ones', async ({
+  team,
+  openDevice,
+}) => {
+  const { id, path } = await createDirectConversation(team);
+  const messageIds = await team.owner.api.sendMessages(id, buildNoteTexts(320));
+  const page = await openDevice(team.owner, {
+    path: `${path}?messageId=${messageIds[40]}`,
+    size: 'phone',
+  });
+  await expect(getMessageRow(page, 'Note 39.')).toBeInViewport();
+  await expect(getMessageRow(page, 'Note 40.')).toBeInViewport();
+
+  await page.getByRole('button', { name: 'Jump to latest' }).click();
+  await expect(getMessageRow(page, 'Note 319.')).toBeInViewport();
+  await team.member.api.sendMessage(id, 'One more\n'.repeat(12));
+
+  await expect(getMessageRow(page, 'One more')).toBeInViewport({ ratio: 0.95 });
+});
+
 test('history scrolls back to a reaction 1,000 messages old without a gap or a jump', async ({
   team,
   openDevice,
@@ -125,8 +154,7 @@ test('history scrolls back to a reaction 1,000 messages old without a gap or a j
   // Just under the list's height, so the previous top row must remain visible.
   const scrollDistance = 880;
   const { id, path } = await createDirectConversation(team);
-  const texts = range(1001).map((number) => `Note ${number}.`);
-  const [firstMessageId] = await team.owner.api.sendMessages(id, texts);
+  const [firstMessageId] = await team.owner.api.sendMessages(id, buildNoteTexts(1001));
   const page = await openDevice(team.owner, { path, size: 'portrait' });
   await expect(getMessageRow(page, 'Note 1000.')).toBeInViewport();
   await team.member.api.put(`/messages/${firstMessageId}/reactions/🎉`);
@@ -137,8 +165,8 @@ test('history scrolls back to a reaction 1,000 messages old without a gap or a j
     await page.mouse.wheel(0, -scrollDistance);
     await expect(async () => {
       const numbers = await listVisibleNumbers(page);
-      expect(numbers).toEqual(range(numbers[0], numbers[0] + numbers.length));
       expect(numbers.slice(1)).toContain(topNumber);
+      expect(numbers).toEqual(range(numbers[0], numbers[0] + numbers.length));
       topNumber = numbers[0];
     }).toPass({ timeout: 15_000 });
   }

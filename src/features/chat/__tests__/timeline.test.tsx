@@ -35,6 +35,14 @@ describe('opening position', () => {
     expect(screen.getByRole('heading', { name: 'New' })).toBeOnTheScreen();
   });
 
+  it('offers a jump before any scroll when unread messages continue below', async () => {
+    const messages = buildNumberedMessages(40);
+
+    await renderConversation({ messages, conversation: buildUnreadState(messages, 0) });
+
+    expect(await screen.findByRole('button', { name: 'Jump to latest' })).toBeOnTheScreen();
+  });
+
   it('opens at a linked message between its neighbours', async () => {
     await renderConversation({ messages: LONG_HISTORY, props: { messageId: LONG_HISTORY[99].id } });
 
@@ -148,6 +156,15 @@ describe('threads', () => {
     await renderConversation({ messages, conversation: buildUnreadState(messages, 1) });
 
     expect(screen.getByRole('button', { name: /1 reply.*New/ })).toBeOnTheScreen();
+  });
+
+  it('removes the mark when the thread is opened', async () => {
+    const messages = [root, reply];
+    await renderConversation({ messages, conversation: buildUnreadState(messages, 1) });
+
+    await pressControl('button', /1 reply/);
+
+    expect(screen.queryByText('New')).toBeNull();
   });
 
   it('loads a root and replies that are older than the cache', async () => {

@@ -69,7 +69,11 @@ function LoadedChatPanel({
   const [interaction, setInteraction] = useState<MessageInteraction | null>(null);
   const [editedMessage, setEditedMessage] = useState<LocalMessage | null>(null);
 
-  const openThread = useStableCallback((...ids: [string, string?]) => onOpenThread?.(...ids));
+  const [openedThreadIds, setOpenedThreadIds] = useState<string[]>([]);
+  const openThread = useStableCallback((threadId: string, replyId?: string) => {
+    setOpenedThreadIds([...openedThreadIds, threadId]);
+    onOpenThread?.(threadId, replyId);
+  });
   const { canPost } = conversation.permissions;
   const context = useMemo(
     () => ({
@@ -116,6 +120,7 @@ function LoadedChatPanel({
             target={target}
             highlightedId={interaction?.message.id ?? target?.id}
             unreadRange={unreadRange}
+            openedThreadIds={openedThreadIds}
           />
         )}
       </View>

@@ -2,7 +2,7 @@ import { FlashList, type FlashListRef, type ViewToken } from '@shopify/flash-lis
 import { useEffect, useEffectEvent, useRef, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { useListEnd } from '../../hooks/useListEnd';
+import { useFollowEnd } from '../../hooks/useFollowEnd';
 import { useMarkAsRead, type ReadTarget } from '../../hooks/useMarkAsRead';
 import type { Timeline } from '../../hooks/useTimeline';
 import { useTimelinePaging } from '../../hooks/useTimelinePaging';
@@ -13,6 +13,7 @@ import { TimelineItem } from './TimelineItem';
 
 /** A new row scrolls into view within this distance of the end, as a fraction of the height. */
 const AUTOSCROLL_THRESHOLD = 0.15;
+const FAR_ROW_COUNT = 3;
 /** The default of 250 ms reports no row during a fling, which would delay paging. */
 const VIEWABILITY_CONFIG = { minimumViewTime: 0 };
 
@@ -36,7 +37,7 @@ export function MessageList(props: MessageListProps): ReactNode {
   const { conversation, parentId } = props.readTarget;
   const isThread = parentId !== null;
   const listRef = useRef<FlashListRef<TimelineRow>>(null);
-  const { isFarFromEnd, scrollToEnd, listProps } = useListEnd(listRef, {
+  const followEndHandlers = useFollowEnd(listRef, {
     startsAtEnd: props.initialIndex === undefined,
     hasNewer,
   });
@@ -50,13 +51,14 @@ export function MessageList(props: MessageListProps): ReactNode {
   const rowCountBelow = rows.length - 1 - lastVisibleIndex;
   useTimelinePaging(timeline, rowCountAbove, rowCountBelow);
 
+  const isFarFromEnd = lastVisibleRow !== undefined && rowCountBelow >= FAR_ROW_COUNT;
   const isEndVisible = rowCountBelow === 0 && !hasNewer;
   const visibleSequence = Math.min(lastVisibleRow?.message.sequence ?? 0, lastSequence);
   useMarkAsRead(props.readTarget, isEndVisible ? lastSequence : visibleSequence);
 
   function jumpToLatest() {
     if (hasNewer) props.onResetToLatest();
-    else scrollToEnd();
+    else listRef.current?.scrollToEnd({ animated: false });
   }
 
   const [initialUnsentId] = useState(lastUnsentId);
@@ -78,7 +80,7 @@ export function MessageList(props: MessageListProps): ReactNode {
     <View style={styles.container}>
       <FlashList
         ref={listRef}
-        {...listProps}
+        {...followEndHandlers}
         testID="message-list"
         data={rows}
         keyExtractor={(row) => row.message.id}

@@ -1,3 +1,4 @@
+import { difference } from 'es-toolkit';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -20,6 +21,8 @@ interface MessageTimelineProps extends ReadTarget {
   target: LocalMessage | undefined;
   highlightedId: string | undefined;
   unreadRange: UnreadRange | null;
+  /** Opening a thread removes its mark for unread replies. */
+  openedThreadIds: string[];
 }
 
 export function MessageTimeline({
@@ -28,6 +31,7 @@ export function MessageTimeline({
   target,
   highlightedId,
   unreadRange,
+  openedThreadIds,
   ...readTarget
 }: MessageTimelineProps): ReactNode {
   const { t } = useTranslation('chat');
@@ -43,17 +47,16 @@ export function MessageTimeline({
   const { messages, hasOlder } = timeline;
 
   const unreadIndex = messages.findIndex((message) => isUnread(message, unreadRange));
+  const unreadParentIds = scope.messages
+    .filter((message) => isUnread(message, unreadRange))
+    .map((message) => message.parentId);
   const rows = buildTimelineRows(root && !hasOlder ? [root, ...messages] : messages, {
     parentId,
     hasOlder,
     pageStartIds: timeline.pageStartIds,
     // The first loaded message may not be the first unread one, and a root has its own divider.
     firstUnreadId: unreadIndex === 0 && (hasOlder || root) ? undefined : messages[unreadIndex]?.id,
-    unreadParentIds: new Set(
-      scope.messages
-        .filter((message) => isUnread(message, unreadRange))
-        .map((message) => message.parentId),
-    ),
+    unreadParentIds: new Set(difference(unreadParentIds, openedThreadIds)),
   });
   const scopedMessages = scope.messages.filter((message) => message.parentId === parentId);
 

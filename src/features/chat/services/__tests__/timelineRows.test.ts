@@ -30,6 +30,14 @@ describe('buildTimelineRows', () => {
     expect(rows[1]).toMatchObject({ isFirstUnread: true, isFirstOfGroup: true });
   });
 
+  it('keeps the header of a row to which a page was prepended', () => {
+    const second = buildMessageAt('23:51');
+
+    const rows = buildTimelineRows([first, second], { pageStartIds: new Set([second.id]) });
+
+    expect(rows[1].isFirstOfGroup).toBe(true);
+  });
+
   it('starts a day at local midnight', () => {
     const nextDayMessage = buildMessage({ sentAt: '2027-01-09T00:00:00' });
 
