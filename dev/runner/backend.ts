@@ -1,5 +1,6 @@
 import type { StdioOptions } from 'node:child_process';
 import { mkdir, writeFile } from 'node:fs/promises';
+import { devNull } from 'node:os';
 import path from 'node:path';
 
 import { findFreePort, waitUntilReachable } from './network';
@@ -21,12 +22,13 @@ export interface BackendOptions {
   databaseUrl: string;
   /** Receives the uploads and the SMTP sink's log. */
   dataDirectory: string;
-  bindAddress: string;
+  bindHost: string;
+  port: number;
   publicUrl: string;
   /** A gunicorn application reference. */
   appFactory: string;
   shouldSeed: boolean;
-  /** Hides mail and request logs, but not errors. */
+  /** Hides the printed mail, but not errors. */
   isQuiet: boolean;
 }
 
@@ -88,8 +90,10 @@ export async function startBackend(
   const serverCommand = buildModuleCommand(
     'gunicorn',
     '--config=python:crewfox.gunicorn_config',
-    `--bind=${options.bindAddress}`,
+    `--bind=${options.bindHost}:${options.port}`,
     '--log-level=warning',
+    // Request logs would scroll a sign-in code out of view.
+    `--access-logfile=${devNull}`,
     '--graceful-timeout=1',
     '--no-control-socket',
     options.appFactory,
@@ -97,6 +101,6 @@ export async function startBackend(
   const stdio: StdioOptions = ['ignore', options.isQuiet ? 'ignore' : 'inherit', 'inherit'];
   processes.startProcess('The SMTP sink', smtpCommand, stdio);
   processes.startProcess('The server', serverCommand, stdio);
-  await waitUntilReachable(`${options.publicUrl}/health`, processes.exitSignal);
+  await waitUntilReachable(`http://127.0.0.1:${options.port}/health`, processes.exitSignal);
   return { mailLogPath };
 }

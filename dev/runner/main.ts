@@ -41,7 +41,8 @@ async function startServices(processes: ProcessGroup): Promise<void> {
   await startBackend(processes, {
     databaseUrl: getDatabaseUrl(),
     dataDirectory: path.join(PROJECT_DIRECTORY, 'dev/.data'),
-    bindAddress: `0.0.0.0:${SERVER_PORT}`,
+    bindHost: '0.0.0.0',
+    port: SERVER_PORT,
     publicUrl: lanServerUrl,
     appFactory: 'crewfox_dev.server:create_dev_app()',
     shouldSeed: true,
@@ -60,6 +61,8 @@ async function startServices(processes: ProcessGroup): Promise<void> {
   // Metro owns the terminal's input, for its QR code and keyboard shortcuts.
   const metroCommand = buildExpoCommand(['start', '--dev-client', '--port', `${METRO_PORT}`], {
     EXPO_PUBLIC_SERVER_URL: lanServerUrl,
+    // Without a terminal there is no shortcut that opens the DevTools.
+    ...(!process.stdin.isTTY && { EXPO_UNSTABLE_HEADLESS: '1' }),
   });
   processes.startProcess('Metro', metroCommand, 'inherit');
   await waitUntilReachable(`http://localhost:${METRO_PORT}/status`, processes.exitSignal);

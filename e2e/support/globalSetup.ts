@@ -36,7 +36,8 @@ export async function startTestServer(databaseUrl: string): Promise<() => Promis
     const { mailLogPath } = await startBackend(processes, {
       databaseUrl,
       dataDirectory,
-      bindAddress: `127.0.0.1:${port}`,
+      bindHost: '127.0.0.1',
+      port,
       publicUrl: serverUrl,
       appFactory: 'crewfox_dev.e2e_server:create_e2e_app()',
       shouldSeed: Boolean(process.env.SEED_DATABASE),

@@ -48,11 +48,12 @@ def parse_content(content_json: str) -> ParsedContent:
 
     nodes = list(_iterate_nodes(document, depth=0))
     # Adjacent text nodes differ only in their marks, so they join without a separator.
-    text = "".join(node.text if isinstance(node, Text) else " " for node in nodes)
+    text = "".join(node.text if isinstance(node, Text) else "\n" for node in nodes)
+    # JSON holds NUL as an escape sequence; PostgreSQL cannot store the character itself.
+    lines = text.replace("\0", " ").splitlines()
     image_paths = [node.attrs.src for node in nodes if isinstance(node, Image)]
     return ParsedContent(
-        # JSON holds NUL as an escape sequence; PostgreSQL cannot store the character itself.
-        plain_text=" ".join(text.replace("\0", " ").split()),
+        plain_text="\n".join(line for line in lines if line.strip()),
         attachment_ids=[UUID(path.removeprefix(IMAGE_PATH_PREFIX)) for path in image_paths],
     )
 

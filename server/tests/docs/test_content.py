@@ -31,7 +31,7 @@ def build_sized_content_json(size_bytes):
 def test_plain_text_separates_blocks():
     content_json = build_content_json(build_paragraph("One"), build_paragraph("Two"))
 
-    assert parse_content(content_json).plain_text == "One Two"
+    assert parse_content(content_json).plain_text == "One\nTwo"
 
 
 def test_plain_text_joins_a_partly_bold_word():

@@ -1,12 +1,14 @@
 import { CommonActions, useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
 import type { DocSpace } from '../../../api/generated';
 import { EmptyView } from '../../../components/EmptyView';
 import { QueryView } from '../../../components/QueryView';
 import { SplitLayout } from '../../../components/SplitLayout';
 import { useLayout } from '../../../theme';
+import { usePageColors } from '../hooks/usePageColors';
 import { usePageNavigation } from '../hooks/usePageNavigation';
 import { useSpaceTrees, type SpaceTreeResult } from '../hooks/useSpaceTrees';
 import type { PageParams } from '../services/pageTree';
@@ -29,6 +31,7 @@ function findFirstPage(spaceTrees: SpaceTreeResult[]): PageParams | undefined {
 /** The tree of all spaces, beside the selected page when the window is wide enough. */
 export function DocsBrowser({ spaces, requestedPage, onCreateSpace }: DocsBrowserProps): ReactNode {
   const navigation = useNavigation();
+  const colors = usePageColors();
   const { isCompact } = useLayout();
   const spaceTrees = useSpaceTrees(spaces);
   const [firstSpaceTree] = spaceTrees;
@@ -47,10 +50,10 @@ export function DocsBrowser({ spaces, requestedPage, onCreateSpace }: DocsBrowse
       }
       detail={
         selectedPage ? (
-          <>
+          <View style={[styles.page, { backgroundColor: colors.background }]}>
             <PageToolbar {...selectedPage} onDeleted={clearSelection} />
             <PageBody {...selectedPage} onLeave={clearSelection} />
-          </>
+          </View>
         ) : (
           firstSpaceTree && <NoPagesView {...firstSpaceTree} />
         )
@@ -75,3 +78,7 @@ function NoPagesView({ space, tree, error, refetch }: SpaceTreeResult) {
     </QueryView>
   );
 }
+
+const styles = StyleSheet.create({
+  page: { flex: 1 },
+});

@@ -1,10 +1,5 @@
 import { useWorkspace } from '../../../contexts/WorkspaceContext';
-import { useDraft } from '../../../sync';
-import {
-  useDraftCollection,
-  useDrafts,
-  type DraftCollection,
-} from '../../../sync/hooks/useDraftCollection';
+import { useDraft, useDraftCollection, useDrafts, type DraftCollection } from '../../../sync';
 import type { PageDraft } from '../services/pageDrafts';
 
 const KEY_PREFIX = 'page/';

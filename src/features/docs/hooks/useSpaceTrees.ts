@@ -1,8 +1,7 @@
 import { zip } from 'es-toolkit';
 
 import type { DocSpace } from '../../../api/generated';
-import type { LocalPage } from '../../../sync';
-import { usePageScopes } from '../../../sync/hooks/usePageScopes';
+import { usePageScopes, type LocalPage } from '../../../sync';
 import { PageTree } from '../services/pageTree';
 
 export interface SpaceTreeResult {

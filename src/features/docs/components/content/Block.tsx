@@ -2,7 +2,8 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../../../components/AppText';
-import { radius, useTheme } from '../../../../theme';
+import { radius } from '../../../../theme';
+import { usePageColors } from '../../hooks/usePageColors';
 import {
   getItemText,
   type BlockNode,
@@ -22,7 +23,7 @@ interface BlockProps {
 }
 
 export function Block({ node, path, isCompleted = false }: BlockProps): ReactNode {
-  const { colors } = useTheme();
+  const colors = usePageColors();
 
   switch (node.type) {
     case 'paragraph':

@@ -11,6 +11,7 @@ import { sizes, spacing } from '../../../../theme';
 import { formatRelativeTime } from '../../../../utils/dates';
 import { MemberAvatar } from '../../../members/components/MemberAvatar';
 import { useMemberLookup } from '../../../members/hooks/useMemberLookup';
+import { usePageColors } from '../../hooks/usePageColors';
 import { parseBlocks } from '../../services/pageDocument';
 import { pageMetrics } from '../../services/pageMetrics';
 import { Block } from './Block';
@@ -36,6 +37,7 @@ export function PageContent({
   spaceId,
   onCheckItem,
 }: PageContentProps): ReactNode {
+  const colors = usePageColors();
   const refreshControl = useRefreshControl(onRefresh);
   const blocks = parseBlocks(page.contentJson);
   const isBlank = blocks.every((node) => node.type === 'paragraph' && !node.content?.length);
@@ -48,6 +50,7 @@ export function PageContent({
         // On Android, clipped subviews break the selection of text.
         removeClippedSubviews={false}
         refreshControl={refreshControl}
+        style={{ backgroundColor: colors.background }}
         contentContainerStyle={styles.column}
         ListHeaderComponent={<PageHeading page={page} />}
         ListEmptyComponent={

@@ -3,8 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { IconButton } from '../../../../components/IconButton';
-import { spacing, useTheme } from '../../../../theme';
+import { spacing } from '../../../../theme';
 import { FORMAT_NAMES, type EditorCommand, type ToolbarState } from '../../editor/editorProtocol';
+import { usePageColors } from '../../hooks/usePageColors';
 import { FormatButton } from './FormatButton';
 import { ImageButton } from './ImageButton';
 import { LinkDialog } from './LinkDialog';
@@ -16,7 +17,7 @@ interface FormatToolbarProps {
 
 export function FormatToolbar({ state, onCommand }: FormatToolbarProps): ReactNode {
   const { t } = useTranslation('docs');
-  const { colors } = useTheme();
+  const colors = usePageColors();
   const [isEditingLink, setIsEditingLink] = useState(false);
 
   return (
@@ -75,5 +76,5 @@ export function FormatToolbar({ state, onCommand }: FormatToolbarProps): ReactNo
 const styles = StyleSheet.create({
   toolbar: { flexDirection: 'row', borderTopWidth: 1 },
   group: { flexDirection: 'row', padding: spacing.xs },
-  history: { paddingHorizontal: spacing.sm, borderLeftWidth: 1 },
+  history: { borderLeftWidth: 1 },
 });

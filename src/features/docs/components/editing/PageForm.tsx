@@ -12,11 +12,12 @@ import { IconButton } from '../../../../components/IconButton';
 import { InlineError } from '../../../../components/InlineError';
 import { Screen } from '../../../../components/Screen';
 import { useIsStorageFull } from '../../../../sync';
-import { spacing, useTheme } from '../../../../theme';
+import { spacing } from '../../../../theme';
 import { countCodePoints } from '../../../../utils/text';
 import { useReadImageDataUrl } from '../../../attachments/hooks/useReadImageDataUrl';
 import type { EditorHandle, ToolbarState } from '../../editor/editorProtocol';
 import RichTextEditor from '../../editor/RichTextEditor';
+import { usePageColors } from '../../hooks/usePageColors';
 import { usePageDraft, usePageDraftCollection } from '../../hooks/usePageDrafts';
 import { usePageNavigation } from '../../hooks/usePageNavigation';
 import { useSaveDraft } from '../../hooks/useSaveDraft';
@@ -46,7 +47,7 @@ interface PageFormProps extends SpaceTree {
 /** Every change is stored as a draft at once, so leaving the screen never needs a confirmation. */
 export function PageForm({ space, tree, defaultDraft }: PageFormProps): ReactNode {
   const { t } = useTranslation('docs');
-  const { colors } = useTheme();
+  const colors = usePageColors();
   const { fontScale } = useWindowDimensions();
   const navigation = useNavigation();
   const { openPage } = usePageNavigation();
@@ -65,6 +66,8 @@ export function PageForm({ space, tree, defaultDraft }: PageFormProps): ReactNod
   const isTitleTooLong = countCodePoints(title) > MAX_TITLE_LENGTH;
 
   function savePage() {
+    // A second press can arrive while the screen slides out.
+    if (!navigation.isFocused()) return;
     const hasChanges = storedDraft !== undefined || draft.version === null;
     const createdPageId = hasChanges ? saveDraft({ ...draft, title }) : null;
     navigation.goBack();
@@ -93,7 +96,7 @@ export function PageForm({ space, tree, defaultDraft }: PageFormProps): ReactNod
           <InlineError message={t('editor.titleTooLong', { limit: MAX_TITLE_LENGTH })} />
         </View>
       )}
-      <View style={styles.editor}>
+      <View style={[styles.editor, { backgroundColor: colors.background }]}>
         <RichTextEditor
           ref={editorRef}
           dom={WEB_VIEW_PROPS}

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { QueryView } from '../../../../components/QueryView';
 import { NoAccessView } from '../../../../components/NoAccessView';
+import { QueryView } from '../../../../components/QueryView';
 import { usePageContent, type LocalPage } from '../../../../sync';
 import { useSavePage } from '../../hooks/useSavePage';
 import { useSpaceTree } from '../../hooks/useSpaceTree';

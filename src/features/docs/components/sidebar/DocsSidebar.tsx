@@ -56,7 +56,7 @@ export function DocsSidebar({ onCreateSpace, ...treeProps }: DocsSidebarProps): 
 }
 
 const styles = StyleSheet.create({
-  header: { gap: spacing.lg, padding: spacing.lg, paddingBottom: spacing.xs },
+  header: { gap: spacing.lg, padding: spacing.lg, paddingBottom: spacing.sm },
   title: { marginLeft: spacing.xs },
   footer: { marginTop: spacing.sm },
 });
