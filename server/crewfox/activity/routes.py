@@ -14,5 +14,5 @@ blueprint = Blueprint("activity", __name__)
 @operation()
 def list_activity(query: ActivityQuery) -> ActivityEntryList:
     """List a task's activity, newest first."""
-    load_readable_project(select_project_id(Task, query.task_id), get_current_user_id())
+    load_readable_project(get_current_user_id(), select_project_id(Task, query.task_id))
     return service.list_activity(query.task_id, query.cursor)

@@ -21,7 +21,7 @@ def load_readable_attachment(user_id: UUID, attachment_id: UUID) -> Attachment:
     if attachment.message_id:
         load_readable_message(user_id, attachment.message_id)
     elif attachment.task_id:
-        load_readable_project(select_project_id(Task, attachment.task_id), user_id)
+        load_readable_project(user_id, select_project_id(Task, attachment.task_id))
     elif attachment.page_id:
         load_page(attachment.page_id, user_id, include_deleted=True)
     elif attachment.avatar_user_id:

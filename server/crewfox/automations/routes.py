@@ -27,7 +27,7 @@ blueprint = Blueprint("automations", __name__)
 @operation()
 def list_automations(query: ProjectQuery) -> AutomationList:
     """List a project's automations in the order in which they run."""
-    project = load_readable_project(query.project_id, get_current_user_id())
+    project = load_readable_project(get_current_user_id(), query.project_id)
     return AutomationList(items=queries.list_automations(project.id))
 
 
@@ -35,7 +35,7 @@ def list_automations(query: ProjectQuery) -> AutomationList:
 @operation(status=HTTPStatus.CREATED)
 def create_automation(json: AutomationCreate) -> AutomationSchema:
     """Create an automation."""
-    project = load_manageable_project(json.project_id, get_current_user_id())
+    project = load_manageable_project(get_current_user_id(), json.project_id)
     return AutomationSchema.model_validate(service.create_automation(project, json))
 
 
@@ -44,7 +44,7 @@ def create_automation(json: AutomationCreate) -> AutomationSchema:
 def update_automation(automation_id: UUID, json: AutomationPatch) -> AutomationSchema:
     """Change, enable or disable an automation. Changing or enabling it clears its error."""
     project_id = select_project_id(Automation, automation_id)
-    project = load_manageable_project(project_id, get_current_user_id())
+    project = load_manageable_project(get_current_user_id(), project_id)
     return AutomationSchema.model_validate(service.update_automation(project, automation_id, json))
 
 
@@ -53,5 +53,5 @@ def update_automation(automation_id: UUID, json: AutomationPatch) -> AutomationS
 def delete_automation(automation_id: UUID) -> None:
     """Delete an automation."""
     project_id = select_project_id(Automation, automation_id)
-    project = load_manageable_project(project_id, get_current_user_id())
+    project = load_manageable_project(get_current_user_id(), project_id)
     service.delete_automation(project, automation_id)

@@ -9,8 +9,8 @@ from sqlalchemy import Select, and_, any_, bindparam, case, exists, or_, outerjo
 from crewfox.conversations.models import ChannelMember, Conversation, ConversationKind
 from crewfox.errors import ConflictError, ForbiddenError, NotFoundError
 from crewfox.extensions import db
-from crewfox.projects.models import Project, ProjectMember
-from crewfox.projects.permissions import PROJECT_READ_CONDITION
+from crewfox.projects.models import Project
+from crewfox.projects.permissions import IS_PROJECT_MEMBER, PROJECT_READ_CONDITION
 from crewfox.workspaces.models import ADMIN_ROLES, Membership, Role
 
 IS_CHANNEL = Conversation.kind == ConversationKind.CHANNEL
@@ -24,12 +24,7 @@ _IS_LISTED = case(
         .where(ChannelMember.user_id == Membership.user_id)
         .correlate_except(ChannelMember),
     ),
-    (
-        IS_PROJECT,
-        exists()
-        .where(ProjectMember.project_id == Project.id, ProjectMember.user_id == Membership.user_id)
-        .correlate_except(ProjectMember),
-    ),
+    (IS_PROJECT, IS_PROJECT_MEMBER),
     else_=Membership.user_id == any_(Conversation.participant_ids),
 )
 

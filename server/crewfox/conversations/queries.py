@@ -28,6 +28,7 @@ from crewfox.extensions import db
 from crewfox.mentions import build_excerpt
 from crewfox.messages.models import Message
 from crewfox.projects.models import Project, ProjectMember
+from crewfox.projects.queries import PROJECT_MEMBER_IDS
 from crewfox.workspaces.models import Membership, Role
 
 _CHANNEL_MEMBER_IDS = (
@@ -35,14 +36,9 @@ _CHANNEL_MEMBER_IDS = (
     .where(ChannelMember.conversation_id == Conversation.id)
     .order_by(ChannelMember.added_at, ChannelMember.user_id)
 )
-_PROJECT_MEMBER_IDS = (
-    select(ProjectMember.user_id)
-    .where(ProjectMember.project_id == Project.id)
-    .order_by(ProjectMember.added_at, ProjectMember.user_id)
-)
 _MEMBER_IDS = case(
     (IS_CHANNEL, func.array(_CHANNEL_MEMBER_IDS.scalar_subquery())),
-    (IS_PROJECT, func.array(_PROJECT_MEMBER_IDS.scalar_subquery())),
+    (IS_PROJECT, PROJECT_MEMBER_IDS),
     else_=Conversation.participant_ids,
 )
 

@@ -23,7 +23,7 @@ blueprint = Blueprint("fields", __name__)
 @operation()
 def list_fields(query: ProjectQuery) -> FieldDefList:
     """List a project's custom fields. Every task change set carries them too."""
-    project = load_readable_project(query.project_id, get_current_user_id())
+    project = load_readable_project(get_current_user_id(), query.project_id)
     return FieldDefList(items=project.fields)
 
 
@@ -31,7 +31,7 @@ def list_fields(query: ProjectQuery) -> FieldDefList:
 @operation(status=HTTPStatus.CREATED)
 def create_field(json: FieldCreate) -> MutationResult:
     """Append a custom field to a project."""
-    project = load_manageable_project(json.project_id, get_current_user_id())
+    project = load_manageable_project(get_current_user_id(), json.project_id)
     service.create_field(project, json)
     return MutationResult(revision=project.revision)
 
@@ -40,7 +40,7 @@ def create_field(json: FieldCreate) -> MutationResult:
 @operation()
 def update_field(field_id: UUID, json: FieldPatch) -> MutationResult:
     """Change a field's name or options, or move it to the zero-based index `order`."""
-    project = load_manageable_project(select_project_id(FieldDef, field_id), get_current_user_id())
+    project = load_manageable_project(get_current_user_id(), select_project_id(FieldDef, field_id))
     service.update_field(project, field_id, json)
     return MutationResult(revision=project.revision)
 
@@ -49,6 +49,6 @@ def update_field(field_id: UUID, json: FieldPatch) -> MutationResult:
 @operation()
 def delete_field(field_id: UUID) -> MutationResult:
     """Delete a field and its value in every task."""
-    project = load_manageable_project(select_project_id(FieldDef, field_id), get_current_user_id())
+    project = load_manageable_project(get_current_user_id(), select_project_id(FieldDef, field_id))
     service.delete_field(project, field_id)
     return MutationResult(revision=project.revision)

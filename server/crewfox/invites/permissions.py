@@ -18,7 +18,7 @@ def load_received_invite(user_id: UUID, invite_id: UUID) -> Invite:
     return invite
 
 
-def load_managed_invite(user_id: UUID, invite_id: UUID) -> Invite:
+def load_manageable_invite(user_id: UUID, invite_id: UUID) -> Invite:
     """Lock and return an invite of a workspace that the user administers."""
     invite = _lock_invite(invite_id)
     load_membership(user_id, invite.workspace_id, Role.ADMIN)

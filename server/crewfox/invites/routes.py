@@ -7,7 +7,7 @@ from crewfox.api import operation
 from crewfox.auth.tokens import load_current_user
 from crewfox.caller import allow_anonymous, get_current_user_id
 from crewfox.invites import queries, service
-from crewfox.invites.permissions import load_managed_invite, load_received_invite
+from crewfox.invites.permissions import load_manageable_invite, load_received_invite
 from crewfox.invites.schemas import InviteBatch, InviteCreate, InviteList, InviteSchema
 from crewfox.landing_pages import render_landing_page
 from crewfox.workspaces.models import Role
@@ -69,7 +69,7 @@ def decline_invite(invite_id: UUID) -> None:
 @operation()
 def resend_invite(invite_id: UUID) -> InviteSchema:
     """Mail a pending or expired invite again, and restart its lifetime."""
-    invite = load_managed_invite(get_current_user_id(), invite_id)
+    invite = load_manageable_invite(get_current_user_id(), invite_id)
     service.resend_invite(invite, load_current_user())
     return InviteSchema.model_validate(invite)
 
@@ -78,7 +78,7 @@ def resend_invite(invite_id: UUID) -> InviteSchema:
 @operation()
 def revoke_invite(invite_id: UUID) -> None:
     """Delete an invite."""
-    service.delete_invite(load_managed_invite(get_current_user_id(), invite_id))
+    service.delete_invite(load_manageable_invite(get_current_user_id(), invite_id))
 
 
 @blueprint.get("/join/<uuid:invite_id>")

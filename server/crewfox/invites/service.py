@@ -78,7 +78,7 @@ def delete_received_invites(email: str) -> None:
 
 
 @signals.workspace_deleted.connect
-def handle_workspace_deleted(workspace_id: UUID) -> None:
+def notify_workspace_invitees(workspace_id: UUID) -> None:
     emails = [invite.email for invite in list_unanswered_invites(workspace_id)]
     _notify_invitees(emails)
 

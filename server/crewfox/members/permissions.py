@@ -6,7 +6,7 @@ from crewfox.workspaces.models import Membership, Role
 from crewfox.workspaces.permissions import load_locked_membership
 
 
-def load_managed_membership(manager_id: UUID, workspace_id: UUID, user_id: UUID) -> Membership:
+def load_manageable_membership(manager_id: UUID, workspace_id: UUID, user_id: UUID) -> Membership:
     """Lock the workspace, and return the membership of `user_id` if `manager_id` may change it."""
     load_locked_membership(manager_id, workspace_id, Role.ADMIN)
     membership = db.session.get(Membership, (workspace_id, user_id))

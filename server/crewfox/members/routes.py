@@ -5,7 +5,7 @@ from flask import Blueprint
 from crewfox.api import operation
 from crewfox.caller import get_current_user_id
 from crewfox.members import queries
-from crewfox.members.permissions import load_managed_membership
+from crewfox.members.permissions import load_manageable_membership
 from crewfox.members.schemas import MemberList, MemberPatch, MemberRemovalImpact
 from crewfox.workspaces import service
 from crewfox.workspaces.permissions import load_membership
@@ -26,7 +26,7 @@ def list_members(query: WorkspaceQuery) -> MemberList:
 @operation()
 def update_member(workspace_id: UUID, user_id: UUID, json: MemberPatch) -> None:
     """Change a member's role."""
-    membership = load_managed_membership(get_current_user_id(), workspace_id, user_id)
+    membership = load_manageable_membership(get_current_user_id(), workspace_id, user_id)
     service.change_role(membership, json.role)
 
 
@@ -34,7 +34,7 @@ def update_member(workspace_id: UUID, user_id: UUID, json: MemberPatch) -> None:
 @operation()
 def get_member_removal_impact(workspace_id: UUID, user_id: UUID) -> MemberRemovalImpact:
     """Count the open tasks that would lose the member as an assignee."""
-    membership = load_managed_membership(get_current_user_id(), workspace_id, user_id)
+    membership = load_manageable_membership(get_current_user_id(), workspace_id, user_id)
     return MemberRemovalImpact(open_task_count=queries.count_open_tasks(membership))
 
 
@@ -42,4 +42,4 @@ def get_member_removal_impact(workspace_id: UUID, user_id: UUID) -> MemberRemova
 @operation()
 def remove_member(workspace_id: UUID, user_id: UUID) -> None:
     """Remove a member, with their assignments."""
-    service.remove_member(load_managed_membership(get_current_user_id(), workspace_id, user_id))
+    service.remove_member(load_manageable_membership(get_current_user_id(), workspace_id, user_id))

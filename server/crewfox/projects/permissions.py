@@ -12,15 +12,18 @@ from crewfox.workspaces.models import ADMIN_ROLES, Membership, Role
 # A project's id, or the result of `select_project_id`.
 ProjectId = UUID | ColumnElement[UUID]
 
+IS_PROJECT_MEMBER = (
+    exists()
+    .where(ProjectMember.project_id == Project.id, ProjectMember.user_id == Membership.user_id)
+    .correlate_except(ProjectMember)
+)
 # Joins each project to the memberships of the users who may read it.
 PROJECT_READ_CONDITION = and_(
     Membership.workspace_id == Project.workspace_id,
     or_(
         Membership.role.in_(ADMIN_ROLES),
         and_(Membership.role == Role.MEMBER, ~Project.is_private),
-        exists()
-        .where(ProjectMember.project_id == Project.id, ProjectMember.user_id == Membership.user_id)
-        .correlate_except(ProjectMember),
+        IS_PROJECT_MEMBER,
     ),
 )
 
@@ -52,22 +55,22 @@ def can_manage_project(project: Project, user_id: UUID, role: Role) -> bool:
     return role in ADMIN_ROLES or (role is Role.MEMBER and project.created_by == user_id)
 
 
-def load_readable_project(project_id: ProjectId, user_id: UUID) -> Project:
-    project, _role = _load_project_and_role(project_id, user_id)
+def load_readable_project(user_id: UUID, project_id: ProjectId) -> Project:
+    project, _role = _load_project_and_role(user_id, project_id)
     return project
 
 
-def load_editable_project(project_id: ProjectId, user_id: UUID) -> Project:
+def load_editable_project(user_id: UUID, project_id: ProjectId) -> Project:
     """Return a project whose tasks the user may change."""
-    project = load_readable_project(project_id, user_id)
+    project = load_readable_project(user_id, project_id)
     require_active_project(project)
     return project
 
 
 def load_manageable_project(
-    project_id: ProjectId, user_id: UUID, *, allow_archived: bool = False
+    user_id: UUID, project_id: ProjectId, *, allow_archived: bool = False
 ) -> Project:
-    project, role = _load_project_and_role(project_id, user_id)
+    project, role = _load_project_and_role(user_id, project_id)
     if not can_manage_project(project, user_id, role):
         raise ForbiddenError(f"Only its creator or an admin may manage project {project.id}.")
     if not allow_archived:
@@ -94,7 +97,7 @@ def require_project_readers(project_id: UUID, user_ids: Collection[UUID]) -> Non
         )
 
 
-def _load_project_and_role(project_id: ProjectId, user_id: UUID) -> tuple[Project, Role]:
+def _load_project_and_role(user_id: UUID, project_id: ProjectId) -> tuple[Project, Role]:
     row = db.session.execute(
         select(Project, Membership.role)
         .outerjoin(Membership, and_(PROJECT_READ_CONDITION, Membership.user_id == user_id))

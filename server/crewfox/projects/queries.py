@@ -11,7 +11,7 @@ from crewfox.tasks.models import Task
 from crewfox.workspaces.models import Membership, Role
 from crewfox.workspaces.permissions import list_member_ids, load_membership
 
-MEMBER_IDS = func.array(
+PROJECT_MEMBER_IDS = func.array(
     select(ProjectMember.user_id)
     .where(ProjectMember.project_id == Project.id)
     .order_by(ProjectMember.added_at, ProjectMember.user_id)
@@ -28,7 +28,7 @@ COMPLETED_TASK_COUNT = TASK_COUNT.where(Task.completed_at.is_not(None))
 def list_projects(viewer: Membership, *conditions: ColumnElement[bool]) -> list[ProjectSchema]:
     """Return the projects that `viewer` may read, the most recently changed first."""
     rows = db.session.execute(
-        select(Project, MEMBER_IDS, TASK_COUNT, COMPLETED_TASK_COUNT)
+        select(Project, PROJECT_MEMBER_IDS, TASK_COUNT, COMPLETED_TASK_COUNT)
         .join(Membership, PROJECT_READ_CONDITION)
         .where(Membership.user_id == viewer.user_id, Project.workspace_id == viewer.workspace_id)
         .where(*conditions)

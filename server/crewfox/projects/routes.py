@@ -43,7 +43,7 @@ def create_project(json: ProjectCreate) -> ProjectSchema:
 def get_project(project_id: UUID) -> ProjectSchema:
     """Return one project."""
     user_id = get_current_user_id()
-    return queries.serialize_project(load_readable_project(project_id, user_id), user_id)
+    return queries.serialize_project(load_readable_project(user_id, project_id), user_id)
 
 
 @blueprint.patch("/projects/<uuid:project_id>")
@@ -51,7 +51,7 @@ def get_project(project_id: UUID) -> ProjectSchema:
 def update_project(project_id: UUID, json: ProjectPatch) -> ProjectSchema:
     """Change a project's settings. An archived project accepts only `archived`."""
     user_id = get_current_user_id()
-    project = load_manageable_project(project_id, user_id, allow_archived=True)
+    project = load_manageable_project(user_id, project_id, allow_archived=True)
     service.update_project(project, json, user_id)
     return queries.serialize_project(project, user_id)
 
@@ -60,7 +60,7 @@ def update_project(project_id: UUID, json: ProjectPatch) -> ProjectSchema:
 @operation()
 def delete_project(project_id: UUID) -> None:
     """Permanently delete a project with its tasks and conversation."""
-    project = load_manageable_project(project_id, get_current_user_id(), allow_archived=True)
+    project = load_manageable_project(get_current_user_id(), project_id, allow_archived=True)
     service.delete_project(project)
 
 
@@ -68,7 +68,7 @@ def delete_project(project_id: UUID) -> None:
 @operation()
 def add_project_members(project_id: UUID, json: ProjectMembersCreate) -> None:
     """Add workspace members or guests to a project."""
-    project = load_manageable_project(project_id, get_current_user_id())
+    project = load_manageable_project(get_current_user_id(), project_id)
     members.add_project_members(project, json.user_ids)
 
 
@@ -76,5 +76,5 @@ def add_project_members(project_id: UUID, json: ProjectMembersCreate) -> None:
 @operation()
 def remove_project_member(project_id: UUID, user_id: UUID) -> None:
     """Remove a user from a project and from the assignees of its tasks."""
-    project = load_manageable_project(project_id, get_current_user_id(), allow_archived=True)
+    project = load_manageable_project(get_current_user_id(), project_id, allow_archived=True)
     members.remove_project_member(project, user_id)

@@ -32,7 +32,7 @@ blueprint = Blueprint("tasks", __name__)
 @operation()
 def list_tasks(query: TaskChangeSetQuery) -> TaskChangeSet:
     """Return a project's task changes after `sinceRevision`, with its statuses and fields."""
-    project = load_readable_project(query.project_id, get_current_user_id())
+    project = load_readable_project(get_current_user_id(), query.project_id)
     return queries.load_change_set(project, query.since_revision)
 
 
@@ -48,7 +48,7 @@ def list_my_tasks(query: WorkspaceQuery) -> TaskList:
 @operation()
 def list_deleted_tasks(query: ProjectQuery) -> DeletedTaskList:
     """List a project's restorable tasks, the most recently deleted first."""
-    project = load_readable_project(query.project_id, get_current_user_id())
+    project = load_readable_project(get_current_user_id(), query.project_id)
     return queries.list_deleted_tasks(project)
 
 
@@ -57,7 +57,7 @@ def list_deleted_tasks(query: ProjectQuery) -> DeletedTaskList:
 def create_task(json: TaskCreate) -> MutationResult:
     """Create a task, by default at the end of the first status."""
     user_id = get_current_user_id()
-    project = load_editable_project(json.project_id, user_id)
+    project = load_editable_project(user_id, json.project_id)
     service.create_task(project, json, user_id)
     return MutationResult(revision=project.revision)
 
@@ -67,7 +67,7 @@ def create_task(json: TaskCreate) -> MutationResult:
 def update_task(task_id: UUID, json: TaskPatch) -> MutationResult:
     """Change or move a task. A status change without a position puts it last."""
     user_id = get_current_user_id()
-    project = load_editable_project(select_project_id(Task, task_id), user_id)
+    project = load_editable_project(user_id, select_project_id(Task, task_id))
     service.update_task(project, task_id, json, user_id)
     return MutationResult(revision=project.revision)
 
@@ -77,7 +77,7 @@ def update_task(task_id: UUID, json: TaskPatch) -> MutationResult:
 def delete_task(task_id: UUID) -> MutationResult:
     """Delete a task. It can be restored for 30 days."""
     user_id = get_current_user_id()
-    project = load_editable_project(select_project_id(Task, task_id), user_id)
+    project = load_editable_project(user_id, select_project_id(Task, task_id))
     service.delete_task(project, task_id, user_id)
     return MutationResult(revision=project.revision)
 
@@ -87,6 +87,6 @@ def delete_task(task_id: UUID) -> MutationResult:
 def restore_task(task_id: UUID) -> MutationResult:
     """Restore a deleted task to its earlier position."""
     user_id = get_current_user_id()
-    project = load_editable_project(select_project_id(Task, task_id), user_id)
+    project = load_editable_project(user_id, select_project_id(Task, task_id))
     service.restore_task(project, task_id, user_id)
     return MutationResult(revision=project.revision)
