@@ -116,6 +116,12 @@ def build_error_response(error: Exception) -> Response:
     return response
 
 
+def disable_caching(response: Response) -> Response:
+    """A device's HTTP cache would keep a team's data on disk after sign-out."""
+    response.headers.setdefault("Cache-Control", "no-store")
+    return response
+
+
 def _build_response(result: Schema | Response | None, status: int) -> Response:
     if result is None:
         return Response(status=HTTPStatus.NO_CONTENT)

@@ -1,7 +1,7 @@
 from flask import Flask
 from werkzeug.middleware.proxy_fix import ProxyFix
 
-from crewfox.api import build_error_response
+from crewfox.api import build_error_response, disable_caching
 from crewfox.auth.tokens import authenticate_request
 from crewfox.config import Settings, build_flask_config
 from crewfox.extensions import db, mail, migrate
@@ -23,6 +23,7 @@ def create_app(settings: Settings | None = None) -> Flask:
     mail.init_app(app)
 
     app.before_request(authenticate_request)
+    app.after_request(disable_caching)
     app.register_error_handler(Exception, build_error_response)
     for blueprint in BLUEPRINTS:
         app.register_blueprint(blueprint)
