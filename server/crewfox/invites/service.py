@@ -1,7 +1,7 @@
 from datetime import timedelta
 from uuid import UUID, uuid4
 
-from sqlalchemy import select
+from sqlalchemy import delete, select
 
 from crewfox import signals
 from crewfox.auth.models import User
@@ -12,6 +12,7 @@ from crewfox.invites.mail import build_invite_mail
 from crewfox.invites.models import INVITE_LIFETIME, Invite, InviteStatus
 from crewfox.invites.queries import list_unanswered_invites
 from crewfox.invites.schemas import InviteBatch, InviteCreate
+from crewfox.jobs import register_job
 from crewfox.mail.service import enqueue_mail
 from crewfox.projects.models import Project
 from crewfox.rate_limits import RateLimit
@@ -81,6 +82,14 @@ def delete_received_invites(email: str) -> None:
 def notify_workspace_invitees(workspace_id: UUID) -> None:
     emails = [invite.email for invite in list_unanswered_invites(workspace_id)]
     _notify_invitees(emails)
+
+
+@register_job(interval=timedelta(days=1))
+def delete_answered_invites() -> None:
+    """No list shows these invites, and each holds an e-mail address."""
+    db.session.execute(
+        delete(Invite).where(Invite.response.is_not(None), Invite.expires_at < get_current_time())
+    )
 
 
 def _validate_project_ids(workspace_id: UUID, values: InviteCreate) -> None:

@@ -1,7 +1,12 @@
 from datetime import timedelta
 
 import pytest
+from sqlalchemy import select
 
+from crewfox.extensions import db
+from crewfox.invites.models import Invite
+from crewfox.invites.service import delete_answered_invites
+from tests.support.database import run_job
 from tests.support.factories import create_user, create_workspace
 
 DOWNLOAD_URL = "https://download.example.com/crewfox"
@@ -146,3 +151,13 @@ def test_guest_sees_only_projects_of_invite(send_invites, owner_client, invitee_
 
     projects = invitee_client.get("/projects", query={"workspaceId": workspace.id}).json["items"]
     assert [project["id"] for project in projects] == [project_id]
+
+
+def test_job_deletes_only_answered_invites(send_invites, invite_path, invitee_client, advance_time):
+    send_invites(emails=["ben@example.com"])
+    invitee_client.post(f"{invite_path}/decline")
+    advance_time(timedelta(days=8))
+
+    run_job(delete_answered_invites)
+
+    assert db.session.scalars(select(Invite.email)).all() == ["ben@example.com"]
