@@ -3,7 +3,7 @@ from emoji import EMOJI_DATA, STATUS
 from crewfox.conversations.permissions import ConversationAccess
 from crewfox.errors import ValidationFailedError
 from crewfox.messages.models import Message
-from crewfox.messages.service import lock_message, require_not_deleted
+from crewfox.messages.service import lock_message, record_chat_participants, require_not_deleted
 
 MAX_DISTINCT_REACTION_COUNT = 50
 VARIATION_SELECTOR = "\ufe0f"
@@ -28,6 +28,7 @@ def add_reaction(message: Message, access: ConversationAccess, emoji: str) -> No
         )
     if str(access.user_id) not in user_ids:
         message.reactions = {**message.reactions, emoji: [*user_ids, str(access.user_id)]}
+    record_chat_participants(access)
 
 
 def remove_reaction(message: Message, access: ConversationAccess, emoji: str) -> None:

@@ -4,7 +4,7 @@ from sqlalchemy import bindparam, exists, select
 
 from crewfox.attachments.models import OwnerKind
 from crewfox.attachments.service import attach_uploads
-from crewfox.conversations.channels import add_channel_members
+from crewfox.conversations.channels import insert_channel_members
 from crewfox.conversations.models import Conversation
 from crewfox.conversations.permissions import ConversationAccess, require_post_permission
 from crewfox.errors import ConflictError, ValidationFailedError
@@ -12,7 +12,7 @@ from crewfox.extensions import db
 from crewfox.messages import signals
 from crewfox.messages.models import Message, MessageKind
 from crewfox.messages.schemas import SendEvent
-from crewfox.messages.service import require_content
+from crewfox.messages.service import record_chat_participants, require_content
 from crewfox.messages.task_references import build_task_reference, resolve_task_references
 from crewfox.messages.threads import find_thread_root, lock_discussed_task, update_thread_summary
 from crewfox.revisions import increment_revision
@@ -36,11 +36,12 @@ def send_message(access: ConversationAccess, event: SendEvent) -> Message:
 
     require_post_permission(access)
     if conversation.is_public_channel and not access.is_member:
-        add_channel_members(conversation, [access.user_id])
+        insert_channel_members(conversation, [access.user_id])
     parent = _resolve_parent(access, event.parent_id, task) if event.parent_id else None
     message = _insert_user_message(access, event)
     if parent:
         update_thread_summary(conversation, parent, task)
+    record_chat_participants(access, message.text)
     signals.message_sent.send(message, access=access, parent=parent, task=task)
     return message
 

@@ -11,9 +11,11 @@ from crewfox.conversations.models import Conversation
 from crewfox.conversations.permissions import ConversationAccess
 from crewfox.errors import ConflictError, ValidationFailedError
 from crewfox.extensions import db
+from crewfox.mentions import find_mentioned_user_ids
 from crewfox.messages import signals
 from crewfox.messages.models import Message
 from crewfox.messages.threads import lock_discussed_task, update_thread_summary
+from crewfox.projects.participants import record_participants
 from crewfox.revisions import increment_revision
 
 EDIT_WINDOW_HOURS = 24
@@ -40,6 +42,7 @@ def edit_message(message: Message, access: ConversationAccess, text: str) -> Non
     message.text = text
     message.edited_at = get_current_time()
     require_content(message)
+    record_chat_participants(access, text)
     signals.message_edited.send(message, access=access, previous_text=previous_text)
 
 
@@ -81,6 +84,12 @@ def pin_message(message: Message, conversation: Conversation) -> None:
 def unpin_message(message: Message, conversation: Conversation) -> None:
     lock_message(message, conversation, "message.edit")
     message.pinned_at = None
+
+
+def record_chat_participants(access: ConversationAccess, text: str = "") -> None:
+    """In a project's conversation, record the author and the users whom `text` mentions."""
+    if project_id := access.conversation.project_id:
+        record_participants(project_id, {access.user_id, *find_mentioned_user_ids(text)})
 
 
 def require_content(message: Message) -> None:

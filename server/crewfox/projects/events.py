@@ -33,7 +33,11 @@ def notify_project_changed(project: Project) -> None:
 
 def notify_project_members_changed(project: Project) -> None:
     notify_project_changed(project)
-    # Only a guest's member list depends on project membership.
+    notify_guest_member_lists(project)
+
+
+def notify_guest_member_lists(project: Project) -> None:
+    """Only a guest's member list depends on who takes part in a project."""
     guest_ids = list_project_reader_ids(project.id, Membership.role == Role.GUEST)
     notify_list_changed("members", guest_ids, project.workspace_id)
 

@@ -88,3 +88,16 @@ class ProjectMember(Base):
         ForeignKey("users.id", ondelete="CASCADE"), primary_key=True, index=True
     )
     added_at: Mapped[Timestamp]
+
+
+class ProjectParticipant(Base):
+    """A user whom the project's tasks or chat refer to, and whom its guests may therefore see."""
+
+    __tablename__ = "project_participants"
+
+    project_id: Mapped[UUID] = mapped_column(
+        ForeignKey("projects.id", ondelete="CASCADE"), primary_key=True
+    )
+    user_id: Mapped[UUID] = mapped_column(
+        ForeignKey("users.id", ondelete="CASCADE"), primary_key=True, index=True
+    )

@@ -10,6 +10,7 @@ from crewfox.clock import get_current_time
 from crewfox.errors import ConflictError, NotFoundError, ValidationFailedError
 from crewfox.extensions import db
 from crewfox.projects.models import Project
+from crewfox.projects.participants import record_participants
 from crewfox.projects.revisions import increment_project_revision
 from crewfox.realtime.publishing import notify_list_changed
 from crewfox.tasks import signals
@@ -47,6 +48,7 @@ def create_task(project: Project, values: TaskCreate, user_id: UUID) -> Task:
         record_activity(task.id, actor, "created this")
     sync_assignees(project, task, [], actor)
     signals.task_created.send(task, project=project)
+    record_participants(project.id, [user_id])
     return task
 
 
@@ -58,6 +60,7 @@ def update_task(project: Project, task_id: UUID, patch: TaskPatch, user_id: UUID
     _update_attachments(project, task, patch, user_id)
     if changes:
         signals.task_changed.send(task, project=project, changes=changes)
+    record_participants(project.id, [user_id])
 
 
 def delete_task(project: Project, task_id: UUID, user_id: UUID) -> None:
@@ -133,4 +136,6 @@ def _record_deletion_change(project: Project, task: Task, user_id: UUID, text: s
     task.revision = project.revision
     task.updated_at = get_current_time()
     record_activity(task.id, Actor(user_id), text)
+    record_participants(project.id, [user_id])
     notify_list_changed("myTasks", task.assignee_ids, project.workspace_id)
+    notify_list_changed("notifications", task.assignee_ids, project.workspace_id)

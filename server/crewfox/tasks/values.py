@@ -8,11 +8,12 @@ from pydantic import MISSING
 from crewfox.activity.service import Actor, record_activity
 from crewfox.clock import get_current_time
 from crewfox.extensions import db
-from crewfox.fields.models import CustomValue
+from crewfox.fields.models import CustomValue, FieldType
 from crewfox.fields.service import get_field
 from crewfox.fields.values import normalize_custom_value
 from crewfox.projects.members import insert_project_members
 from crewfox.projects.models import Project
+from crewfox.projects.participants import record_participants
 from crewfox.projects.permissions import require_project_readers
 from crewfox.projects.statuses import get_status
 from crewfox.realtime.publishing import notify_list_changed
@@ -61,7 +62,7 @@ def set_task_attributes(project: Project, task: Task, values: TaskValues) -> Non
 def sync_assignees(
     project: Project, task: Task, previous_assignee_ids: Sequence[UUID], actor: Actor
 ) -> None:
-    """Add new assignees to the project's members, and refresh every affected task list."""
+    """Add new assignees to the project's members, and refresh every affected list."""
     added_ids = [user_id for user_id in task.assignee_ids if user_id not in previous_assignee_ids]
     if added_ids:
         insert_project_members(project, added_ids)
@@ -69,16 +70,25 @@ def sync_assignees(
             task, project=project, user_ids=added_ids, actor_id=actor.user_id
         )
     notify_list_changed("myTasks", [*previous_assignee_ids, *added_ids], project.workspace_id)
+    # An assignment's notification is listed only while the assignment lasts.
+    removed_ids = set(previous_assignee_ids).difference(task.assignee_ids)
+    notify_list_changed("notifications", removed_ids, project.workspace_id)
 
 
 def _merge_custom_values(
     project: Project, task: Task, changed_values: Mapping[UUID, CustomValue | None]
 ) -> dict[str, CustomValue]:
-    merged_values = task.custom_values | {
-        str(field_id): normalize_custom_value(get_field(project, field_id), value)
-        for field_id, value in changed_values.items()
-    }
-    return {field_id: value for field_id, value in merged_values.items() if value is not None}
+    merged_values = dict(task.custom_values)
+    for field_id, value in changed_values.items():
+        field = get_field(project, field_id)
+        stored_value = normalize_custom_value(field, value)
+        if stored_value is None:
+            merged_values.pop(str(field_id), None)
+            continue
+        merged_values[str(field_id)] = stored_value
+        if field.type is FieldType.PERSON:
+            record_participants(project.id, [UUID(str(stored_value))])
+    return merged_values
 
 
 def _move_task(project: Project, task: Task, values: TaskValues) -> None:

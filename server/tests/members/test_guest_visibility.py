@@ -1,8 +1,7 @@
-from uuid import uuid4
-
 import pytest
 
-from tests.projects.factories import create_project, create_task
+from tests.conversations.factories import create_message, get_project_conversation
+from tests.projects.factories import create_field, create_project, create_task
 
 
 @pytest.fixture
@@ -39,14 +38,50 @@ def test_guest_sees_member_who_created_task(list_visible_emails, project, member
     assert member.display_name in list_visible_emails()
 
 
-def test_guest_sees_member_who_sent_message(list_visible_emails, connect_socket, project, member):
-    connect_socket(member).send_event(
-        {
-            "type": "send",
-            "clientId": uuid4(),
-            "conversationId": project.conversation_id,
-            "text": "Hi",
-        }
-    )
+def test_guest_sees_member_who_changed_task(list_visible_emails, create_client, project, member):
+    create_client(member).patch(f"/tasks/{create_task(project).id}", {"priority": "high"})
 
     assert member.display_name in list_visible_emails()
+
+
+def test_guest_sees_member_in_person_field(list_visible_emails, project, member):
+    create_task(project, custom_values={create_field(project, "person").id: str(member.id)})
+
+    assert member.display_name in list_visible_emails()
+
+
+def test_guest_sees_member_who_sent_message(list_visible_emails, project, member):
+    create_message(get_project_conversation(project), member)
+
+    assert member.display_name in list_visible_emails()
+
+
+def test_guest_sees_mentioned_member(list_visible_emails, project, owner, member):
+    create_message(get_project_conversation(project), owner, f"<@{member.id}>")
+
+    assert member.display_name in list_visible_emails()
+
+
+def test_guest_sees_member_who_reacted(list_visible_emails, create_client, project, owner, member):
+    message = create_message(get_project_conversation(project), owner)
+
+    create_client(member).put(f"/messages/{message.id}/reactions/🎉")
+
+    assert member.display_name in list_visible_emails()
+
+
+def test_first_message_of_member_changes_member_list(connect_socket, project, guest, member):
+    socket = connect_socket(guest)
+
+    create_message(get_project_conversation(project), member)
+
+    assert socket.receive_changed_lists() == {"members"}
+
+
+def test_later_message_of_member_changes_no_list(connect_socket, project, guest, member):
+    create_message(get_project_conversation(project), member)
+    socket = connect_socket(guest)
+
+    create_message(get_project_conversation(project), member)
+
+    assert socket.receive_changed_lists() == set()

@@ -1,5 +1,7 @@
 from datetime import timedelta
 
+import pytest
+
 from crewfox.notifications.jobs import delete_expired_notifications
 from crewfox.notifications.models import Notification
 from tests.conversations.factories import (
@@ -141,5 +143,17 @@ def test_account_deletion_changes_list_of_remaining_members(
     socket = connect_socket(owner)
 
     create_client(member).delete("/me")
+
+    assert "notifications" in socket.receive_changed_lists()
+
+
+@pytest.mark.parametrize(("method", "body"), [("PATCH", {"assigneeIds": []}), ("DELETE", None)])
+def test_withdrawn_assignment_changes_list_of_assignee(
+    connect_socket, owner_client, project, member, method, body
+):
+    task = create_task(project, assignee_ids=[member.id])
+    socket = connect_socket(member)
+
+    owner_client.request(method, f"/tasks/{task.id}", body)
 
     assert "notifications" in socket.receive_changed_lists()

@@ -451,6 +451,27 @@ def upgrade() -> None:
         op.f("ix_project_members_user_id"), "project_members", ["user_id"], unique=False
     )
     op.create_table(
+        "project_participants",
+        sa.Column("project_id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["project_id"],
+            ["projects.id"],
+            name=op.f("fk_project_participants_project_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"],
+            ["users.id"],
+            name=op.f("fk_project_participants_user_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("project_id", "user_id", name=op.f("pk_project_participants")),
+    )
+    op.create_index(
+        op.f("ix_project_participants_user_id"), "project_participants", ["user_id"], unique=False
+    )
+    op.create_table(
         "statuses",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("project_id", sa.Uuid(), nullable=False),
@@ -1035,6 +1056,8 @@ def downgrade() -> None:
     op.drop_table("channel_members")
     op.drop_index(op.f("ix_statuses_project_id"), table_name="statuses")
     op.drop_table("statuses")
+    op.drop_index(op.f("ix_project_participants_user_id"), table_name="project_participants")
+    op.drop_table("project_participants")
     op.drop_index(op.f("ix_project_members_user_id"), table_name="project_members")
     op.drop_table("project_members")
     op.drop_index(op.f("ix_field_defs_project_id"), table_name="field_defs")

@@ -1,0 +1,36 @@
+from collections.abc import Collection
+from uuid import UUID
+
+from sqlalchemy import ARRAY, Uuid, any_, bindparam, select
+from sqlalchemy.dialects.postgresql import insert
+
+from crewfox.extensions import db
+from crewfox.projects.events import notify_guest_member_lists
+from crewfox.projects.models import Project, ProjectParticipant
+from crewfox.projects.permissions import PROJECT_READ_CONDITION
+from crewfox.workspaces.models import Membership
+
+# Every write to a project's tasks or chat runs this statement, so it is built once.
+_INSERT_PARTICIPANTS = (
+    insert(ProjectParticipant)
+    .from_select(
+        ["project_id", "user_id"],
+        select(Project.id, Membership.user_id)
+        .join(Membership, PROJECT_READ_CONDITION)
+        .where(
+            Project.id == bindparam("scope_id"),
+            Membership.user_id == any_(bindparam("user_ids", type_=ARRAY(Uuid))),
+        ),
+    )
+    .on_conflict_do_nothing()
+    .returning(ProjectParticipant.user_id)
+    # Otherwise the parameters would be read as a row to insert.
+    .execution_options(dml_strategy="raw")
+)
+
+
+def record_participants(project_id: UUID, user_ids: Collection[UUID]) -> None:
+    """Make those of `user_ids` who may read the project visible to its guests."""
+    parameters = {"scope_id": project_id, "user_ids": list(user_ids)}
+    if db.session.scalars(_INSERT_PARTICIPANTS, parameters).all():
+        notify_guest_member_lists(db.session.get_one(Project, project_id))
