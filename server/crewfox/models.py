@@ -47,13 +47,13 @@ def build_search_column(*column_names: str) -> MappedColumn[str]:
     )
 
 
-def build_search_index() -> Index:
-    """Return the trigram index of a table's `search_text` column."""
+def build_search_index(column_name: str = "search_text") -> Index:
+    """Return the trigram index of a column from `build_search_column`."""
     return Index(
         None,
-        "search_text",
+        column_name,
         postgresql_using="gin",
-        postgresql_ops={"search_text": "gin_trgm_ops"},
+        postgresql_ops={column_name: "gin_trgm_ops"},
         # In kB. Each search scans the pending list, and the write that fills it must merge it.
         postgresql_with={"gin_pending_list_limit": 256},
     )

@@ -27,9 +27,12 @@ class DocPage(Base):
 
     __tablename__ = "doc_pages"
     __table_args__ = (
-        Index(None, "space_id", "revision"),
+        # Without `revision`: changing an indexed column would re-index the text of each sibling
+        # that a move renumbers.
+        Index(None, "space_id"),
         Index(None, "deleted_at", postgresql_where=text("deleted_at IS NOT NULL")),
         build_search_index(),
+        build_search_index("search_title"),
     )
 
     id: Mapped[UuidPrimaryKey]
@@ -39,6 +42,7 @@ class DocPage(Base):
     title: Mapped[str]
     # The content without its structure, for search.
     plain_text: Mapped[str] = mapped_column(deferred=True)
+    search_title: Mapped[str] = build_search_column("title")
     search_text: Mapped[str] = build_search_column("title", "plain_text")
     # Counts saves, and so does not change with a move. `revision` changes with every write.
     version: Mapped[int]

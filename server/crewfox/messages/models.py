@@ -28,6 +28,7 @@ class Message(Base):
         Index(
             None, "conversation_id", "pinned_at", postgresql_where=column("pinned_at").is_not(None)
         ),
+        Index(None, "conversation_id", "sequence", postgresql_where=column("has_attachments")),
         Index(None, "sent_at"),
         build_search_index(),
     )

@@ -1,8 +1,13 @@
-"""One statement per result type."""
+"""The statements of each result type.
 
+A function's last statement selects all matches. A frequent term makes that slow, so it may be
+preceded by one that selects only the first matches of the same order, and fills a page quickly.
+"""
+
+from collections.abc import Iterator
 from typing import Any
 
-from sqlalchemy import Select, func, or_, select
+from sqlalchemy import ColumnElement, Select, and_, func, or_, select
 
 from crewfox.attachments.models import Attachment
 from crewfox.auth.models import User
@@ -16,54 +21,58 @@ from crewfox.search.schemas import SearchResultType
 from crewfox.tasks.models import Task
 from crewfox.workspaces.models import Membership
 
+RECENT_MESSAGE_COUNT = 5000
+
 # Its columns are named like the fields of `SearchResult`.
 ResultStatement = Select[*tuple[Any, ...]]
 
 
-def select_projects(readable: ReadConditions, terms: list[str]) -> ResultStatement:
-    return (
-        _select_titled_rows(Project, Project.name, Project.description, terms)
+def select_projects(readable: ReadConditions, terms: list[str]) -> Iterator[ResultStatement]:
+    is_name_match = build_match_condition(normalize_text(Project.name), terms)
+    yield (
+        _select_titled_rows(Project, Project.name, Project.description, is_name_match, terms)
         .add_columns(Project.id.label("project_id"))
-        .where(readable.project)
+        .where(build_match_condition(Project.search_text, terms), readable.project)
     )
 
 
-def select_tasks(readable: ReadConditions, terms: list[str]) -> ResultStatement:
-    return (
-        _select_titled_rows(Task, Task.title, Task.description, terms)
-        .add_columns(Task.project_id, Task.id.label("task_id"))
-        .where(readable.task)
+def select_tasks(readable: ReadConditions, terms: list[str]) -> Iterator[ResultStatement]:
+    for statement in _select_title_matches_first(Task, Task.description, terms):
+        yield statement.add_columns(Task.project_id, Task.id.label("task_id")).where(readable.task)
+
+
+def select_pages(readable: ReadConditions, terms: list[str]) -> Iterator[ResultStatement]:
+    columns = (DocPage.space_id, DocPage.id.label("page_id"))
+    for statement in _select_title_matches_first(DocPage, DocPage.plain_text, terms):
+        yield statement.add_columns(*columns).where(readable.page)
+
+
+def select_messages(readable: ReadConditions, terms: list[str]) -> Iterator[ResultStatement]:
+    is_match = and_(build_match_condition(Message.search_text, terms), readable.message)
+    messages = select(
+        Message.id,
+        # Uncropped, because the app must parse its mentions and formatting first.
+        Message.text.label("excerpt"),
+        Message.sent_at.label("timestamp"),
+        Message.kind.label("message_kind"),
+        Message.sender_id,
+        Message.conversation_id,
+        Message.id.label("message_id"),
+        Message.parent_id,
     )
-
-
-def select_pages(readable: ReadConditions, terms: list[str]) -> ResultStatement:
-    return (
-        _select_titled_rows(DocPage, DocPage.title, DocPage.plain_text, terms)
-        .add_columns(DocPage.space_id, DocPage.id.label("page_id"))
-        .where(readable.page)
-    )
-
-
-def select_messages(readable: ReadConditions, terms: list[str]) -> ResultStatement:
-    return (
-        select(
-            Message.id,
-            # Uncropped, because the app must parse its mentions and formatting first.
-            Message.text.label("excerpt"),
-            Message.sent_at.label("timestamp"),
-            Message.kind.label("message_kind"),
-            Message.sender_id,
-            Message.conversation_id,
-            Message.id.label("message_id"),
-            Message.parent_id,
-        )
-        .where(build_match_condition(Message.search_text, terms), readable.message)
+    recent = (
+        messages.add_columns(is_match.label("is_match"))
         .order_by(Message.sent_at.desc())
+        .limit(RECENT_MESSAGE_COUNT)
+        .subquery()
     )
+    yield select(recent).where(recent.c.is_match).order_by(recent.c.timestamp.desc())
+    # NULLS LAST rules out the `sent_at` index, through which a rare term reads the whole table.
+    yield messages.where(is_match).order_by(Message.sent_at.desc().nulls_last())
 
 
-def select_files(readable: ReadConditions, terms: list[str]) -> ResultStatement:
-    return (
+def select_files(readable: ReadConditions, terms: list[str]) -> Iterator[ResultStatement]:
+    yield (
         select(
             Attachment.id,
             Attachment.name.label("title"),
@@ -92,9 +101,9 @@ def select_files(readable: ReadConditions, terms: list[str]) -> ResultStatement:
     )
 
 
-def select_members(readable: ReadConditions, terms: list[str]) -> ResultStatement:
+def select_members(readable: ReadConditions, terms: list[str]) -> Iterator[ResultStatement]:
     email = func.coalesce(build_visible_email(readable.viewer), "")
-    return (
+    yield (
         select(User.id, User.display_name.label("title"), email.label("excerpt"))
         .join(Membership)
         .where(
@@ -115,23 +124,28 @@ STATEMENT_BUILDERS = {
 }
 
 
+def _select_title_matches_first(
+    model: type[Task | DocPage], body: TextColumn, terms: list[str]
+) -> Iterator[ResultStatement]:
+    is_title_match = build_match_condition(model.search_title, terms)
+    statement = _select_titled_rows(model, model.title, body, is_title_match, terms)
+    yield statement.where(is_title_match)
+    yield statement.where(build_match_condition(model.search_text, terms))
+
+
 def _select_titled_rows(
-    model: type[Project | Task | DocPage], title: TextColumn, body: TextColumn, terms: list[str]
+    model: type[Project | Task | DocPage],
+    title: TextColumn,
+    body: TextColumn,
+    is_title_match: ColumnElement[bool],
+    terms: list[str],
 ) -> ResultStatement:
-    """Select the matches of `model`: those in `title` first, then the most recently changed."""
+    """Select the rows of `model`: matches in `title` first, then the most recently changed."""
     # As a subquery it is evaluated after the limit. A plain column would be for every match.
     excerpt = select(build_excerpt(model.search_text, title, body, terms)).correlate(model)
-    return (
-        select(
-            model.id,
-            title.label("title"),
-            excerpt.label("excerpt"),
-            model.updated_at.label("timestamp"),
-        )
-        .where(build_match_condition(model.search_text, terms))
-        .order_by(
-            build_match_condition(normalize_text(title), terms).desc(),
-            model.updated_at.desc(),
-            model.id,
-        )
-    )
+    return select(
+        model.id,
+        title.label("title"),
+        excerpt.label("excerpt"),
+        model.updated_at.label("timestamp"),
+    ).order_by(is_title_match.desc(), model.updated_at.desc(), model.id)

@@ -32,6 +32,7 @@ class Task(Base):
             None, "deleted_at", postgresql_where=text("deleted_at IS NOT NULL AND NOT is_purged")
         ),
         build_search_index(),
+        build_search_index("search_title"),
     )
 
     id: Mapped[UuidPrimaryKey]
@@ -58,4 +59,5 @@ class Task(Base):
     deleted_at: Mapped[datetime | None]
     # Set when the content of a deleted task is erased. The row stays for change sets.
     is_purged: Mapped[bool] = mapped_column(default=False)
+    search_title: Mapped[str] = build_search_column("title")
     search_text: Mapped[str] = build_search_column("title", "description")

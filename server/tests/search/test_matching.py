@@ -1,5 +1,7 @@
 import pytest
 
+from crewfox.search import statements
+from tests.conversations.factories import create_channel, create_messages
 from tests.docs.factories import create_page, create_space
 from tests.projects.factories import create_project, create_task
 
@@ -79,6 +81,17 @@ def test_cursor_pages_through_every_result(search_workspace, project):
 
     assert [result["id"] for result in first_page["items"] + last_page["items"]] == task_ids[::-1]
     assert last_page["nextCursor"] is None
+
+
+@pytest.mark.parametrize("recent_message_count", [2, 7])
+def test_newest_messages_are_found_inside_and_beyond_recent_range(
+    search_workspace, monkeypatch, workspace, owner, recent_message_count
+):
+    monkeypatch.setattr(statements, "RECENT_MESSAGE_COUNT", recent_message_count)
+    messages = create_messages(create_channel(workspace), owner, 7, text="Budget")
+    expected_ids = [str(message.id) for message in reversed(messages[-5:])]
+
+    assert [result["id"] for result in search_workspace("budget").json["items"]] == expected_ids
 
 
 def test_search_has_constant_query_count(search_workspace, project):

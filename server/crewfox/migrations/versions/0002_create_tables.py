@@ -358,6 +358,12 @@ def upgrade() -> None:
         sa.Column("title", sa.Text(), nullable=False),
         sa.Column("plain_text", sa.Text(), nullable=False),
         sa.Column(
+            "search_title",
+            sa.Text(),
+            sa.Computed("normalize_search_text(title)", persisted=True),
+            nullable=False,
+        ),
+        sa.Column(
             "search_text",
             sa.Text(),
             sa.Computed("normalize_search_text(title || ' ' || plain_text)", persisted=True),
@@ -397,8 +403,15 @@ def upgrade() -> None:
         postgresql_with={"gin_pending_list_limit": 256},
     )
     op.create_index(
-        op.f("ix_doc_pages_space_id_revision"), "doc_pages", ["space_id", "revision"], unique=False
+        op.f("ix_doc_pages_search_title"),
+        "doc_pages",
+        ["search_title"],
+        unique=False,
+        postgresql_using="gin",
+        postgresql_ops={"search_title": "gin_trgm_ops"},
+        postgresql_with={"gin_pending_list_limit": 256},
     )
+    op.create_index(op.f("ix_doc_pages_space_id"), "doc_pages", ["space_id"], unique=False)
     op.create_index(op.f("ix_doc_pages_updated_by"), "doc_pages", ["updated_by"], unique=False)
     op.create_table(
         "field_defs",
@@ -613,6 +626,13 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_index(
+        op.f("ix_messages_conversation_id_sequence"),
+        "messages",
+        ["conversation_id", "sequence"],
+        unique=False,
+        postgresql_where=sa.text("has_attachments"),
+    )
+    op.create_index(
         op.f("ix_messages_parent_id_sequence"),
         "messages",
         ["parent_id", "sequence"],
@@ -684,6 +704,12 @@ def upgrade() -> None:
         sa.Column("deleted_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("is_purged", sa.Boolean(), nullable=False),
         sa.Column(
+            "search_title",
+            sa.Text(),
+            sa.Computed("normalize_search_text(title)", persisted=True),
+            nullable=False,
+        ),
+        sa.Column(
             "search_text",
             sa.Text(),
             sa.Computed("normalize_search_text(title || ' ' || description)", persisted=True),
@@ -729,6 +755,15 @@ def upgrade() -> None:
         unique=False,
         postgresql_using="gin",
         postgresql_ops={"search_text": "gin_trgm_ops"},
+        postgresql_with={"gin_pending_list_limit": 256},
+    )
+    op.create_index(
+        op.f("ix_tasks_search_title"),
+        "tasks",
+        ["search_title"],
+        unique=False,
+        postgresql_using="gin",
+        postgresql_ops={"search_title": "gin_trgm_ops"},
         postgresql_with={"gin_pending_list_limit": 256},
     )
     op.create_index(op.f("ix_tasks_status_id_order"), "tasks", ["status_id", "order"], unique=False)
@@ -1006,6 +1041,13 @@ def downgrade() -> None:
     op.drop_table("activity_entries")
     op.drop_index(op.f("ix_tasks_status_id_order"), table_name="tasks")
     op.drop_index(
+        op.f("ix_tasks_search_title"),
+        table_name="tasks",
+        postgresql_using="gin",
+        postgresql_ops={"search_title": "gin_trgm_ops"},
+        postgresql_with={"gin_pending_list_limit": 256},
+    )
+    op.drop_index(
         op.f("ix_tasks_search_text"),
         table_name="tasks",
         postgresql_using="gin",
@@ -1041,6 +1083,11 @@ def downgrade() -> None:
         table_name="messages",
         postgresql_where=sa.text("parent_id IS NOT NULL"),
     )
+    op.drop_index(
+        op.f("ix_messages_conversation_id_sequence"),
+        table_name="messages",
+        postgresql_where=sa.text("has_attachments"),
+    )
     op.drop_index(op.f("ix_messages_conversation_id_revision"), table_name="messages")
     op.drop_index(
         op.f("ix_messages_conversation_id_pinned_at"),
@@ -1063,7 +1110,14 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_field_defs_project_id"), table_name="field_defs")
     op.drop_table("field_defs")
     op.drop_index(op.f("ix_doc_pages_updated_by"), table_name="doc_pages")
-    op.drop_index(op.f("ix_doc_pages_space_id_revision"), table_name="doc_pages")
+    op.drop_index(op.f("ix_doc_pages_space_id"), table_name="doc_pages")
+    op.drop_index(
+        op.f("ix_doc_pages_search_title"),
+        table_name="doc_pages",
+        postgresql_using="gin",
+        postgresql_ops={"search_title": "gin_trgm_ops"},
+        postgresql_with={"gin_pending_list_limit": 256},
+    )
     op.drop_index(
         op.f("ix_doc_pages_search_text"),
         table_name="doc_pages",
