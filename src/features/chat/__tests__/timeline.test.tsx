@@ -186,6 +186,12 @@ describe('threads', () => {
   });
 });
 
+it('attributes an automation’s message to the automation', async () => {
+  await renderConversation({ messages: [buildMessage({ kind: 'automation', senderId: null })] });
+
+  expect(screen.getByText('Automation')).toBeOnTheScreen();
+});
+
 it('renders only the new row when a message arrives', async () => {
   const { socket } = await renderConversation({ messages: buildNumberedMessages(5) });
   const parseSpy = jest.spyOn(textParser, 'parseMessageText');
