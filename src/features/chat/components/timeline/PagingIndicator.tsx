@@ -22,7 +22,7 @@ export function PagingIndicator({ hasError, onRetry }: PagingIndicatorProps): Re
     <View style={styles.indicator}>
       {!isOnline && <AppText variant="secondary">{t('timeline.offline')}</AppText>}
       {isOnline && !hasError && (
-        <ActivityIndicator aria-label={t('loading')} color={colors.textMuted} />
+        <ActivityIndicator accessible accessibilityLabel={t('loading')} color={colors.textMuted} />
       )}
       {isOnline && hasError && (
         <>
