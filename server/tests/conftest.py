@@ -99,6 +99,11 @@ def owner():
 
 
 @pytest.fixture
+def owner_client(create_client, owner):
+    return create_client(owner)
+
+
+@pytest.fixture
 def workspace(owner):
     return create_workspace(owner)
 

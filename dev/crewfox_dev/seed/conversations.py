@@ -2,10 +2,15 @@ from dataclasses import dataclass
 
 from crewfox.schemas import MAX_POSTGRESQL_INTEGER
 from crewfox_dev.seed.context import SeedContext, SeedUser, backdate_requests
-from crewfox_dev.seed.message_samples import DIALOGUES, DISCUSSIONS, PINNED_MESSAGES, Line
+from crewfox_dev.seed.message_samples import (
+    CONVERSATION_MESSAGES,
+    DISCUSSION_MESSAGES,
+    PINNED_MESSAGES,
+    SampleMessage,
+)
 from crewfox_dev.seed.sample_files import draw_document, draw_dome_poster, draw_sunset_poster
 
-LINE_INTERVAL_MINUTES = 6
+MESSAGE_INTERVAL_MINUTES = 6
 
 
 @dataclass(frozen=True)
@@ -28,9 +33,11 @@ class SeedConversation:
             ]
         return self.send_message(sender, age_minutes, text, attachmentHandles=handles)
 
-    def send_lines(self, age_hours: int, lines: list[Line], parent_id: str | None = None) -> None:
-        for index, (sender_name, text) in enumerate(lines):
-            age_minutes = age_hours * 60 - index * LINE_INTERVAL_MINUTES
+    def send_messages(
+        self, age_hours: int, messages: list[SampleMessage], parent_id: str | None = None
+    ) -> None:
+        for index, (sender_name, text) in enumerate(messages):
+            age_minutes = age_hours * 60 - index * MESSAGE_INTERVAL_MINUTES
             sender = getattr(self.context, sender_name)
             self.send_message(sender, age_minutes, text, parentId=parent_id)
 
@@ -40,10 +47,12 @@ def seed_conversations(context: SeedContext) -> None:
     for name, text in PINNED_MESSAGES:
         message_id = conversations[name].send_message(context.maya, 72 * 60, text)
         context.maya.put(f"/messages/{message_id}/pin")
-    for name, age_hours, lines in DIALOGUES:
-        conversations[name].send_lines(age_hours, lines)
-    for task_title, age_hours, lines in DISCUSSIONS:
-        conversations["Launch"].send_lines(age_hours, lines, context.task_ids_by_title[task_title])
+    for name, age_hours, messages in CONVERSATION_MESSAGES:
+        conversations[name].send_messages(age_hours, messages)
+    for task_title, age_hours, messages in DISCUSSION_MESSAGES:
+        conversations["Launch"].send_messages(
+            age_hours, messages, context.task_ids_by_title[task_title]
+        )
     _share_posters(context, conversations["design-review"])
     _share_press_kit(context, conversations["design-review"])
     _share_press_kit(context, conversations["Launch"])

@@ -4,7 +4,7 @@ from crewfox_dev.seed.workspace import join_workspace
 
 
 def seed_guests(context: SeedContext) -> None:
-    project_ids = [value for name, value in context.project_ids_by_name.items() if "Café" in name]
+    project_ids = [context.project_ids_by_name["Harbour Café"]]
     with backdate_requests(days=20):
         join_workspace(context.elena, context.workspace_id, Role.GUEST, *project_ids)
     with backdate_requests(days=2):

@@ -1,7 +1,7 @@
 """The sample messages that everyone has read, oldest first."""
 
 # A sender, named as in `SeedContext`, and a text.
-Line = tuple[str, str]
+SampleMessage = tuple[str, str]
 
 # A channel's name, and its first message.
 PINNED_MESSAGES = [
@@ -9,8 +9,8 @@ PINNED_MESSAGES = [
     ("leads", "Budgets are due on the last Friday of each month."),
 ]
 
-# A conversation's name, an age in hours, and consecutive lines.
-DIALOGUES: list[tuple[str, int, list[Line]]] = [
+# A conversation's name, an age in hours, and consecutive messages.
+CONVERSATION_MESSAGES: list[tuple[str, int, list[SampleMessage]]] = [
     ("Studio move", 120, [("jonas", "The movers come on the 22nd. Label your boxes, please 📦")]),
     ("Hiring", 100, [("priya", "Forty applications so far, and six are really good.")]),
     (
@@ -58,8 +58,8 @@ DIALOGUES: list[tuple[str, int, list[Line]]] = [
     ("priya", 5, [("maya", "Has the print shop billed us yet?")]),
 ]
 
-# The title of a task in the project Launch, an age in hours, and consecutive lines.
-DISCUSSIONS: list[tuple[str, int, list[Line]]] = [
+# The title of a task in the project Launch, an age in hours, and consecutive messages.
+DISCUSSION_MESSAGES: list[tuple[str, int, list[SampleMessage]]] = [
     (
         "Pick the launch date",
         70,

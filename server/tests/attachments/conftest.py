@@ -6,7 +6,7 @@ from tests.projects.factories import create_project, create_task
 
 
 @pytest.fixture(autouse=True)
-def empty_upload_directory(app_context):
+def clear_upload_directory(app_context):
     for path in list_stored_paths():
         path.unlink()
 

@@ -54,11 +54,13 @@ def test_mail_signs_in_once(client, credentials, first_method, second_method):
     assert client.post("/auth/verify", credentials[second_method]).status_code == 401
 
 
-@pytest.mark.parametrize(("method", "code"), [("link", "invalid_link"), ("code", "code_expired")])
-def test_mail_expires_after_ten_minutes(client, credentials, advance_time, method, code):
+@pytest.mark.parametrize(
+    ("method", "expected_code"), [("link", "invalid_link"), ("code", "code_expired")]
+)
+def test_mail_expires_after_ten_minutes(client, credentials, advance_time, method, expected_code):
     advance_time(timedelta(minutes=10))
 
-    assert client.post("/auth/verify", credentials[method]).json["code"] == code
+    assert client.post("/auth/verify", credentials[method]).json["code"] == expected_code
 
 
 @pytest.mark.parametrize(("failure_count", "expected_status"), [(4, 200), (5, 401)])

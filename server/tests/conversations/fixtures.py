@@ -10,13 +10,7 @@ __all__ = [
     "fetch_conversations",
     "fetch_message",
     "message",
-    "owner_client",
 ]
-
-
-@pytest.fixture
-def owner_client(create_client, owner):
-    return create_client(owner)
 
 
 @pytest.fixture

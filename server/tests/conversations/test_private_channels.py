@@ -40,12 +40,20 @@ def test_removed_creator_cannot_manage(create_client, owner_client, private_chan
     assert create_client(member).delete(f"/conversations/{private_channel.id}").status_code == 403
 
 
-def test_removed_member_receives_no_events(
+def test_removal_changes_list_of_member(connect_socket, owner_client, private_channel, member):
+    socket = connect_socket(member)
+
+    owner_client.delete(f"/conversations/{private_channel.id}/members/{member.id}")
+
+    assert "conversations" in socket.receive_changed_lists()
+
+
+def test_removed_member_receives_no_later_event(
     connect_socket, owner_client, private_channel, owner, member
 ):
     socket = connect_socket(member)
     owner_client.delete(f"/conversations/{private_channel.id}/members/{member.id}")
-    assert "conversations" in socket.receive_changed_lists()
+    socket.receive_events()
 
     create_message(private_channel, owner, f"<@{member.id}> is gone")
 

@@ -6,6 +6,7 @@ from sqlalchemy import select
 from crewfox.extensions import db
 from crewfox.invites.models import Invite
 from crewfox.invites.service import delete_answered_invites
+from tests.projects.factories import create_project
 from tests.support.database import run_job
 from tests.support.factories import create_user, create_workspace
 
@@ -15,11 +16,6 @@ DOWNLOAD_URL = "https://download.example.com/crewfox"
 @pytest.fixture
 def invitee():
     return create_user(email="ana@example.com")
-
-
-@pytest.fixture
-def owner_client(create_client, owner):
-    return create_client(owner)
 
 
 @pytest.fixture
@@ -36,10 +32,6 @@ def send_invites(owner_client, workspace):
 @pytest.fixture
 def invite_path(send_invites):
     return f"/invites/{send_invites().json['items'][0]['id']}"
-
-
-def create_project_id(client, workspace):
-    return client.post("/projects", {"workspaceId": workspace.id, "name": "Launch"}).json["id"]
 
 
 def test_invite_address_is_trimmed_and_case_insensitive(send_invites, invitee_client):
@@ -137,14 +129,15 @@ def test_guest_invite_requires_project(send_invites):
     assert send_invites(role="guest").json["code"] == "guest_project_required"
 
 
-def test_invite_cannot_name_project_of_other_workspace(send_invites, owner_client, owner):
-    project_id = create_project_id(owner_client, create_workspace(owner))
+def test_invite_cannot_name_project_of_other_workspace(send_invites, owner):
+    project_id = create_project(create_workspace(owner)).id
 
     assert "projectIds" in send_invites(role="guest", projectIds=[project_id]).json["fieldErrors"]
 
 
-def test_guest_sees_only_projects_of_invite(send_invites, owner_client, invitee_client, workspace):
-    project_id, _other_id = (create_project_id(owner_client, workspace) for _ in range(2))
+def test_guest_sees_only_projects_of_invite(send_invites, invitee_client, workspace):
+    create_project(workspace, name="Internal")
+    project_id = str(create_project(workspace).id)
     (invite,) = send_invites(role="guest", projectIds=[project_id]).json["items"]
 
     invitee_client.post(f"/invites/{invite['id']}/accept")

@@ -50,11 +50,13 @@ def test_deleting_reply_decrements_reply_count_of_task(owner_client, task, reply
     assert task.reply_count == 0
 
 
+def test_root_does_not_count_as_unread(fetch_conversation, member, conversation, reply):
+    assert fetch_conversation(member, conversation)["unreadCount"] == 1
+
+
 def test_reading_discussion_clears_unread_count_of_conversation(
     connect_socket, fetch_conversation, member, conversation, task, reply
 ):
-    assert fetch_conversation(member, conversation)["unreadCount"] == 1
-
     connect_socket(member).send_event(build_read_event(reply, parentId=task.id))
 
     assert fetch_conversation(member, conversation)["unreadCount"] == 0

@@ -63,16 +63,23 @@ def test_read_event_marks_notifications_up_to_sequence(
     assert [item["isRead"] for item in fetch_inbox(member)] == [False, True]
 
 
-def test_reply_notification_is_read_only_in_its_thread(
+def test_reading_conversation_leaves_reply_notification_unread(
     connect_socket, fetch_inbox, channel, message, owner, member
 ):
     reply = create_message(channel, member, parentId=message.id)
-    socket = connect_socket(owner)
 
-    socket.send_event(build_read_event(reply))
+    connect_socket(owner).send_event(build_read_event(reply))
+
     assert fetch_inbox(owner)[0]["isRead"] is False
 
-    socket.send_event(build_read_event(reply, parentId=message.id))
+
+def test_reading_thread_marks_reply_notification_read(
+    connect_socket, fetch_inbox, channel, message, owner, member
+):
+    reply = create_message(channel, member, parentId=message.id)
+
+    connect_socket(owner).send_event(build_read_event(reply, parentId=message.id))
+
     assert fetch_inbox(owner)[0]["isRead"] is True
 
 

@@ -59,8 +59,10 @@ def test_change_signs_out_other_devices(create_client, user):
     assert [client.get("/me").status_code for client in clients] == [200, 401]
 
 
-@pytest.mark.parametrize(("length", "status"), [(7, 422), (8, 200), (128, 200), (129, 422)])
-def test_password_has_8_to_128_code_points(create_client, owner, length, status):
+@pytest.mark.parametrize(
+    ("length", "expected_status"), [(7, 422), (8, 200), (128, 200), (129, 422)]
+)
+def test_password_has_8_to_128_code_points(create_client, owner, length, expected_status):
     response = create_client(owner).put("/me/password", {"newPassword": "🎉" * length})
 
-    assert response.status_code == status
+    assert response.status_code == expected_status
