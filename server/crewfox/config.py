@@ -4,7 +4,7 @@ from pathlib import Path
 from typing import cast
 
 from flask import current_app
-from pydantic import HttpUrl, NonNegativeInt, PositiveInt
+from pydantic import HttpUrl, NonNegativeInt, PositiveFloat, PositiveInt
 from pydantic_settings import BaseSettings, SettingsConfigDict
 from sqlalchemy import make_url
 
@@ -13,8 +13,6 @@ MAX_UPLOAD_BYTES = 100 * MEBIBYTE
 MAX_MULTIPART_ENVELOPE_BYTES = 64 * 1024
 MAX_JSON_BODY_BYTES = 2 * MEBIBYTE
 MAX_SOCKET_FRAME_BYTES = 64 * 1024
-# A half-open socket is closed after two intervals.
-SOCKET_PING_INTERVAL_SECONDS = 25
 
 
 class Settings(BaseSettings):
@@ -27,6 +25,8 @@ class Settings(BaseSettings):
     upload_directory: Path
     app_download_url: HttpUrl | None = None
     trusted_proxy_count: NonNegativeInt = 0
+    # A half-open socket is closed after two intervals.
+    socket_ping_interval_seconds: PositiveFloat = 25
     mail_server: str
     mail_port: PositiveInt = 25
     mail_use_tls: bool = False
@@ -43,7 +43,7 @@ def build_flask_config(settings: Settings) -> dict[str, object]:
         "MAX_CONTENT_LENGTH": MAX_UPLOAD_BYTES + MAX_MULTIPART_ENVELOPE_BYTES,
         "SOCK_SERVER_OPTIONS": {
             "max_message_size": MAX_SOCKET_FRAME_BYTES,
-            "ping_interval": SOCKET_PING_INTERVAL_SECONDS,
+            "ping_interval": settings.socket_ping_interval_seconds,
         },
         "SQLALCHEMY_DATABASE_URI": make_url(settings.database_url).set(
             drivername="postgresql+psycopg"
