@@ -12,6 +12,8 @@ from threading import Thread
 from typing import Any
 
 SHUTDOWN_POLL_INTERVAL_SECONDS = 0.2
+# At the default of 700, the rows of one long list trigger dozens of collections that free nothing.
+GC_ALLOCATION_THRESHOLD = 20_000
 
 wsgi_app = "crewfox.app:create_app()"
 worker_class = "gevent"
@@ -49,3 +51,4 @@ def post_worker_init(worker: Any) -> None:
     Thread(target=stop_on_shutdown, daemon=True).start()
     # Start-up objects are permanent; excluding them shortens every garbage collection.
     gc.freeze()
+    gc.set_threshold(GC_ALLOCATION_THRESHOLD)

@@ -93,7 +93,8 @@ def load_attachments(
     owner_column = OWNER_COLUMNS[kind]
     rows = db.session.execute(
         select(owner_column, Attachment)
-        .where(owner_column.in_(owner_ids))
+        # The null test lets PostgreSQL skip the attachments of other kinds by index.
+        .where(owner_column.is_not(None), owner_column.in_(owner_ids))
         .order_by(Attachment.position)
     )
     for owner_id, attachment in rows:

@@ -1,6 +1,6 @@
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, RowMapping, case, exists, func, select, true
+from sqlalchemy import ColumnElement, case, exists, func, select, true
 from sqlalchemy.orm import aliased
 
 from crewfox.conversations.models import (
@@ -29,6 +29,7 @@ from crewfox.mentions import build_excerpt
 from crewfox.messages.models import Message
 from crewfox.projects.models import Project, ProjectMember
 from crewfox.projects.queries import PROJECT_MEMBER_IDS
+from crewfox.rows import Row, load_rows
 from crewfox.workspaces.models import Membership, Role
 
 _CHANNEL_MEMBER_IDS = (
@@ -112,10 +113,10 @@ def list_restricted_channels(user_id: UUID, workspace_id: UUID) -> list[Restrict
 
 def _load_conversations(user_id: UUID, condition: ColumnElement[bool]) -> list[ConversationSchema]:
     statement = _SELECT_CONVERSATIONS.where(Membership.user_id == user_id, condition)
-    return [_build_schema(row) for row in db.session.execute(statement).mappings()]
+    return [_build_schema(row) for row in load_rows(statement)]
 
 
-def _build_schema(row: RowMapping) -> ConversationSchema:
+def _build_schema(row: Row) -> ConversationSchema:
     last_message = None
     if row["last_message_at"]:
         last_message = LastMessage(

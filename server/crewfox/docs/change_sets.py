@@ -8,6 +8,7 @@ from crewfox.docs.schemas import PAGE_UPDATED_EVENT, DocPageSummary, PageChangeS
 from crewfox.extensions import db
 from crewfox.realtime.registry import Delivery, ScopeChange, register_change_set_loader
 from crewfox.revisions import increment_revision
+from crewfox.rows import load_rows
 
 SUMMARY_COLUMNS = [getattr(DocPage, name) for name in DocPageSummary.model_fields]
 
@@ -25,7 +26,7 @@ def load_change_set(space: DocSpace, since_revision: int) -> PageChangeSet:
     )
     if since_revision == 0:
         statement = statement.where(DocPage.deleted_at.is_(None))
-    rows = [row._asdict() for row in db.session.execute(statement.order_by(DocPage.order))]
+    rows = load_rows(statement.order_by(DocPage.order))
     return PageChangeSet(
         scope_id=space.id,
         since_revision=since_revision,

@@ -5,12 +5,13 @@ from crewfox.extensions import db
 from crewfox.members.schemas import MemberSchema
 from crewfox.members.visibility import build_visibility_condition, build_visible_email
 from crewfox.projects.models import Project
+from crewfox.rows import load_rows
 from crewfox.tasks.models import Task
 from crewfox.workspaces.models import Membership
 
 
 def list_members(viewer: Membership) -> list[MemberSchema]:
-    rows = db.session.execute(
+    rows = load_rows(
         select(
             Membership.user_id,
             Membership.role,
@@ -23,7 +24,7 @@ def list_members(viewer: Membership) -> list[MemberSchema]:
         .where(build_visibility_condition(viewer))
         .order_by(User.search_text, User.id)
     )
-    return [MemberSchema(**row) for row in rows.mappings()]
+    return [MemberSchema.model_validate(row) for row in rows]
 
 
 def count_open_tasks(membership: Membership) -> int:

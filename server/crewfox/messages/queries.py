@@ -1,12 +1,11 @@
 from collections.abc import Sequence
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, RowMapping, select
+from sqlalchemy import ColumnElement, select
 
 from crewfox.attachments.models import OwnerKind
 from crewfox.attachments.service import load_attachments
 from crewfox.conversations.models import Conversation
-from crewfox.extensions import db
 from crewfox.messages.models import Message
 from crewfox.messages.schemas import (
     MessageChangeSet,
@@ -14,11 +13,11 @@ from crewfox.messages.schemas import (
     MessagePage,
     MessageSchema,
 )
+from crewfox.rows import Row, load_rows
 
 SNAPSHOT_SIZE = 200
 PAGE_SIZE = 50
 
-# Plain rows serialize faster than ORM entities.
 _SELECT_MESSAGES = select(
     *(column for column in Message.__table__.columns if column.name in MessageSchema.model_fields),
     Message.has_attachments,
@@ -89,10 +88,10 @@ def _load_messages(
 ) -> list[MessageSchema]:
     order = Message.sequence.desc() if is_descending else Message.sequence.asc()
     statement = _SELECT_MESSAGES.where(*conditions).order_by(order).limit(limit)
-    return _build_schemas(db.session.execute(statement).mappings().all())
+    return _build_schemas(load_rows(statement))
 
 
-def _build_schemas(rows: Sequence[RowMapping]) -> list[MessageSchema]:
+def _build_schemas(rows: Sequence[Row]) -> list[MessageSchema]:
     owner_ids = [row["id"] for row in rows if row["has_attachments"]]
     attachments = load_attachments(OwnerKind.MESSAGE, owner_ids)
     return [

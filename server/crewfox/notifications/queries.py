@@ -3,7 +3,7 @@
 from collections.abc import Mapping, Sequence
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, RowMapping, and_, any_, func, or_, select
+from sqlalchemy import ColumnElement, and_, any_, func, or_, select
 
 from crewfox.auth.models import User
 from crewfox.conversations.models import Conversation
@@ -15,6 +15,7 @@ from crewfox.messages.models import Message
 from crewfox.notifications.models import Notification, NotificationKind
 from crewfox.notifications.schemas import NotificationSchema
 from crewfox.projects.models import Project
+from crewfox.rows import Row, load_rows
 from crewfox.tasks.models import Task
 from crewfox.workspaces.models import Membership
 
@@ -72,13 +73,13 @@ _SELECT_VISIBLE_NOTIFICATIONS = (
 def list_notifications(user_id: UUID, condition: ColumnElement[bool]) -> list[NotificationSchema]:
     """Return the user's newest notifications whose subject they can still read."""
     statement = _SELECT_VISIBLE_NOTIFICATIONS.where(Notification.user_id == user_id, condition)
-    rows = db.session.execute(statement).mappings().all()
+    rows = load_rows(statement)
     viewers = {row["Membership"] for row in rows}
     names_by_viewer = {viewer: _load_display_names(viewer, rows) for viewer in viewers}
     return [_build_schema(row, names_by_viewer[row["Membership"]]) for row in rows]
 
 
-def _load_display_names(viewer: Membership, rows: Sequence[RowMapping]) -> dict[UUID, str]:
+def _load_display_names(viewer: Membership, rows: Sequence[Row]) -> dict[UUID, str]:
     """Return the names of the actors and mentioned users in `rows` whom `viewer` may see."""
     user_ids = {row["actor_id"] for row in rows if row["actor_id"]}
     for row in rows:
@@ -91,7 +92,7 @@ def _load_display_names(viewer: Membership, rows: Sequence[RowMapping]) -> dict[
     return {member.user_id: member.display_name for member in members}
 
 
-def _build_schema(row: RowMapping, display_names: Mapping[UUID, str]) -> NotificationSchema:
+def _build_schema(row: Row, display_names: Mapping[UUID, str]) -> NotificationSchema:
     def get_display_name(user_id: UUID) -> str:
         return display_names.get(user_id, "Former member")
 
@@ -106,7 +107,7 @@ def _build_schema(row: RowMapping, display_names: Mapping[UUID, str]) -> Notific
     return NotificationSchema.model_validate({**row, "title": title, "text": text})
 
 
-def _describe_source(row: RowMapping) -> str:
+def _describe_source(row: Row) -> str:
     if row["message_id"] and row["task_id"]:
         return f"“{row['task_title']}”"
     if row["channel_name"]:

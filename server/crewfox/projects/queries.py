@@ -1,10 +1,9 @@
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, func, select
-from sqlalchemy.orm import selectinload
+from sqlalchemy import ColumnElement, column, func, select, true
 
 from crewfox.extensions import db
-from crewfox.projects.models import Project, ProjectMember
+from crewfox.projects.models import Project, ProjectMember, Status
 from crewfox.projects.permissions import PROJECT_READ_CONDITION, can_manage_project
 from crewfox.projects.schemas import ProjectPermissions, ProjectSchema
 from crewfox.tasks.models import Task
@@ -17,22 +16,27 @@ PROJECT_MEMBER_IDS = func.array(
     .order_by(ProjectMember.added_at, ProjectMember.user_id)
     .scalar_subquery()
 )
-TASK_COUNT = (
-    select(func.count())
-    .where(Task.project_id == Project.id, Task.deleted_at.is_(None))
+# As JSON, which loads several times faster than the entities of `Project.statuses`.
+STATUSES = (
+    select(func.json_agg(column(Status.__tablename__)).aggregate_order_by(Status.order))
+    .where(Status.project_id == Project.id)
     .scalar_subquery()
 )
-COMPLETED_TASK_COUNT = TASK_COUNT.where(Task.completed_at.is_not(None))
+TASK_COUNTS = (
+    select(func.count(), func.count(Task.completed_at))
+    .where(Task.project_id == Project.id, Task.deleted_at.is_(None))
+    .lateral()
+)
 
 
 def list_projects(viewer: Membership, *conditions: ColumnElement[bool]) -> list[ProjectSchema]:
     """Return the projects that `viewer` may read, the most recently changed first."""
     rows = db.session.execute(
-        select(Project, PROJECT_MEMBER_IDS, TASK_COUNT, COMPLETED_TASK_COUNT)
-        .join(Membership, PROJECT_READ_CONDITION)
+        select(Project, PROJECT_MEMBER_IDS, STATUSES, *TASK_COUNTS.c)
+        .join_from(Project, Membership, PROJECT_READ_CONDITION)
+        .join(TASK_COUNTS, true())
         .where(Membership.user_id == viewer.user_id, Project.workspace_id == viewer.workspace_id)
         .where(*conditions)
-        .options(selectinload(Project.statuses))
         .order_by(Project.updated_at.desc(), Project.id)
     ).all()
     # A guest sees only the people who take part in their projects.
@@ -47,7 +51,7 @@ def list_projects(viewer: Membership, *conditions: ColumnElement[bool]) -> list[
             is_private=project.is_private,
             member_ids=member_ids,
             assignable_user_ids=sorted({*member_ids, *admin_ids}) if project.is_private else None,
-            statuses=project.statuses,
+            statuses=statuses,
             default_view=project.default_view,
             archived=project.archived,
             created_by=project.created_by,
@@ -61,7 +65,7 @@ def list_projects(viewer: Membership, *conditions: ColumnElement[bool]) -> list[
                 can_edit_tasks=not project.archived,
             ),
         )
-        for project, member_ids, task_count, completed_task_count in rows
+        for project, member_ids, statuses, task_count, completed_task_count in rows
     ]
 
 

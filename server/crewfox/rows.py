@@ -1,0 +1,16 @@
+"""Loads the rows of long lists."""
+
+from typing import Any
+
+from sqlalchemy import Executable
+
+from crewfox.extensions import db
+
+Row = dict[str, Any]
+
+
+def load_rows(statement: Executable) -> list[Row]:
+    """Return dicts by column name, which load and validate faster than entities or mappings."""
+    result = db.session.execute(statement)
+    column_names = list(map(str, result.keys()))
+    return [dict(zip(column_names, row, strict=True)) for row in result.all()]
