@@ -1,10 +1,22 @@
 """Who may do what in a conversation. The SQL conditions refer to `READER_JOIN`'s tables."""
 
-from collections.abc import Sequence
+from collections.abc import Collection, Sequence
 from dataclasses import dataclass
 from uuid import UUID
 
-from sqlalchemy import Select, and_, any_, bindparam, case, exists, or_, outerjoin, select
+from sqlalchemy import (
+    ARRAY,
+    Select,
+    Uuid,
+    and_,
+    any_,
+    bindparam,
+    case,
+    exists,
+    or_,
+    outerjoin,
+    select,
+)
 
 from crewfox.conversations.models import ChannelMember, Conversation, ConversationKind
 from crewfox.errors import ConflictError, ForbiddenError, NotFoundError
@@ -55,7 +67,7 @@ _CONVERSATION_WITH_PROJECT = outerjoin(Conversation, Project)
 # One row for each conversation and each user who may read it.
 READER_JOIN = _CONVERSATION_WITH_PROJECT.join(Membership, and_(_IS_IN_WORKSPACE, _CAN_READ))
 
-# Every `send` runs these two statements, so they are built once.
+# Every `send` runs these statements, so they are built once.
 _SELECT_ACCESS = (
     select(Conversation, Membership.role, _CAN_READ, IS_MEMBER, CAN_POST, CAN_MANAGE)
     .select_from(_CONVERSATION_WITH_PROJECT)
@@ -66,6 +78,9 @@ _SELECT_READER_IDS = (
     select(Membership.user_id)
     .select_from(READER_JOIN)
     .where(Conversation.id == bindparam("conversation_id"))
+)
+_FILTER_READER_IDS = _SELECT_READER_IDS.where(
+    Membership.user_id == any_(bindparam("user_ids", type_=ARRAY(Uuid)))
 )
 
 
@@ -93,6 +108,13 @@ def select_readable_conversation_ids(user_id: UUID) -> Select[UUID]:
 
 def list_conversation_reader_ids(conversation_id: UUID) -> Sequence[UUID]:
     return db.session.scalars(_SELECT_READER_IDS, {"conversation_id": conversation_id}).all()
+
+
+def filter_conversation_reader_ids(
+    conversation_id: UUID, user_ids: Collection[UUID]
+) -> Sequence[UUID]:
+    parameters = {"conversation_id": conversation_id, "user_ids": list(user_ids)}
+    return db.session.scalars(_FILTER_READER_IDS, parameters).all()
 
 
 def load_conversation_access(user_id: UUID, conversation_id: UUID) -> ConversationAccess:

@@ -5,6 +5,7 @@ from uuid import UUID
 
 from crewfox.conversations.models import Conversation
 from crewfox.conversations.permissions import (
+    filter_conversation_reader_ids,
     list_conversation_reader_ids,
     load_conversation,
     load_conversation_access,
@@ -65,11 +66,11 @@ def handle_typing(user_id: UUID, event: TypingEvent) -> None:
 
 @register_change_set_loader(*CHANGE_EVENT_SCHEMAS)
 def load_message_deliveries(change: ScopeChange) -> Iterator[Delivery]:
-    conversation = db.session.get(Conversation, change.scope_id)
-    if conversation is None:
+    recipient_ids = filter_conversation_reader_ids(change.scope_id, change.connected_user_ids)
+    if not recipient_ids:
         return
+    conversation = db.session.get_one(Conversation, change.scope_id)
     change_set = load_change_set(conversation, change.since_revision)
-    recipient_ids = change.connected_user_ids & set(list_conversation_reader_ids(conversation.id))
     yield Delivery(recipient_ids, CHANGE_EVENT_SCHEMAS[change.event_type](change_set=change_set))
-    if recipient_ids and change.event_type in ("message.new", "message.delete"):
+    if change.event_type in ("message.new", "message.delete"):
         yield from load_unread_deliveries(conversation.id, recipient_ids)

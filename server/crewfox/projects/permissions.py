@@ -1,7 +1,19 @@
 from collections.abc import Collection, Sequence
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Select, and_, exists, or_, select
+from sqlalchemy import (
+    ARRAY,
+    ColumnElement,
+    Select,
+    Uuid,
+    and_,
+    any_,
+    bindparam,
+    exists,
+    literal,
+    or_,
+    select,
+)
 
 from crewfox.errors import ConflictError, ForbiddenError, NotFoundError, ValidationFailedError
 from crewfox.extensions import db
@@ -26,6 +38,9 @@ PROJECT_READ_CONDITION = and_(
         IS_PROJECT_MEMBER,
     ),
 )
+_SELECT_PROJECT_AND_ROLE = select(Project, Membership.role).outerjoin(
+    Membership, and_(PROJECT_READ_CONDITION, Membership.user_id == bindparam("user_id"))
+)
 
 
 def select_readable_project_ids(user_id: UUID) -> Select[UUID]:
@@ -48,6 +63,11 @@ def list_project_reader_ids(project_id: UUID, *conditions: ColumnElement[bool]) 
         .join(Project, PROJECT_READ_CONDITION)
         .where(Project.id == project_id, *conditions)
     ).all()
+
+
+def filter_project_reader_ids(project_id: UUID, user_ids: Collection[UUID]) -> Sequence[UUID]:
+    is_candidate = Membership.user_id == any_(literal(list(user_ids), ARRAY(Uuid)))
+    return list_project_reader_ids(project_id, is_candidate)
 
 
 def can_manage_project(project: Project, user_id: UUID, role: Role) -> bool:
@@ -89,7 +109,7 @@ def require_project_readers(project_id: UUID, user_ids: Collection[UUID]) -> Non
     """Raise `ValidationFailedError` unless each of `user_ids` may read the project."""
     if not user_ids:
         return
-    reader_ids = list_project_reader_ids(project_id, Membership.user_id.in_(user_ids))
+    reader_ids = filter_project_reader_ids(project_id, user_ids)
     if rejected_ids := set(user_ids).difference(reader_ids):
         raise ValidationFailedError(
             f"User {min(rejected_ids)} cannot read project {project_id}.",
@@ -99,9 +119,7 @@ def require_project_readers(project_id: UUID, user_ids: Collection[UUID]) -> Non
 
 def _load_project_and_role(user_id: UUID, project_id: ProjectId) -> tuple[Project, Role]:
     row = db.session.execute(
-        select(Project, Membership.role)
-        .outerjoin(Membership, and_(PROJECT_READ_CONDITION, Membership.user_id == user_id))
-        .where(Project.id == project_id)
+        _SELECT_PROJECT_AND_ROLE.where(Project.id == project_id), {"user_id": user_id}
     ).one_or_none()
     if row is None:
         raise NotFoundError("The project, or the requested resource in it, does not exist.")

@@ -3,7 +3,7 @@
 import json
 import logging
 import time
-from collections.abc import Iterable
+from collections.abc import Iterable, Mapping
 from threading import Thread
 from uuid import UUID
 
@@ -11,14 +11,18 @@ import psycopg
 from flask import Flask
 from psycopg import Notify
 
+from crewfox.extensions import db
 from crewfox.realtime.connections import connection_registry
-from crewfox.realtime.publishing import CHANNELS, EVENT_CHANNEL, TOKEN_CHANNEL
+from crewfox.realtime.publishing import CHANNELS, EVENT_CHANNEL, EVENT_PAYLOAD, TOKEN_CHANNEL
 from crewfox.realtime.registry import ScopeChange, change_set_loaders
 
 logger = logging.getLogger(__name__)
 
 RECONNECT_DELAY_SECONDS = 1
 CONNECT_TIMEOUT_SECONDS = 5
+
+# An event type and a scope id.
+ChangeKey = tuple[str, UUID]
 
 
 def start_listener(app: Flask) -> None:
@@ -43,19 +47,20 @@ def open_listen_connection(app: Flask) -> psycopg.Connection:
 
 def deliver_notifications(app: Flask, notifications: Iterable[Notify]) -> None:
     """Deliver a batch of `notifications`, all of which were received before this call."""
-    delivered_changes: set[tuple[str, str]] = set()
+    since_revisions: dict[ChangeKey, int] = {}
     for notification in notifications:
         if notification.channel == TOKEN_CHANNEL:
             connection_registry.close_token_connections(UUID(notification.payload))
         elif notification.channel == EVENT_CHANNEL:
-            recipient_ids, frame = json.loads(notification.payload)
-            _send_frame(frame, map(UUID, recipient_ids))
+            recipient_ids, frame = EVENT_PAYLOAD.validate_json(notification.payload)
+            _send_frame(frame, recipient_ids)
         else:
             event_type, scope_id, revision = json.loads(notification.payload)
             # A change set extends to the current revision, so it covers the rest of the batch.
-            if (event_type, scope_id) not in delivered_changes:
-                delivered_changes.add((event_type, scope_id))
-                _deliver_change_set(app, event_type, UUID(scope_id), revision - 1)
+            since_revisions.setdefault((event_type, UUID(scope_id)), revision - 1)
+    # Last, because the state that it loads is newer than that of any event in the batch.
+    if since_revisions:
+        _deliver_change_sets(app, since_revisions)
 
 
 def _run_listener(app: Flask) -> None:
@@ -73,14 +78,19 @@ def _run_listener(app: Flask) -> None:
             time.sleep(RECONNECT_DELAY_SECONDS)
 
 
-def _deliver_change_set(app: Flask, event_type: str, scope_id: UUID, since_revision: int) -> None:
+def _deliver_change_sets(app: Flask, since_revisions: Mapping[ChangeKey, int]) -> None:
     connected_user_ids = connection_registry.get_user_ids()
     if not connected_user_ids:
         return
-    change = ScopeChange(event_type, scope_id, since_revision, connected_user_ids)
     with app.app_context():
-        for delivery in change_set_loaders[event_type](change):
-            _send_frame(delivery.event.model_dump_json(), delivery.recipient_ids)
+        # In one snapshot, no row can have been written after one of its recipients lost access.
+        db.session.connection(execution_options={"isolation_level": "REPEATABLE READ"})
+        for (event_type, scope_id), since_revision in since_revisions.items():
+            change = ScopeChange(event_type, scope_id, since_revision, connected_user_ids)
+            for delivery in change_set_loaders[event_type](change):
+                _send_frame(delivery.event.model_dump_json(), delivery.recipient_ids)
+        # After a rollback, psycopg would discard the connection's prepared statements.
+        db.session.commit()
 
 
 def _send_frame(frame: str, recipient_ids: Iterable[UUID]) -> None:

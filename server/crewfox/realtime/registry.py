@@ -66,8 +66,7 @@ def register_client_event_handler(
 def register_change_set_loader(*event_types: str) -> Callable[[ChangeSetLoader], ChangeSetLoader]:
     """Call the decorated function in each process after a scope write with one of `event_types`.
 
-    It must read the revision, then the rows, then the recipients, so that a user never receives
-    a row that was written after they lost access. It yields nothing for a deleted scope.
+    Its queries share one snapshot. It yields nothing for a deleted scope.
     """
 
     def decorate(loader: ChangeSetLoader) -> ChangeSetLoader:

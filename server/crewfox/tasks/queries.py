@@ -8,9 +8,10 @@ from crewfox.attachments.service import load_attachments
 from crewfox.clock import get_current_time
 from crewfox.extensions import db
 from crewfox.projects.models import Project
-from crewfox.projects.permissions import list_project_reader_ids, select_readable_project_ids
+from crewfox.projects.permissions import filter_project_reader_ids, select_readable_project_ids
 from crewfox.projects.revisions import TASK_UPDATED_EVENT_TYPE
 from crewfox.realtime.registry import Delivery, ScopeChange, register_change_set_loader
+from crewfox.rows import Row, load_rows
 from crewfox.tasks.models import DELETED_TASK_RETENTION, Task
 from crewfox.tasks.schemas import (
     DeletedTaskList,
@@ -20,8 +21,7 @@ from crewfox.tasks.schemas import (
     TaskUpdatedEvent,
 )
 
-COLUMN_NAMES = [name for name in DeletedTaskSchema.model_fields if name != "attachments"]
-COLUMNS = [Task.__table__.c[name] for name in COLUMN_NAMES]
+COLUMNS = [column for column in Task.__table__.c if column.name in DeletedTaskSchema.model_fields]
 
 
 def load_change_set(project: Project, since_revision: int) -> TaskChangeSet:
@@ -50,10 +50,10 @@ def load_change_set(project: Project, since_revision: int) -> TaskChangeSet:
 
 @register_change_set_loader(TASK_UPDATED_EVENT_TYPE)
 def load_task_deliveries(change: ScopeChange) -> Iterator[Delivery]:
-    project = db.session.get(Project, change.scope_id)
-    if project:
+    if recipient_ids := filter_project_reader_ids(change.scope_id, change.connected_user_ids):
+        project = db.session.get_one(Project, change.scope_id)
         event = TaskUpdatedEvent(change_set=load_change_set(project, change.since_revision))
-        yield Delivery(list_project_reader_ids(project.id), event)
+        yield Delivery(recipient_ids, event)
 
 
 def list_assigned_tasks(user_id: UUID, workspace_id: UUID) -> TaskList:
@@ -78,10 +78,8 @@ def list_deleted_tasks(project: Project) -> DeletedTaskList:
     return DeletedTaskList(items=_load_task_rows(task_ids.order_by(Task.deleted_at.desc())))
 
 
-def _load_task_rows(task_ids: Select[UUID]) -> list[dict[str, object]]:
-    """Return the selected tasks as dicts, which load and validate faster than ORM instances."""
-    rows = db.session.execute(task_ids.with_only_columns(*COLUMNS)).all()
-    tasks = [dict(zip(COLUMN_NAMES, row, strict=True)) for row in rows]
+def _load_task_rows(task_ids: Select[UUID]) -> list[Row]:
+    tasks = load_rows(task_ids.with_only_columns(*COLUMNS))
     attachments = load_attachments(OwnerKind.TASK, task_ids)
     for task in tasks:
         task["attachments"] = attachments.get(task["id"], [])

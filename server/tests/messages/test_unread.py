@@ -1,3 +1,5 @@
+from crewfox.extensions import db
+from crewfox.messages.read_markers import mark_messages_read
 from tests.conversations.factories import (
     build_read_event,
     create_channel,
@@ -127,3 +129,13 @@ def test_project_history_is_read_for_new_workspace_member(fetch_conversation, wo
     new_member = create_member(workspace)
 
     assert fetch_conversation(new_member, conversation)["unreadCount"] == 0
+
+
+def test_last_unread_event_of_one_batch_is_current(connect_socket, channel, owner, member):
+    socket = connect_socket(member)
+    mark_messages_read(channel, member.id, create_message(channel, owner).sequence, None)
+    db.session.commit()
+
+    create_message(channel, owner)
+
+    assert socket.receive_events("unread")[-1]["unreadCount"] == 1
