@@ -5,6 +5,7 @@ from typing import cast
 
 from flask import current_app
 from pydantic import HttpUrl, NonNegativeInt, PositiveFloat, PositiveInt
+from pydantic_core import from_json
 from pydantic_settings import BaseSettings, SettingsConfigDict
 from sqlalchemy import make_url
 
@@ -54,9 +55,9 @@ def build_flask_config(settings: Settings) -> dict[str, object]:
             "pool_pre_ping": True,
             # Parameters hold message text and token hashes, which must stay out of logs.
             "hide_parameters": True,
+            # Several times faster than the standard library for the short values of a row.
+            "json_deserializer": from_json,
             "connect_args": {
-                # A prepared statement's generic plan ignores the selectivity of a LIKE pattern.
-                "prepare_threshold": None,
                 # JIT compilation pays off only for queries that run for seconds.
                 "options": "-c jit=off",
             },
