@@ -4,8 +4,9 @@ from uuid import UUID
 
 from sqlalchemy import JSON, ForeignKey, Index, UniqueConstraint, Uuid, column
 from sqlalchemy.dialects.postgresql import ARRAY
-from sqlalchemy.orm import Mapped, mapped_column
+from sqlalchemy.orm import Mapped, mapped_column, validates
 
+from crewfox.mentions import find_mentioned_user_ids
 from crewfox.models import Base, Timestamp, UuidPrimaryKey, build_search_column, build_search_index
 
 
@@ -30,6 +31,7 @@ class Message(Base):
         ),
         Index(None, "conversation_id", "sequence", postgresql_where=column("has_attachments")),
         Index(None, "sent_at"),
+        Index(None, "mentioned_user_ids", postgresql_using="gin"),
         build_search_index(),
     )
 
@@ -44,6 +46,8 @@ class Message(Base):
     kind: Mapped[MessageKind] = mapped_column(default=MessageKind.USER)
     sender_id: Mapped[UUID | None] = mapped_column(ForeignKey("users.id", ondelete="SET NULL"))
     text: Mapped[str] = mapped_column(default="")
+    # Derived from `text`, for search.
+    mentioned_user_ids: Mapped[list[UUID]] = mapped_column(ARRAY(Uuid), server_default="{}")
     has_attachments: Mapped[bool] = mapped_column(default=False)
     # User ids by emoji. JSON, unlike JSONB, keeps the order in which the emoji were added.
     reactions: Mapped[dict[str, list[str]]] = mapped_column(JSON, default=dict)
@@ -62,6 +66,11 @@ class Message(Base):
     search_text: Mapped[str] = build_search_column(
         "regexp_replace(text, '<@[0-9a-f-]{36}>', ' ', 'g')"
     )
+
+    @validates("text")
+    def update_mentioned_user_ids(self, _key: str, text: str) -> str:
+        self.mentioned_user_ids = sorted(find_mentioned_user_ids(text))
+        return text
 
 
 class ThreadReadMarker(Base):

@@ -12,6 +12,7 @@ from sqlalchemy import ColumnElement, Select, and_, func, or_, select
 from crewfox.attachments.models import Attachment
 from crewfox.auth.models import User
 from crewfox.docs.models import DocPage
+from crewfox.extensions import db
 from crewfox.members.visibility import build_visibility_condition, build_visible_email
 from crewfox.messages.models import Message
 from crewfox.projects.models import Project
@@ -48,7 +49,8 @@ def select_pages(readable: ReadConditions, terms: list[str]) -> Iterator[ResultS
 
 
 def select_messages(readable: ReadConditions, terms: list[str]) -> Iterator[ResultStatement]:
-    is_match = and_(build_match_condition(Message.search_text, terms), readable.message)
+    term_conditions = [_build_message_condition(readable.viewer, term) for term in terms]
+    is_match = and_(*term_conditions, readable.message)
     messages = select(
         Message.id,
         # Uncropped, because the app must parse its mentions and formatting first.
@@ -149,3 +151,19 @@ def _select_titled_rows(
         excerpt.label("excerpt"),
         model.updated_at.label("timestamp"),
     ).order_by(is_title_match.desc(), model.updated_at.desc(), model.id)
+
+
+def _build_message_condition(viewer: Membership, term: str) -> ColumnElement[bool]:
+    """Match `term` in the text. `@name` also matches the mentions of members with that name."""
+    is_in_text = build_match_condition(Message.search_text, [term])
+    if not term.startswith("@"):
+        return is_in_text
+    user_ids = db.session.scalars(
+        select(User.id)
+        .join(Membership)
+        .where(
+            build_match_condition(User.search_text, [term.removeprefix("@")]),
+            build_visibility_condition(viewer),
+        )
+    ).all()
+    return or_(is_in_text, Message.mentioned_user_ids.overlap(user_ids))

@@ -55,10 +55,8 @@ def test_owner_of_shared_workspace_cannot_delete_account(create_client, owner):
     assert (response.status_code, response.json["code"]) == (409, "owns_shared_workspace")
 
 
-def test_deletion_keeps_message_without_sender(
-    create_client, connect_socket, workspace, owner, member
-):
-    paths = create_content(workspace, member, connect_socket(member), "Hello")
+def test_deletion_keeps_message_without_sender(create_client, workspace, owner, member):
+    paths = create_content(workspace, member, "Hello")
 
     create_client(member).delete("/me")
 

@@ -6,8 +6,8 @@ from tests.support.factories import create_workspace
 
 
 @pytest.fixture(autouse=True)
-def content_paths(workspace, owner, connect_socket):
-    return create_content(workspace, owner, connect_socket(owner), "Merger")
+def content_paths(workspace, owner):
+    return create_content(workspace, owner, "Merger")
 
 
 def get_types(response):
@@ -43,6 +43,23 @@ def test_deleted_items_and_their_files_are_not_found(
 
 def test_user_id_in_mention_is_not_matched(search_workspace, owner):
     assert get_types(search_workspace(str(owner.id))) == []
+
+
+def test_name_with_at_sign_finds_mention(search_workspace):
+    assert get_types(search_workspace("@oliv merger")) == ["message"]
+
+
+@pytest.mark.usefixtures("member")
+def test_name_with_at_sign_does_not_find_mention_of_another_member(search_workspace):
+    assert get_types(search_workspace("@mia merger")) == []
+
+
+def test_mention_in_deleted_message_is_not_found(
+    search_workspace, create_client, owner, content_paths
+):
+    create_client(owner).delete(content_paths["message"])
+
+    assert get_types(search_workspace("@olivia")) == []
 
 
 def test_member_is_found_by_address(search_workspace, member):

@@ -47,8 +47,8 @@ def test_deletion_notifies_members(create_client, connect_socket, workspace, own
     assert "workspaces" in socket.receive_changed_lists()
 
 
-def test_deletion_removes_all_content(create_client, connect_socket, workspace, owner, member):
-    create_content(workspace, member, connect_socket(member), "Hello")
+def test_deletion_removes_all_content(create_client, workspace, owner, member):
+    create_content(workspace, member, "Hello")
 
     create_client(owner).delete(f"/workspaces/{workspace.id}")
 
