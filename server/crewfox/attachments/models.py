@@ -86,5 +86,18 @@ class Attachment(Base):
         return f"/uploads/{self.id}"
 
 
+class PageImage(Base):
+    """An image that some version of a page shows. Another page may own its attachment."""
+
+    __tablename__ = "page_images"
+
+    page_id: Mapped[UUID] = mapped_column(
+        ForeignKey("doc_pages.id", ondelete="CASCADE"), primary_key=True
+    )
+    attachment_id: Mapped[UUID] = mapped_column(
+        ForeignKey("attachments.id", ondelete="CASCADE"), primary_key=True, index=True
+    )
+
+
 OWNER_COLUMNS = {kind: getattr(Attachment, kind.value) for kind in OwnerKind}
 IS_UNATTACHED = func.num_nonnulls(*OWNER_COLUMNS.values()) == 0

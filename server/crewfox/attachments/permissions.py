@@ -23,7 +23,7 @@ def load_readable_attachment(user_id: UUID, attachment_id: UUID) -> Attachment:
     elif attachment.task_id:
         load_readable_project(user_id, select_project_id(Task, attachment.task_id))
     elif attachment.page_id:
-        load_page(attachment.page_id, user_id, include_deleted=True)
+        load_page(user_id, attachment.page_id, include_deleted=True)
     elif attachment.avatar_user_id:
         _require_shared_workspace(user_id, attachment.avatar_user_id)
     elif attachment.uploaded_by != user_id:

@@ -5,24 +5,23 @@ from itertools import chain
 
 from sqlalchemy import delete, update
 
-from crewfox.attachments.models import OwnerKind
-from crewfox.attachments.service import detach_attachments
+from crewfox.attachments.page_images import detach_page_images
 from crewfox.clock import get_current_time
 from crewfox.docs import tree
 from crewfox.docs.change_sets import lock_page
 from crewfox.docs.models import DocPage, PageVersion
-from crewfox.docs.permissions import check_not_deleted
+from crewfox.docs.permissions import require_not_deleted
 from crewfox.errors import NotFoundError
 from crewfox.extensions import db
 from crewfox.jobs import register_job
 
-RETENTION_PERIOD = timedelta(days=30)
+DELETED_PAGE_RETENTION = timedelta(days=30)
 
 
 def delete_page(page: DocPage) -> int:
     """Delete `page` with its descendants, and return the space's revision."""
     revision = lock_page(page)
-    check_not_deleted(page)
+    require_not_deleted(page)
     deleted_at = get_current_time()
     for subtree_page in chain.from_iterable(tree.load_subtree_levels(page)):
         subtree_page.deleted_at = deleted_at
@@ -35,9 +34,9 @@ def restore_page(page: DocPage) -> int:
     revision = lock_page(page)
     if page.deleted_at is None:
         return revision
-    if page.deleted_at < get_current_time() - RETENTION_PERIOD:
+    if page.deleted_at < get_current_time() - DELETED_PAGE_RETENTION:
         raise NotFoundError(
-            f"Page {page.id} was deleted more than {RETENTION_PERIOD.days} days ago.",
+            f"Page {page.id} was deleted more than {DELETED_PAGE_RETENTION.days} days ago.",
             code="page_deleted",
         )
 
@@ -55,13 +54,14 @@ def restore_page(page: DocPage) -> int:
 
 
 @register_job(interval=timedelta(hours=1))
-def erase_expired_pages() -> None:
+def purge_deleted_pages() -> None:
     page_ids = db.session.scalars(
         update(DocPage)
-        .where(DocPage.deleted_at < get_current_time() - RETENTION_PERIOD, DocPage.title != "")
+        .where(
+            DocPage.deleted_at < get_current_time() - DELETED_PAGE_RETENTION, DocPage.title != ""
+        )
         .values(title="", plain_text="")
         .returning(DocPage.id)
     ).all()
-    for page_id in page_ids:
-        db.session.execute(delete(PageVersion).where(PageVersion.page_id == page_id))
-        detach_attachments(OwnerKind.PAGE, page_id)
+    db.session.execute(delete(PageVersion).where(PageVersion.page_id.in_(page_ids)))
+    detach_page_images(page_ids)

@@ -6,13 +6,14 @@ from pydantic import MISSING
 from sqlalchemy import select
 from sqlalchemy.orm import defer
 
+from crewfox.attachments.page_images import record_page_images
 from crewfox.attachments.service import attach_page_images
 from crewfox.clock import get_current_time
 from crewfox.docs import tree
 from crewfox.docs.change_sets import lock_page
 from crewfox.docs.content import parse_content
 from crewfox.docs.models import DocPage, DocSpace, PageVersion
-from crewfox.docs.permissions import check_not_deleted
+from crewfox.docs.permissions import require_not_deleted
 from crewfox.docs.schemas import (
     PAGE_UPDATED_EVENT,
     DocPageSchema,
@@ -35,7 +36,7 @@ def create_page(space: DocSpace, values: PageCreate, user_id: UUID) -> DocPage:
         raise ConflictError(f"A page with id {values.id} already exists.")
     # A page written offline can arrive after its parent's deletion; it joins the nearest ancestor.
     ancestors = [page for page in tree.load_path(space.id, values.parent_id) if not page.deleted_at]
-    tree.check_level(len(ancestors) + 1)
+    tree.require_allowed_level(len(ancestors) + 1)
     parent_id = ancestors[-1].id if ancestors else None
     page = DocPage(
         id=values.id,
@@ -51,7 +52,7 @@ def create_page(space: DocSpace, values: PageCreate, user_id: UUID) -> DocPage:
 
 def update_page(page: DocPage, patch: PagePatch, user_id: UUID) -> None:
     revision = lock_page(page)
-    check_not_deleted(page)
+    require_not_deleted(page)
     if patch.version != page.version:
         raise ConflictError(
             f"version is {patch.version}, but page {page.id} is at version {page.version}.",
@@ -109,6 +110,6 @@ def _add_version(page: DocPage, title: str, content_json: str, user_id: UUID) ->
     )
     db.session.add(version)
     db.session.flush()
-    attach_page_images(
-        page.id, content.attachment_ids, user_id=user_id, workspace_id=page.space.workspace_id
-    )
+    workspace_id = page.space.workspace_id
+    attach_page_images(page.id, content.attachment_ids, user_id=user_id, workspace_id=workspace_id)
+    record_page_images(page.id, content.attachment_ids, workspace_id)

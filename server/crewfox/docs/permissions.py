@@ -9,17 +9,16 @@ from crewfox.docs.models import DocPage, DocSpace
 from crewfox.errors import ForbiddenError, NotFoundError
 from crewfox.extensions import db
 from crewfox.workspaces.models import ADMIN_ROLES, Membership, Role
-from crewfox.workspaces.permissions import list_member_ids, load_membership
+from crewfox.workspaces.permissions import build_role_condition, list_member_ids, load_membership
 
 MINIMUM_ROLE = Role.MEMBER
 
 
 def select_readable_space_ids(user_id: UUID) -> Select[UUID]:
-    roles = [role for role in Role if role.is_at_least(MINIMUM_ROLE)]
     return (
         select(DocSpace.id)
         .join(Membership, Membership.workspace_id == DocSpace.workspace_id)
-        .where(Membership.user_id == user_id, Membership.role.in_(roles))
+        .where(Membership.user_id == user_id, build_role_condition(MINIMUM_ROLE))
     )
 
 
@@ -31,7 +30,7 @@ def can_delete_space(space: DocSpace, membership: Membership) -> bool:
     return membership.role in ADMIN_ROLES or space.created_by == membership.user_id
 
 
-def load_space(space_id: UUID, user_id: UUID) -> DocSpace:
+def load_space(user_id: UUID, space_id: UUID) -> DocSpace:
     space = db.session.get(DocSpace, space_id)
     if space is None:
         raise NotFoundError(f"Doc space {space_id} does not exist.")
@@ -39,23 +38,23 @@ def load_space(space_id: UUID, user_id: UUID) -> DocSpace:
     return space
 
 
-def load_deletable_space(space_id: UUID, user_id: UUID) -> DocSpace:
-    space = load_space(space_id, user_id)
+def load_deletable_space(user_id: UUID, space_id: UUID) -> DocSpace:
+    space = load_space(user_id, space_id)
     if not can_delete_space(space, load_membership(user_id, space.workspace_id)):
         raise ForbiddenError(f"Only its creator or an admin may delete doc space {space_id}.")
     return space
 
 
-def load_page(page_id: UUID, user_id: UUID, *, include_deleted: bool = False) -> DocPage:
+def load_page(user_id: UUID, page_id: UUID, *, include_deleted: bool = False) -> DocPage:
     page = db.session.get(DocPage, page_id)
     if page is None:
         raise NotFoundError(f"Page {page_id} does not exist.")
     load_membership(user_id, page.space.workspace_id, MINIMUM_ROLE)
     if not include_deleted:
-        check_not_deleted(page)
+        require_not_deleted(page)
     return page
 
 
-def check_not_deleted(page: DocPage) -> None:
+def require_not_deleted(page: DocPage) -> None:
     if page.deleted_at is not None:
         raise NotFoundError(f"Page {page.id} is deleted.", code="page_deleted")

@@ -51,7 +51,7 @@ def create_doc_space(json: DocSpaceCreate) -> DocSpaceSchema:
 @operation()
 def update_doc_space(space_id: UUID, json: DocSpacePatch) -> DocSpaceSchema:
     """Change a doc space's name or icon."""
-    space = load_space(space_id, get_current_user_id())
+    space = load_space(get_current_user_id(), space_id)
     spaces.update_space(space, json)
     return spaces.serialize_space(space, load_membership(get_current_user_id(), space.workspace_id))
 
@@ -60,14 +60,14 @@ def update_doc_space(space_id: UUID, json: DocSpacePatch) -> DocSpaceSchema:
 @operation()
 def delete_doc_space(space_id: UUID) -> None:
     """Permanently delete a doc space and its pages."""
-    spaces.delete_space(load_deletable_space(space_id, get_current_user_id()))
+    spaces.delete_space(load_deletable_space(get_current_user_id(), space_id))
 
 
 @blueprint.get("/docs")
 @operation()
 def list_pages(query: PageChangeSetQuery) -> PageChangeSet:
     """Return the changes to a space's page tree after `sinceRevision`, without content."""
-    return load_change_set(load_space(query.space_id, get_current_user_id()), query.since_revision)
+    return load_change_set(load_space(get_current_user_id(), query.space_id), query.since_revision)
 
 
 @blueprint.post("/docs")
@@ -75,7 +75,7 @@ def list_pages(query: PageChangeSetQuery) -> PageChangeSet:
 def create_page(json: PageCreate) -> PageMutationResult:
     """Create a page after its siblings."""
     user_id = get_current_user_id()
-    page = pages.create_page(load_space(json.space_id, user_id), json, user_id)
+    page = pages.create_page(load_space(user_id, json.space_id), json, user_id)
     return PageMutationResult.model_validate(page)
 
 
@@ -83,14 +83,14 @@ def create_page(json: PageCreate) -> PageMutationResult:
 @operation()
 def get_page(page_id: UUID) -> DocPageSchema:
     """Return a page with its current content."""
-    return pages.serialize_page(load_page(page_id, get_current_user_id()))
+    return pages.serialize_page(load_page(get_current_user_id(), page_id))
 
 
 @blueprint.patch("/docs/<uuid:page_id>")
 @operation()
 def update_page(page_id: UUID, json: PagePatch) -> PageMutationResult:
     """Save a new version. A stale `version` gets 409 `page_version_conflict`."""
-    page = load_page(page_id, get_current_user_id())
+    page = load_page(get_current_user_id(), page_id)
     pages.update_page(page, json, get_current_user_id())
     return PageMutationResult.model_validate(page)
 
@@ -99,21 +99,21 @@ def update_page(page_id: UUID, json: PagePatch) -> PageMutationResult:
 @operation()
 def move_page(page_id: UUID, json: PageMove) -> MutationResult:
     """Change a page's parent or its position among its siblings."""
-    return MutationResult(revision=tree.move_page(load_page(page_id, get_current_user_id()), json))
+    return MutationResult(revision=tree.move_page(load_page(get_current_user_id(), page_id), json))
 
 
 @blueprint.delete("/docs/<uuid:page_id>")
 @operation()
 def delete_page(page_id: UUID) -> MutationResult:
     """Delete a page and its descendants. They can be restored for 30 days."""
-    return MutationResult(revision=deletion.delete_page(load_page(page_id, get_current_user_id())))
+    return MutationResult(revision=deletion.delete_page(load_page(get_current_user_id(), page_id)))
 
 
 @blueprint.post("/docs/<uuid:page_id>/restore")
 @operation()
 def restore_page(page_id: UUID) -> MutationResult:
     """Restore a deleted page and the descendants that were deleted with it."""
-    page = load_page(page_id, get_current_user_id(), include_deleted=True)
+    page = load_page(get_current_user_id(), page_id, include_deleted=True)
     return MutationResult(revision=deletion.restore_page(page))
 
 
@@ -121,12 +121,12 @@ def restore_page(page_id: UUID) -> MutationResult:
 @operation()
 def list_page_versions(page_id: UUID, query: PageVersionListQuery) -> PageVersionList:
     """List a page's versions without their content, newest first."""
-    return pages.list_versions(load_page(page_id, get_current_user_id()), query.cursor)
+    return pages.list_versions(load_page(get_current_user_id(), page_id), query.cursor)
 
 
 @blueprint.get("/docs/<uuid:page_id>/versions/<int:version>")
 @operation()
 def get_page_version(page_id: UUID, version: int) -> PageVersionSchema:
     """Return one version of a page. Saving its title and content restores it."""
-    page = load_page(page_id, get_current_user_id())
+    page = load_page(get_current_user_id(), page_id)
     return PageVersionSchema.model_validate(pages.load_version(page, version))

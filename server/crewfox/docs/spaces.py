@@ -3,8 +3,9 @@ from uuid import UUID
 from pydantic import MISSING
 from sqlalchemy import delete, select
 
+from crewfox.attachments.page_images import detach_page_images
 from crewfox.docs import permissions
-from crewfox.docs.models import DocSpace
+from crewfox.docs.models import DocPage, DocSpace
 from crewfox.docs.schemas import DocSpaceCreate, DocSpacePatch, DocSpacePermissions, DocSpaceSchema
 from crewfox.extensions import db
 from crewfox.realtime.publishing import notify_list_changed
@@ -55,7 +56,9 @@ def update_space(space: DocSpace, patch: DocSpacePatch) -> None:
 
 
 def delete_space(space: DocSpace) -> None:
-    """Delete `space`. Foreign keys cascade to its pages, their versions and their images."""
+    """Delete `space`. Foreign keys cascade to its pages and their versions."""
+    lock_scope(space)
+    detach_page_images(select(DocPage.id).where(DocPage.space_id == space.id))
     db.session.execute(delete(DocSpace).where(DocSpace.id == space.id))
     _notify_spaces_changed(space.workspace_id)
 

@@ -7,7 +7,7 @@ from sqlalchemy import ColumnElement, and_, func, select
 
 from crewfox.docs.change_sets import lock_page
 from crewfox.docs.models import DocPage
-from crewfox.docs.permissions import check_not_deleted
+from crewfox.docs.permissions import require_not_deleted
 from crewfox.docs.schemas import PageMove
 from crewfox.errors import ValidationFailedError
 from crewfox.extensions import db
@@ -45,7 +45,7 @@ def load_subtree_levels(
     return levels
 
 
-def check_level(level: int) -> None:
+def require_allowed_level(level: int) -> None:
     if level > MAX_PAGE_LEVEL:
         raise ValidationFailedError(
             f"parentId puts a page at level {level}; the limit is {MAX_PAGE_LEVEL}.",
@@ -64,8 +64,8 @@ def get_next_order(space_id: UUID, parent_id: UUID | None) -> int:
 def move_page(page: DocPage, move: PageMove) -> int:
     """Move `page` with its descendants, and return the space's revision."""
     revision = lock_page(page)
-    check_not_deleted(page)
-    _check_new_parent(page, move.parent_id)
+    require_not_deleted(page)
+    _validate_new_parent(page, move.parent_id)
 
     siblings = list(
         db.session.scalars(
@@ -84,16 +84,16 @@ def move_page(page: DocPage, move: PageMove) -> int:
     return revision
 
 
-def _check_new_parent(page: DocPage, parent_id: UUID | None) -> None:
+def _validate_new_parent(page: DocPage, parent_id: UUID | None) -> None:
     ancestors = load_path(page.space_id, parent_id)
     if ancestors:
-        check_not_deleted(ancestors[-1])
+        require_not_deleted(ancestors[-1])
     if page in ancestors:
         raise ValidationFailedError(
             f"parentId {parent_id} is page {page.id} or one of its descendants.",
             code="page_move_cycle",
         )
-    check_level(len(ancestors) + len(load_subtree_levels(page)))
+    require_allowed_level(len(ancestors) + len(load_subtree_levels(page)))
 
 
 def _build_child_condition(space_id: UUID, parent_id: UUID | None) -> ColumnElement[bool]:

@@ -1,7 +1,7 @@
 from collections.abc import Sequence
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import ColumnElement, select
 
 from crewfox.errors import ForbiddenError
 from crewfox.extensions import db
@@ -40,9 +40,12 @@ def list_workspace_ids(user_id: UUID) -> Sequence[UUID]:
 
 
 def list_member_ids(workspace_id: UUID, minimum_role: Role = Role.GUEST) -> Sequence[UUID]:
-    roles = [role for role in Role if role.is_at_least(minimum_role)]
     return db.session.scalars(
         select(Membership.user_id).where(
-            Membership.workspace_id == workspace_id, Membership.role.in_(roles)
+            Membership.workspace_id == workspace_id, build_role_condition(minimum_role)
         )
     ).all()
+
+
+def build_role_condition(minimum_role: Role) -> ColumnElement[bool]:
+    return Membership.role.in_([role for role in Role if role.is_at_least(minimum_role)])

@@ -1,8 +1,6 @@
 from datetime import timedelta
 
-import time_machine
-
-from crewfox.docs.deletion import erase_expired_pages
+from crewfox.docs.deletion import purge_deleted_pages
 from crewfox.docs.models import PageVersion
 from tests.docs.factories import create_nested_pages, create_page
 from tests.support.database import count_rows, run_job
@@ -65,26 +63,26 @@ def test_restore_stays_within_five_levels(client, space):
     assert page.parent_id == target_path[-1].id
 
 
-def test_restore_is_refused_after_30_days(client, page):
+def test_restore_is_refused_after_30_days(client, page, advance_time):
     client.delete(f"/docs/{page.id}")
 
-    with time_machine.travel(timedelta(days=31)):
-        assert client.post(f"/docs/{page.id}/restore").status_code == 404
+    advance_time(timedelta(days=31))
+    assert client.post(f"/docs/{page.id}/restore").status_code == 404
 
 
-def test_content_is_kept_for_30_days(client, page):
+def test_content_is_kept_for_30_days(client, page, advance_time):
     client.delete(f"/docs/{page.id}")
 
-    with time_machine.travel(timedelta(days=29)):
-        run_job(erase_expired_pages)
+    advance_time(timedelta(days=29))
+    run_job(purge_deleted_pages)
 
     assert count_rows(PageVersion) == 1
 
 
-def test_content_is_erased_after_30_days(client, page):
+def test_content_is_erased_after_30_days(client, page, advance_time):
     client.delete(f"/docs/{page.id}")
 
-    with time_machine.travel(timedelta(days=31)):
-        run_job(erase_expired_pages)
+    advance_time(timedelta(days=31))
+    run_job(purge_deleted_pages)
 
     assert (page.title, page.plain_text, count_rows(PageVersion)) == ("", "", 0)

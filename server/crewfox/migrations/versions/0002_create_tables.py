@@ -575,6 +575,9 @@ def upgrade() -> None:
         ),
         sa.Column("sender_id", sa.Uuid(), nullable=True),
         sa.Column("text", sa.Text(), nullable=False),
+        sa.Column(
+            "mentioned_user_ids", postgresql.ARRAY(sa.Uuid()), server_default="{}", nullable=False
+        ),
         sa.Column("has_attachments", sa.Boolean(), nullable=False),
         sa.Column("reactions", sa.JSON(), nullable=False),
         sa.Column("task_references", sa.JSON(), nullable=False),
@@ -631,6 +634,13 @@ def upgrade() -> None:
         ["conversation_id", "sequence"],
         unique=False,
         postgresql_where=sa.text("has_attachments"),
+    )
+    op.create_index(
+        op.f("ix_messages_mentioned_user_ids"),
+        "messages",
+        ["mentioned_user_ids"],
+        unique=False,
+        postgresql_using="gin",
     )
     op.create_index(
         op.f("ix_messages_parent_id_sequence"),
@@ -998,9 +1008,29 @@ def upgrade() -> None:
     op.create_index(
         op.f("ix_thread_read_markers_user_id"), "thread_read_markers", ["user_id"], unique=False
     )
+    op.create_table(
+        "page_images",
+        sa.Column("page_id", sa.Uuid(), nullable=False),
+        sa.Column("attachment_id", sa.Uuid(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["attachment_id"],
+            ["attachments.id"],
+            name=op.f("fk_page_images_attachment_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["page_id"], ["doc_pages.id"], name=op.f("fk_page_images_page_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("page_id", "attachment_id", name=op.f("pk_page_images")),
+    )
+    op.create_index(
+        op.f("ix_page_images_attachment_id"), "page_images", ["attachment_id"], unique=False
+    )
 
 
 def downgrade() -> None:
+    op.drop_index(op.f("ix_page_images_attachment_id"), table_name="page_images")
+    op.drop_table("page_images")
     op.drop_index(op.f("ix_thread_read_markers_user_id"), table_name="thread_read_markers")
     op.drop_table("thread_read_markers")
     op.drop_index(op.f("ix_notifications_user_id_created_at"), table_name="notifications")
@@ -1082,6 +1112,9 @@ def downgrade() -> None:
         op.f("ix_messages_parent_id_sequence"),
         table_name="messages",
         postgresql_where=sa.text("parent_id IS NOT NULL"),
+    )
+    op.drop_index(
+        op.f("ix_messages_mentioned_user_ids"), table_name="messages", postgresql_using="gin"
     )
     op.drop_index(
         op.f("ix_messages_conversation_id_sequence"),
