@@ -4,7 +4,12 @@ from sqlalchemy import select
 
 from crewfox.docs.models import DocPage, DocSpace
 from crewfox.docs.permissions import list_doc_reader_ids
-from crewfox.docs.schemas import PAGE_UPDATED_EVENT, DocPageSummary, PageChangeSet, PageUpdatedEvent
+from crewfox.docs.schemas import (
+    PAGE_UPDATED_EVENT_TYPE,
+    DocPageSummary,
+    PageChangeSet,
+    PageUpdatedEvent,
+)
 from crewfox.extensions import db
 from crewfox.realtime.registry import Delivery, ScopeChange, register_change_set_loader
 from crewfox.revisions import increment_revision
@@ -15,7 +20,7 @@ SUMMARY_COLUMNS = [getattr(DocPage, name) for name in DocPageSummary.model_field
 
 def lock_page(page: DocPage) -> int:
     """Lock the space of `page`, reload `page`, and return the revision of this write."""
-    revision = increment_revision(page.space, PAGE_UPDATED_EVENT)
+    revision = increment_revision(page.space, PAGE_UPDATED_EVENT_TYPE)
     db.session.refresh(page)
     return revision
 
@@ -36,8 +41,8 @@ def load_change_set(space: DocSpace, since_revision: int) -> PageChangeSet:
     )
 
 
-@register_change_set_loader(PAGE_UPDATED_EVENT)
-def load_deliveries(change: ScopeChange) -> Iterator[Delivery]:
+@register_change_set_loader(PAGE_UPDATED_EVENT_TYPE)
+def load_page_deliveries(change: ScopeChange) -> Iterator[Delivery]:
     if space := db.session.get(DocSpace, change.scope_id):
         event = PageUpdatedEvent(change_set=load_change_set(space, change.since_revision))
         yield Delivery(list_doc_reader_ids(space.workspace_id), event)

@@ -15,7 +15,7 @@ from crewfox.docs.content import parse_content
 from crewfox.docs.models import DocPage, DocSpace, PageVersion
 from crewfox.docs.permissions import require_not_deleted
 from crewfox.docs.schemas import (
-    PAGE_UPDATED_EVENT,
+    PAGE_UPDATED_EVENT_TYPE,
     DocPageSchema,
     DocPageSummary,
     PageCreate,
@@ -31,7 +31,7 @@ VERSION_LIST_LIMIT = 50
 
 
 def create_page(space: DocSpace, values: PageCreate, user_id: UUID) -> DocPage:
-    revision = increment_revision(space, PAGE_UPDATED_EVENT)
+    revision = increment_revision(space, PAGE_UPDATED_EVENT_TYPE)
     if db.session.get(DocPage, values.id):
         raise ConflictError(f"A page with id {values.id} already exists.")
     # A page written offline can arrive after its parent's deletion; it joins the nearest ancestor.

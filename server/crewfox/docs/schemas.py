@@ -9,7 +9,7 @@ from crewfox.realtime.registry import register_server_event
 from crewfox.schemas import Counter, MutationResult, Name, Schema, Text, TrimmedText
 
 MAX_TITLE_LENGTH = 200
-PAGE_UPDATED_EVENT: Final = "page.updated"
+PAGE_UPDATED_EVENT_TYPE: Final = "page.updated"
 
 
 def validate_icon(icon: str) -> str:
@@ -96,7 +96,7 @@ class PageChangeSetQuery(Schema):
 
 @register_server_event
 class PageUpdatedEvent(Schema):
-    type: Literal["page.updated"] = PAGE_UPDATED_EVENT
+    type: Literal["page.updated"] = PAGE_UPDATED_EVENT_TYPE
     change_set: PageChangeSet
 
 
