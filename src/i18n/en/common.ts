@@ -14,6 +14,8 @@ export const common = {
   linkCopied: 'Link copied',
   loading: 'Loading',
   moreActions: 'More actions',
+  moveDown: 'Move down',
+  moveUp: 'Move up',
   private: 'Private',
   remove: 'Remove',
   rename: 'Rename',

@@ -39,8 +39,6 @@ export const docs = {
     updated: 'Updated {{time}}',
     showMore: 'Show more',
     addChild: 'Add a page inside',
-    moveUp: 'Move up',
-    moveDown: 'Move down',
     moveTo: 'Move to…',
     rename: 'Rename page',
     titleLabel: 'Title',

@@ -38,7 +38,7 @@ export const fields = {
     title: 'Options',
     label: 'Option {{position, number}}',
     add: 'Add option',
-    remove: 'Remove option {{position, number}}',
+    actions: 'Move or remove option {{position, number}}',
     required: 'Add at least one option.',
     duplicate: 'This option is already in the list.',
     limit: 'A field can have at most {{limit, number}} options.',

@@ -6,8 +6,6 @@ export const projects = {
   taskCount_zero: 'No tasks',
   taskCount_one: '1 task',
   taskCount_other: '{{count, number}} tasks',
-  moveUp: 'Move up',
-  moveDown: 'Move down',
   itemMenu: 'Options for {{name}}',
   routes: {
     ProjectFields: 'Fields',

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import { navigationRef } from '../../../navigation/navigationRef';
 import {
@@ -6,10 +6,12 @@ import {
   buildGuestWorkspace,
   buildMessage,
   buildProject,
+  flushUpdates,
   renderApp,
 } from '../../../testing';
 import { buildChannel, buildDirectConversation } from '../../../testing/conversationBuilders';
 import {
+  fillField,
   mockBackButton,
   pressButton,
   pressControl,
@@ -137,6 +139,18 @@ describe('on a tablet', () => {
     await restartApp();
 
     expect(await screen.findByLabelText('Message #random')).toBeOnTheScreen();
+  });
+
+  it('keeps the first channel’s dialog open while the list refetches', async () => {
+    const { api, socket } = await renderApp({ route: 'Chat', size: 'tablet' });
+    await pressButton('Create channel');
+    await fillField('Name', 'design');
+
+    api.delayNextRequest('GET /conversations');
+    await act(() => socket.emitEvent({ type: 'list.changed', list: 'conversations' }));
+    await flushUpdates();
+
+    expect(screen.getByLabelText('Name')).toHaveDisplayValue('design');
   });
 
   it('offers to create a channel when there is no conversation', async () => {

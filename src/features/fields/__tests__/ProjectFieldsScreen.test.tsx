@@ -78,6 +78,21 @@ describe('fields', () => {
     });
   });
 
+  it('sends the new order of a moved option', async () => {
+    const { api } = await openFields();
+    await selectMenuItem('Edit');
+
+    await pressButton('Move or remove option 2');
+    await pressControl('menuitem', 'Move up');
+    await pressButton('Save');
+
+    expect(api.getRequests(UPDATE_ROUTE)[0].body).toEqual({
+      name: 'Format',
+      options: ['Web', 'Print'],
+      renamedOptions: {},
+    });
+  });
+
   it('sends no options with a rename of the field', async () => {
     const { api } = await openFields();
     await selectMenuItem('Edit');
@@ -89,7 +104,8 @@ describe('fields', () => {
   it('counts the affected tasks before deleting an option', async () => {
     await openFields();
     await selectMenuItem('Edit');
-    await pressButton('Remove option 1');
+    await pressButton('Move or remove option 1');
+    await pressControl('menuitem', 'Remove');
     await pressButton('Save');
     expect(screen.getByText(/^2 tasks use an option you removed/)).toBeOnTheScreen();
   });

@@ -7,7 +7,9 @@ import { FieldCreateSchema } from '../../../api/generated/schemas.gen';
 import { AppText } from '../../../components/AppText';
 import { Button } from '../../../components/Button';
 import { FormTextField } from '../../../components/FormTextField';
-import { IconButton } from '../../../components/IconButton';
+import type { MenuProps } from '../../../components/Menu';
+import { MenuButton } from '../../../components/MenuButton';
+import { buildMoveItems } from '../../../components/reorder/buildMoveItems';
 import { spacing } from '../../../theme';
 import { NEW_OPTION, type FieldFormValues } from '../services/fieldForm';
 
@@ -18,7 +20,7 @@ export function OptionsEditor({
   getValues,
 }: Pick<UseFormReturn<FieldFormValues>, 'control' | 'getValues'>): ReactNode {
   const { t } = useTranslation('fields');
-  const { fields: options, append, remove } = useFieldArray({ control, name: 'options' });
+  const { fields: options, append, move, remove } = useFieldArray({ control, name: 'options' });
   const canAdd = options.length < MAX_OPTION_COUNT;
 
   function validateOption(index: number) {
@@ -31,6 +33,17 @@ export function OptionsEditor({
   function addOption() {
     if (canAdd) append(NEW_OPTION, { focusName: `options.${options.length}.text` });
   }
+
+  const buildMenuItems = (index: number): MenuProps['items'] => [
+    ...buildMoveItems(index, options.length, (targetIndex) => move(index, targetIndex)),
+    {
+      label: t('remove'),
+      icon: 'trash-outline',
+      isDestructive: true,
+      hasDividerAbove: true,
+      onPress: () => remove(index),
+    },
+  ];
 
   return (
     <View style={styles.editor}>
@@ -50,12 +63,10 @@ export function OptionsEditor({
           onSubmitEditing={addOption}
           trailing={
             options.length > 1 && (
-              <IconButton
-                icon="close"
-                label={t('options.remove', { position: index + 1 })}
-                size={18}
-                color="textMuted"
-                onPress={() => remove(index)}
+              <MenuButton
+                label={t('options.actions', { position: index + 1 })}
+                title={t('options.label', { position: index + 1 })}
+                items={buildMenuItems(index)}
               />
             )
           }

@@ -1,14 +1,16 @@
-import { fireEvent, screen, waitFor, within } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native';
 import { range } from 'es-toolkit';
 
 import {
   buildConversation,
   buildGuestWorkspace,
   buildProject,
+  flushUpdates,
   renderApp,
   setOnline,
   USER_ID,
 } from '../../../testing';
+import { fillField } from '../../../testing/userSteps';
 import { buildMyTask } from './buildMyTask';
 
 const renderHome = (store = {}, size = 'tablet') =>
@@ -82,6 +84,18 @@ describe('tasks', () => {
     await pressControl('checkbox', 'Mark “Proofs” as done');
 
     expect(await screen.findByText('No open tasks')).toBeVisible();
+  });
+
+  it('keeps a typed title when the first task is assigned meanwhile', async () => {
+    const { socket, store } = await renderHome();
+    await pressControl('button', 'New task');
+    await fillField('Title', 'Call the printer');
+
+    store.tasks = [buildMyTask('Proofs', 0)];
+    await act(() => socket.emitEvent({ type: 'list.changed', list: 'myTasks' }));
+    await flushUpdates();
+
+    expect(screen.getByLabelText('Title')).toHaveDisplayValue('Call the printer');
   });
 
   it('restores the previous status on Undo', async () => {

@@ -8,7 +8,12 @@ import { MyTasksCard } from './MyTasksCard';
 import { RecentProjects } from './RecentProjects';
 import { UnreadCard } from './UnreadCard';
 
-export function Dashboard({ projects }: { projects: Project[] }): ReactNode {
+interface DashboardProps {
+  projects: Project[];
+  onCreateTask: () => void;
+}
+
+export function Dashboard({ projects, onCreateTask }: DashboardProps): ReactNode {
   const { isExpanded } = useLayout();
   return (
     <View style={styles.dashboard}>
@@ -16,7 +21,7 @@ export function Dashboard({ projects }: { projects: Project[] }): ReactNode {
       <RecentProjects projects={projects} />
       <View style={[styles.cards, isExpanded && styles.columns]}>
         <View style={isExpanded && styles.doubleColumn}>
-          <MyTasksCard />
+          <MyTasksCard onCreateTask={onCreateTask} />
         </View>
         <View style={isExpanded && styles.singleColumn}>
           <UnreadCard />

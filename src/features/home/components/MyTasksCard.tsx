@@ -18,7 +18,7 @@ import { TaskGroupLabel } from './TaskGroupLabel';
 /** The card is not virtualized; the My tasks screen lists the remainder. */
 const MAX_GROUP_ROW_COUNT = 8;
 
-export function MyTasksCard(): ReactNode {
+export function MyTasksCard({ onCreateTask }: { onCreateTask: () => void }): ReactNode {
   const { t } = useTranslation('home');
   const navigation = useNavigation();
   const tasksQuery = useMyTasks(useWorkspace().id);
@@ -27,7 +27,13 @@ export function MyTasksCard(): ReactNode {
   return (
     <SectionCard title={t('tasks.title')} onSeeAll={openMyTasks}>
       <QueryView query={tasksQuery}>
-        {(tasks) => <UrgentTaskGroups tasks={tasks} onSeeAll={openMyTasks} />}
+        {(tasks) =>
+          tasks.length === 0 ? (
+            <MyTasksEmptyView size="small" onCreateTask={onCreateTask} />
+          ) : (
+            <UrgentTaskGroups tasks={tasks} onSeeAll={openMyTasks} />
+          )
+        }
       </QueryView>
     </SectionCard>
   );
@@ -45,7 +51,6 @@ function UrgentTaskGroups({ tasks, onSeeAll }: UrgentTaskGroupsProps): ReactNode
     ({ name }) => name === 'overdue' || name === 'dueSoon',
   );
 
-  if (tasks.length === 0) return <MyTasksEmptyView size="small" />;
   if (groups.length === 0) {
     const hint = t('tasks.otherTasks', { count: tasks.length });
     return (

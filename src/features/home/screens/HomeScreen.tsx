@@ -1,5 +1,4 @@
-import { useFocusEffect } from '@react-navigation/native';
-import { useCallback, useState, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 
 import { QueryView } from '../../../components/QueryView';
@@ -12,10 +11,11 @@ import { useLayout } from '../../../theme';
 import { NewDirectConversationDialog } from '../../conversations/components/dialogs/NewDirectConversationDialog';
 import { useOpenConversation } from '../../conversations/hooks/useOpenConversation';
 import { NewProjectDialog } from '../../projects/components/NewProjectDialog';
+import { useProjectProgressRefresh } from '../../projects/hooks/useProjectProgressRefresh';
 import { CreateButton, type CreateDialogName } from '../components/CreateButton';
 import { Dashboard } from '../components/Dashboard';
 import { HomeEmptyView } from '../components/HomeEmptyView';
-import { NewTaskDialog } from '../components/NewTaskDialog';
+import { NewMyTaskDialog } from '../components/NewMyTaskDialog';
 import { useActiveProjects } from '../hooks/useActiveProjects';
 
 const DISPLAYED_LISTS = ['projects', 'myTasks', 'conversations'] as const;
@@ -30,8 +30,7 @@ export function HomeScreen(): ReactNode {
   const [dialogName, setDialogName] = useState<CreateDialogName | null>(null);
   const closeDialog = () => setDialogName(null);
 
-  // A task change sends no `list.changed`, so the progress figures refresh on focus.
-  useFocusEffect(useCallback(() => void refreshList('projects'), [refreshList]));
+  useProjectProgressRefresh();
 
   return (
     <Screen>
@@ -42,7 +41,7 @@ export function HomeScreen(): ReactNode {
         <QueryView query={projectsQuery} skeleton={<Skeleton variant="cards" />}>
           {() =>
             projects.length > 0 ? (
-              <Dashboard projects={projects} />
+              <Dashboard projects={projects} onCreateTask={() => setDialogName('task')} />
             ) : (
               <HomeEmptyView onCreateProject={() => setDialogName('project')} />
             )
@@ -50,7 +49,7 @@ export function HomeScreen(): ReactNode {
         </QueryView>
       </ScrollView>
       {projects.length > 0 && <CreateButton onOpenDialog={setDialogName} />}
-      {dialogName === 'task' && <NewTaskDialog onClose={closeDialog} />}
+      {dialogName === 'task' && <NewMyTaskDialog onClose={closeDialog} />}
       {dialogName === 'message' && (
         <NewDirectConversationDialog onOpened={openConversation} onClose={closeDialog} />
       )}

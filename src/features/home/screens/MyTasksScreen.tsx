@@ -11,7 +11,7 @@ import { useMyTasks } from '../../../sync';
 import { sizes, spacing, useLayout } from '../../../theme';
 import { MyTaskRow } from '../components/MyTaskRow';
 import { MyTasksEmptyView } from '../components/MyTasksEmptyView';
-import { NewTaskDialog } from '../components/NewTaskDialog';
+import { NewMyTaskDialog } from '../components/NewMyTaskDialog';
 import { TaskGroupLabel } from '../components/TaskGroupLabel';
 import { useCurrentHour } from '../hooks/useCurrentHour';
 import { groupTasks } from '../services/groupTasks';
@@ -23,13 +23,14 @@ export function MyTasksScreen(): ReactNode {
   const tasksQuery = useMyTasks(useWorkspace().id);
   const refreshControl = useRefreshControl(tasksQuery.refetch);
   const [isCreating, setIsCreating] = useState(false);
+  const openDialog = () => setIsCreating(true);
 
   return (
     <Screen title={t('tasks.title')} maxWidth={sizes.listWidth}>
       <QueryView query={tasksQuery}>
         {(tasks) =>
           tasks.length === 0 ? (
-            <MyTasksEmptyView />
+            <MyTasksEmptyView onCreateTask={openDialog} />
           ) : (
             <>
               <FlashList
@@ -54,12 +55,12 @@ export function MyTasksScreen(): ReactNode {
                   paddingBottom: sizes.floatingButtonClearance,
                 }}
               />
-              <FloatingActionButton label={t('create.task')} onPress={() => setIsCreating(true)} />
+              <FloatingActionButton label={t('create.task')} onPress={openDialog} />
             </>
           )
         }
       </QueryView>
-      {isCreating && <NewTaskDialog onClose={() => setIsCreating(false)} />}
+      {isCreating && <NewMyTaskDialog onClose={() => setIsCreating(false)} />}
     </Screen>
   );
 }

@@ -1,12 +1,13 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
-import { buildProject, PROJECT_ID, renderApp } from '../../../testing';
+import { navigationRef } from '../../../navigation/navigationRef';
+import { buildProject, flushUpdates, PROJECT_ID, renderApp } from '../../../testing';
 import { fillField, pressButton, pressControl } from '../../../testing/userSteps';
 
 const UPDATE_ROUTE = 'PATCH /projects/{projectId}';
 
 async function openSettings(projects = [buildProject()]) {
-  const { api, store } = await renderApp({
+  const { api, socket, store } = await renderApp({
     route: 'ProjectSettings',
     params: { projectId: PROJECT_ID },
     store: { projects },
@@ -14,7 +15,14 @@ async function openSettings(projects = [buildProject()]) {
   api.setHandler(UPDATE_ROUTE, ({ body }) =>
     store.saveRow('projects', { id: PROJECT_ID, ...body }),
   );
-  return { getPatches: () => api.getRequests(UPDATE_ROUTE).map(({ body }) => body) };
+
+  async function receiveChange(values) {
+    store.saveRow('projects', { id: PROJECT_ID, ...values });
+    await act(() => socket.emitEvent({ type: 'list.changed', list: 'projects' }));
+    await flushUpdates();
+  }
+
+  return { receiveChange, getPatches: () => api.getRequests(UPDATE_ROUTE).map(({ body }) => body) };
 }
 
 describe('project settings', () => {
@@ -30,6 +38,54 @@ describe('project settings', () => {
     await fillField('Name', 'Relaunch');
     await pressButton('Back');
     expect(screen.getByText('Discard changes?')).toBeOnTheScreen();
+  });
+
+  it('asks before archiving with unsaved changes', async () => {
+    const { getPatches } = await openSettings();
+    await fillField('Name', 'Relaunch');
+
+    await pressButton(/Archive project/);
+
+    expect(screen.getByText('Discard changes?')).toBeOnTheScreen();
+    expect(getPatches()).toEqual([]);
+  });
+
+  it('does not ask again about discarded changes', async () => {
+    await openSettings();
+    await fillField('Name', 'Relaunch');
+    await pressButton(/Archive project/);
+    await pressButton('Discard');
+
+    await pressButton('Back');
+
+    expect(navigationRef.getCurrentRoute().name).toBe('Home');
+  });
+
+  it('hides Save changes after a save', async () => {
+    await openSettings();
+    await fillField('Name', 'Relaunch');
+
+    await pressButton('Save changes');
+
+    expect(screen.queryByRole('button', { name: 'Save changes' })).toBeNull();
+  });
+
+  it('shows a colleague’s change to an unedited value', async () => {
+    const { receiveChange } = await openSettings();
+
+    await receiveChange({ name: 'Relaunch' });
+
+    expect(screen.getByLabelText('Name')).toHaveDisplayValue('Relaunch');
+  });
+
+  it('saves an edit that was typed before a colleague’s change', async () => {
+    const { receiveChange, getPatches } = await openSettings();
+    await fillField('Description', 'Mine');
+    await receiveChange({ name: 'Relaunch', description: 'Theirs' });
+
+    await pressButton('Save changes');
+
+    expect(getPatches()).toEqual([{ description: 'Mine' }]);
   });
 
   it('lists the members before making the project private', async () => {

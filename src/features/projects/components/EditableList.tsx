@@ -6,6 +6,7 @@ import { Card } from '../../../components/Card';
 import { ListRow } from '../../../components/ListRow';
 import type { MenuProps } from '../../../components/Menu';
 import { MenuButton } from '../../../components/MenuButton';
+import { buildMoveItems } from '../../../components/reorder/buildMoveItems';
 import { ReorderableList } from '../../../components/reorder/ReorderableList';
 import { SectionLabel } from '../../../components/SectionLabel';
 import { useIsOnline } from '../../../sync';
@@ -41,12 +42,7 @@ export function EditableList<Item extends { id: string; name: string }>({
 
   const buildMenuItems = (item: Item, index: number): MenuProps['items'] => [
     { label: t('edit'), icon: 'pencil-outline', onPress: () => onEdit(item) },
-    index > 0 && { label: t('moveUp'), icon: 'arrow-up', onPress: () => onMove(item, index - 1) },
-    index < items.length - 1 && {
-      label: t('moveDown'),
-      icon: 'arrow-down',
-      onPress: () => onMove(item, index + 1),
-    },
+    ...buildMoveItems(index, items.length, (targetIndex) => onMove(item, targetIndex)),
     {
       label: t('delete'),
       description: deleteDisabledReason,

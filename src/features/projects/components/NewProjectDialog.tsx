@@ -10,8 +10,9 @@ import { SubmitButton } from '../../../components/SubmitButton';
 import { useWorkspace } from '../../../contexts/WorkspaceContext';
 import { spacing } from '../../../theme';
 import { useProjectMutation } from '../hooks/useProjectMutation';
+import type { ProjectFormValues } from '../hooks/useProjectSettingsForm';
 import { PrivacyRow } from './PrivacyRow';
-import { ProjectDetailsFields, type ProjectDetails } from './ProjectDetailsFields';
+import { ProjectDetailsFields } from './ProjectDetailsFields';
 
 /** Creates a project and opens it. Mount it only while it is open. */
 export function NewProjectDialog({ onClose }: { onClose: () => void }): ReactNode {
@@ -19,10 +20,10 @@ export function NewProjectDialog({ onClose }: { onClose: () => void }): ReactNod
   const navigation = useNavigation();
   const workspaceId = useWorkspace().id;
   const [isPrivate, setIsPrivate] = useState(false);
-  const { control, formState, handleSubmit } = useForm<ProjectDetails>({
+  const { control, formState, handleSubmit } = useForm<ProjectFormValues>({
     defaultValues: { name: '', description: '', defaultView: 'kanban' },
   });
-  const { mutate, isPending, error } = useProjectMutation((details: ProjectDetails) =>
+  const { mutate, isPending, error } = useProjectMutation((details: ProjectFormValues) =>
     createProject({ body: { ...details, isPrivate, workspaceId } }),
   );
 

@@ -3,17 +3,15 @@ import { useController, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import type { Project } from '../../../api/generated';
 import { ProjectCreateSchema, ProjectViewSchema } from '../../../api/generated/schemas.gen';
 import { AppText } from '../../../components/AppText';
 import { FormTextField } from '../../../components/FormTextField';
 import { SegmentedControl } from '../../../components/SegmentedControl';
 import { spacing } from '../../../theme';
-
-export type ProjectDetails = Pick<Project, 'name' | 'description' | 'defaultView'>;
+import type { ProjectFormValues } from '../hooks/useProjectSettingsForm';
 
 interface ProjectDetailsFieldsProps {
-  control: Control<ProjectDetails>;
+  control: Control<ProjectFormValues>;
   autoFocus?: boolean;
   onSubmit: () => void;
 }

@@ -5,7 +5,9 @@ import { useTranslation } from 'react-i18next';
 import type { Project } from '../../../api/generated';
 import { ListRow } from '../../../components/ListRow';
 import { ListSection } from '../../../components/ListSection';
+import { useDiscardConfirmation } from '../../../components/useDiscardConfirmation';
 import { useIsOnline } from '../../../sync';
+import { useProjectSettingsForm } from '../hooks/useProjectSettingsForm';
 import { useSetProjectArchived } from '../hooks/useSetProjectArchived';
 import { canConfigureProject } from '../services/canConfigureProject';
 import { PROJECT_ROUTE_ICONS, type ProjectRouteName } from '../services/projectRoutes';
@@ -20,10 +22,20 @@ export function ProjectSettings({ project }: { project: Project }): ReactNode {
   const navigation = useNavigation();
   const isOnline = useIsOnline();
   const setArchived = useSetProjectArchived(project.id);
+  const form = useProjectSettingsForm(project);
+  const { confirmDiscard, discardDialog } = useDiscardConfirmation(form.isDirty);
   const [dialogName, setDialogName] = useState<'private' | 'public' | 'delete' | null>(null);
   const canConfigure = canConfigureProject(project);
   const archiveKey = project.archived ? 'restore' : 'archive';
   const closeDialog = () => setDialogName(null);
+
+  /** Archiving and deleting both remove the form, so they first ask about its unsaved edits. */
+  function runAfterDiscard(action: () => void) {
+    confirmDiscard(() => {
+      form.discardEdits();
+      action();
+    });
+  }
 
   const renderRouteRow = (routeName: ProjectRouteName, subtitle: string) => (
     <ListRow
@@ -38,7 +50,7 @@ export function ProjectSettings({ project }: { project: Project }): ReactNode {
   return (
     <>
       <ReadOnlyNotice project={project} />
-      {canConfigure && <ProjectDetailsForm project={project} />}
+      {canConfigure && <ProjectDetailsForm form={form} />}
       <ListSection title={t('settings.access')}>
         <PrivacyRow
           isPrivate={project.isPrivate}
@@ -62,7 +74,7 @@ export function ProjectSettings({ project }: { project: Project }): ReactNode {
             title={t(`archive.${archiveKey}`)}
             subtitle={t(`archive.${archiveKey}Hint`)}
             requiresConnection
-            onPress={() => setArchived(!project.archived)}
+            onPress={() => runAfterDiscard(() => setArchived(!project.archived))}
           />
           <ListRow
             icon="trash-outline"
@@ -70,7 +82,7 @@ export function ProjectSettings({ project }: { project: Project }): ReactNode {
             subtitle={t('deletion.hint')}
             isDestructive
             requiresConnection
-            onPress={() => setDialogName('delete')}
+            onPress={() => runAfterDiscard(() => setDialogName('delete'))}
           />
         </ListSection>
       )}
@@ -82,6 +94,7 @@ export function ProjectSettings({ project }: { project: Project }): ReactNode {
         />
       )}
       {dialogName === 'delete' && <DeleteProjectDialog project={project} onClose={closeDialog} />}
+      {discardDialog}
     </>
   );
 }

@@ -1,5 +1,4 @@
-import { useFocusEffect } from '@react-navigation/native';
-import { useCallback, useState, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
@@ -9,12 +8,12 @@ import { Screen } from '../../../components/Screen';
 import { Skeleton } from '../../../components/Skeleton';
 import { useUser } from '../../../contexts/SessionContext';
 import { useWorkspace, useWorkspaceList } from '../../../contexts/WorkspaceContext';
-import { useRefreshList } from '../../../sync';
 import { spacing, useLayout } from '../../../theme';
 import { NewProjectDialog } from '../components/NewProjectDialog';
 import { ProjectGrid } from '../components/ProjectGrid';
 import { ProjectListEmptyView } from '../components/ProjectListEmptyView';
 import { ProjectListToolbar } from '../components/ProjectListToolbar';
+import { useProjectProgressRefresh } from '../hooks/useProjectProgressRefresh';
 import { filterProjects, type ProjectFilter } from '../services/filterProjects';
 
 export function ProjectListScreen(): ReactNode {
@@ -23,14 +22,12 @@ export function ProjectListScreen(): ReactNode {
   const userId = useUser().id;
   const { canCreateProjects } = useWorkspace().permissions;
   const query = useWorkspaceList('projects');
-  const refreshList = useRefreshList();
   const [searchQuery, setSearchQuery] = useState('');
   const [filter, setFilter] = useState<ProjectFilter>('active');
   const [isCreating, setIsCreating] = useState(false);
   const startCreating = canCreateProjects ? () => setIsCreating(true) : undefined;
 
-  // A task change sends no `list.changed`, so the progress figures refresh on focus.
-  useFocusEffect(useCallback(() => void refreshList('projects'), [refreshList]));
+  useProjectProgressRefresh();
 
   const toolbar = query.data?.length !== 0 && (
     <ProjectListToolbar

@@ -19,6 +19,13 @@ describe('header', () => {
     expect(screen.getByRole('button', { name: 'Chat, 4 unread' })).toBeOnTheScreen();
   });
 
+  it('shows no unread count for a muted chat', async () => {
+    const conversations = [buildConversation({ unreadCount: 4, isMuted: true })];
+    await renderProject({ store: { conversations } });
+
+    expect(screen.getByRole('button', { name: 'Chat' })).toBeOnTheScreen();
+  });
+
   it.each([
     [true, 1],
     [false, 0],

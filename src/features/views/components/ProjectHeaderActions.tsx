@@ -7,8 +7,9 @@ import type { Project } from '../../../api/generated';
 import { Badge } from '../../../components/Badge';
 import { Button } from '../../../components/Button';
 import { IconButton } from '../../../components/IconButton';
-import { useWorkspaceList } from '../../../contexts/WorkspaceContext';
 import { useLayout } from '../../../theme';
+import { useConversationQuery } from '../../conversations/hooks/useConversationQuery';
+import { getBadgeCount } from '../../conversations/services/unread';
 import { ProjectMenu } from '../../projects/components/ProjectMenu';
 import { PROJECT_ROUTE_ICONS } from '../../projects/services/projectRoutes';
 import { FilterControl } from './filter/FilterControl';
@@ -39,9 +40,8 @@ export function ProjectHeaderActions({
   const navigation = useNavigation();
   const { isCompact } = useLayout();
   const { fontScale } = useWindowDimensions();
-  const { data: conversations } = useWorkspaceList('conversations');
-  const unreadCount =
-    conversations?.find(({ id }) => id === project.conversationId)?.unreadCount ?? 0;
+  const { data: conversation } = useConversationQuery(project.conversationId);
+  const unreadCount = conversation ? getBadgeCount(conversation) : 0;
   const chatLabel =
     unreadCount > 0 ? t('header.unreadChat', { count: unreadCount }) : t('header.chat');
   const labelledWidth =

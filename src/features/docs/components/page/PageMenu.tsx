@@ -2,6 +2,7 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Menu, type MenuProps } from '../../../../components/Menu';
+import { buildMoveItems } from '../../../../components/reorder/buildMoveItems';
 import { useCopyLink } from '../../../../contexts/useCopyLink';
 import type { LocalPage } from '../../../../sync';
 import { useDeletePage } from '../../hooks/useDeletePage';
@@ -28,7 +29,9 @@ export function PageMenu({ space, tree, page, onDeleted, ...menuProps }: PageMen
 
   const { spaceId, parentId } = page;
   const siblings = tree.getChildren(parentId);
-  const index = siblings.indexOf(page);
+  const moveItems = buildMoveItems(siblings.indexOf(page), siblings.length, (index) =>
+    movePage({ parentId, index }),
+  );
   // These requests bypass the outbox, so they would overtake the page's queued changes.
   const directRequest = { requiresConnection: true, isDisabled: page.localState === 'sending' };
 
@@ -59,18 +62,7 @@ export function PageMenu({ space, tree, page, onDeleted, ...menuProps }: PageMen
       hasDividerAbove: true,
       onPress: () => setDialog('move'),
     },
-    index > 0 && {
-      ...directRequest,
-      label: t('page.moveUp'),
-      icon: 'arrow-up',
-      onPress: () => movePage({ parentId, index: index - 1 }),
-    },
-    index < siblings.length - 1 && {
-      ...directRequest,
-      label: t('page.moveDown'),
-      icon: 'arrow-down',
-      onPress: () => movePage({ parentId, index: index + 1 }),
-    },
+    ...moveItems.map((item) => ({ ...item, ...directRequest })),
     {
       ...directRequest,
       label: t('delete'),

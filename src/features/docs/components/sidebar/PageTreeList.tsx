@@ -32,7 +32,7 @@ export interface PageTreeListProps {
   spaceTrees: SpaceTreeResult[];
   selectedPageId: string | null;
   footer: ReactElement;
-  /** Called when the user deletes the selected page or one of its ancestors. */
+  /** Called when the user deletes the selected page, one of its ancestors or its space. */
   onSelectionDeleted: () => void;
 }
 
@@ -87,7 +87,12 @@ export function PageTreeList({
     switch (row.type) {
       case 'space':
         return (
-          <SpaceRow key={row.key} space={row.result.space} pageCount={row.result.tree?.size} />
+          <SpaceRow
+            key={row.key}
+            space={row.result.space}
+            pageCount={row.result.tree?.size}
+            onDeleted={() => row.result.tree?.getPage(selectedPageId) && onSelectionDeleted()}
+          />
         );
       case 'placeholder':
         return <PagesPlaceholder {...row.result} />;

@@ -19,9 +19,10 @@ interface SpaceRowProps {
   space: DocSpace;
   /** Undefined until the pages have loaded. */
   pageCount: number | undefined;
+  onDeleted: () => void;
 }
 
-export function SpaceRow({ space, pageCount }: SpaceRowProps): ReactNode {
+export function SpaceRow({ space, pageCount, onDeleted }: SpaceRowProps): ReactNode {
   const { t } = useTranslation('docs');
   const { openNewPageEditor } = usePageNavigation();
   const { anchorRef, isVisible, open, close } = usePopover();
@@ -80,7 +81,7 @@ export function SpaceRow({ space, pageCount }: SpaceRowProps): ReactNode {
         confirmLabel={t('space.delete')}
         isDestructive
         requiresConnection
-        onConfirm={deleteSpace}
+        onConfirm={() => deleteSpace().then(onDeleted)}
         onClose={() => setDialog(null)}
       />
     </View>

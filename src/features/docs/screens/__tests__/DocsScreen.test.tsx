@@ -98,6 +98,21 @@ it('disables deletion while offline', async () => {
   expect(await screen.findByRole('menuitem', { name: 'Delete' })).toBeDisabled();
 });
 
+it('leaves the selected page when its space is deleted', async () => {
+  const otherSpace = buildDocSpace({ id: 'brand', name: 'Brand' });
+  const { api, store } = await renderDocs('Docs', {
+    size: 'tablet',
+    store: { docSpaces: [buildDocSpace(), otherSpace], pages: [welcomePage] },
+  });
+  api.setHandler('DELETE /doc-spaces/{spaceId}', () => void (store.docSpaces = [otherSpace]));
+
+  await pressControl('Options for Handbook');
+  await pressControl('Delete space', 'menuitem');
+  await pressControl('Delete space');
+
+  expect(await screen.findByText('A blank page awaits')).toBeOnTheScreen();
+});
+
 it('names the page count before deleting a space', async () => {
   await renderDocs('Docs', { pages: [welcomePage, childPage] });
 

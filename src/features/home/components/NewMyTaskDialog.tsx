@@ -26,7 +26,7 @@ const DUE_OPTIONS = [
 ] as const;
 
 /** Creates a task that is assigned to the user. It is queued, so it works offline. */
-export function NewTaskDialog({ onClose }: { onClose: () => void }): ReactNode {
+export function NewMyTaskDialog({ onClose }: { onClose: () => void }): ReactNode {
   const { t } = useTranslation('home');
   const user = useUser();
   const { showToast } = useToast();
