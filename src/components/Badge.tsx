@@ -6,6 +6,11 @@ import { AppText } from './AppText';
 
 const MAX_COUNT = 99;
 
+/** The server stops counting a conversation's unread messages at 100. */
+export function formatBadgeCount(count: number): string {
+  return count > MAX_COUNT ? `${MAX_COUNT}+` : String(count);
+}
+
 /** Renders nothing when `count` is 0. */
 export function Badge({
   count,
@@ -32,7 +37,7 @@ export function Badge({
         maxFontSizeMultiplier={1.2}
         style={styles.count}
       >
-        {count > MAX_COUNT ? `${MAX_COUNT}+` : count}
+        {formatBadgeCount(count)}
       </AppText>
     </View>
   );

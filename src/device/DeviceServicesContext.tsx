@@ -1,5 +1,6 @@
-import { createContext, use, type ReactNode } from 'react';
+import { createContext, type ReactNode } from 'react';
 
+import { useRequiredContext } from '../utils/useRequiredContext';
 import type { DeviceServices } from './DeviceServices';
 
 const DeviceServicesContext = createContext<DeviceServices | null>(null);
@@ -17,9 +18,5 @@ export function DeviceServicesProvider({
 }
 
 export function useDeviceServices(): DeviceServices {
-  const services = use(DeviceServicesContext);
-  if (!services) {
-    throw new Error('useDeviceServices requires a DeviceServicesProvider ancestor');
-  }
-  return services;
+  return useRequiredContext(DeviceServicesContext, 'DeviceServicesProvider');
 }

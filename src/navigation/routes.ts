@@ -1,5 +1,4 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
-import type { ComponentType } from 'react';
 
 type ProjectParams = { projectId: string };
 type PageParams = { spaceId: string; pageId: string };
@@ -57,10 +56,6 @@ export type EntryParamList = {
 };
 
 export type AppParamList = WorkspaceParamList & TabParamList & EntryParamList;
-
-export type ScreenTable = {
-  [Name in WorkspaceRouteName]?: ComponentType<{ route: { params: WorkspaceParamList[Name] } }>;
-};
 
 declare global {
   // React Navigation reads its route types from this namespace and interface.

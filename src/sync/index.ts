@@ -1,7 +1,7 @@
 export { useIsOnline } from './connectivity';
 export { type CachedRows, useCachedRows } from './hooks/useCachedRows';
 export { type DraftCollection, useDraftCollection, useDrafts } from './hooks/useDraftCollection';
-export { useListQuery, useRefreshList } from './hooks/useListQuery';
+export { useListMutation, useListQuery, useRefreshList } from './hooks/useListQuery';
 export {
   type LocalMessageScope,
   useMessageScope,
@@ -17,7 +17,6 @@ export { useSendSocketEvent, useSocketEvent } from './hooks/useSocket';
 export { type LocalTaskScope, useScopedTask, useTaskScope } from './hooks/useTaskScope';
 export type { ListItems, ListName, PersistedListName } from './lists/listQueries';
 export {
-  getEntryError,
   getLocalFiles,
   type Mutation,
   type NewTaskValues,

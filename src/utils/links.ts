@@ -23,6 +23,12 @@ const PATH_TEMPLATES: Record<LinkTarget['type'], string> = {
   page: 'workspaces/:workspaceId/spaces/:spaceId/pages/:pageId',
 };
 const QUERY_PARAMETER_NAMES = ['token', 'messageId', 'parentId'];
+const ALLOWED_URL_PATTERN = /^(https?:\/\/|mailto:|crewfox:\/\/)\S/i;
+
+/** Whether a message or a page may link to `url`. The server applies the same rule to pages. */
+export function isAllowedLinkUrl(url: string): boolean {
+  return ALLOWED_URL_PATTERN.test(url);
+}
 
 export function buildLink(target: LinkTarget): string {
   const parameters: Record<string, string | undefined> = target;

@@ -29,8 +29,6 @@ export const chat = {
   menu: {
     reply: 'Reply in thread',
     showReactions: 'See who reacted',
-    copyText: 'Copy text',
-    textCopied: 'Text copied',
     pin: 'Pin',
     unpin: 'Unpin',
   },
@@ -97,8 +95,6 @@ export const chat = {
   },
   projectPane: {
     title: '{{name}} chat',
-    memberCount_one: '{{count}} member',
-    memberCount_other: '{{count, number}} members',
     details: 'Pins and files',
     close: 'Close chat',
     dropLabel: 'Drop to share in chat',

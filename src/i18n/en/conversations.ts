@@ -18,8 +18,6 @@ export const conversations = {
   noMatches: 'No conversation matches “{{query}}”.',
   unreadLabel_one: '{{title}}, {{count}} unread message',
   unreadLabel_other: '{{title}}, {{count}} unread messages',
-  memberCount_one: '{{count}} member',
-  memberCount_other: '{{count}} members',
   directMessage: 'Direct message',
   you: 'You',
   lastMessage: '{{sender}}: {{text}}',
@@ -40,11 +38,6 @@ export const conversations = {
   directForm: {
     hint: 'Choose up to {{limit}} people.',
     submit: 'Open chat',
-  },
-  memberPicker: {
-    invite: 'Invite people',
-    remove: 'Remove {{name}}',
-    noCandidates: 'There is nobody else to choose yet.',
   },
   browser: {
     title: 'Browse channels',

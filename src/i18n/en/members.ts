@@ -2,8 +2,6 @@ export const members = {
   title: 'Members',
   formerMember: 'Former member',
   searchMembers: 'Search members',
-  memberCount_one: '{{count}} member',
-  memberCount_other: '{{count}} members',
   inviteCount_one: '{{count}} pending invite',
   inviteCount_other: '{{count}} pending invites',
   invitesUnavailable: 'Couldn’t load the pending invites.',
@@ -54,6 +52,11 @@ export const members = {
     revoke: 'Revoke invite',
     revokeTitle: 'Revoke this invite?',
     revokeMessage: '{{email}} won’t be able to join with it.',
+  },
+  selection: {
+    remove: 'Remove {{name}}',
+    emptyTitle: 'Nobody else to choose',
+    emptyHint: 'New people need an invite to the workspace first.',
   },
   errors: {
     member_not_found: 'That person is no longer in this workspace.',

@@ -4,8 +4,6 @@ export const outbox = {
   review: 'Review',
   storageFull: 'This device is full. Keep Crewfox open until your changes sync.',
   title: 'Unsaved changes',
-  copyText: 'Copy text',
-  textCopied: 'Text copied',
   changes: {
     task: {
       create: 'New task',

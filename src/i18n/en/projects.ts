@@ -50,8 +50,6 @@ export const projects = {
     saved: 'Project saved',
     access: 'Access',
     workflow: 'Workflow',
-    memberCount_one: '1 member',
-    memberCount_other: '{{count, number}} members',
     fieldsHint: 'Track estimates, clients and more on each task',
     automationsHint: 'If this happens, then do that',
   },
@@ -121,9 +119,6 @@ export const projects = {
     privateHint: 'This project is private. Only these people, and admins, can see it.',
     publicHint:
       'Every member of the workspace can see this project. A guest sees it only when listed here.',
-    everyoneAdded: 'Everyone is already here',
-    everyoneAddedHint: 'New people need an invite to the workspace first.',
-    invite: 'Invite people',
     noMatches: 'Nobody found',
     remove: 'Remove {{name}}',
     removeTitle: 'Remove {{name}}?',

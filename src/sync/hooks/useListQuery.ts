@@ -1,4 +1,10 @@
-import { useQuery, useQueryClient, type UseQueryResult } from '@tanstack/react-query';
+import {
+  useMutation,
+  type UseMutationResult,
+  useQuery,
+  useQueryClient,
+  type UseQueryResult,
+} from '@tanstack/react-query';
 import { useCallback } from 'react';
 
 import type { Conversation } from '../../api/generated';
@@ -35,4 +41,16 @@ export function useListQuery<Name extends PersistedListName>(
 export function useRefreshList(): (listName: ListName) => Promise<void> {
   const queryClient = useQueryClient();
   return useCallback((listName) => refreshList(queryClient, listName), [queryClient]);
+}
+
+/** A request that stays pending until the list `listName` shows its result. */
+export function useListMutation<Result, Variables = void>(
+  listName: ListName,
+  sendRequest: (variables: Variables) => Promise<Result>,
+): UseMutationResult<Result, Error, Variables> {
+  const queryClient = useQueryClient();
+  return useMutation({
+    mutationFn: sendRequest,
+    onSuccess: () => refreshList(queryClient, listName),
+  });
 }

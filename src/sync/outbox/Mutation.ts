@@ -1,6 +1,5 @@
 import { compact } from 'es-toolkit';
 
-import { ApiError } from '../../api/ApiError';
 import type { Task, TaskCreate, TaskPatch, TaskReferenceIds } from '../../api/generated';
 import type { LocalFile } from '../../device/DeviceServices';
 
@@ -73,11 +72,4 @@ export function getRequiredIds(mutation: Mutation): string[] {
     default:
       return [targetId];
   }
-}
-
-/** Rebuilds the error of a failed entry, which storage holds as plain JSON. */
-export function getEntryError({ id, error }: OutboxEntry): ApiError | undefined {
-  return (
-    error && new ApiError(error.status, { code: error.code, message: `Outbox entry ${id} failed` })
-  );
 }

@@ -59,7 +59,7 @@ function ProjectChat({ project, onClose }: { project: Project; onClose: () => vo
       <View aria-hidden={isThreadOpen} style={styles.fill}>
         <PaneHeader
           title={t('projectPane.title', { name: project.name })}
-          subtitle={t('projectPane.memberCount', { count: members.length })}
+          subtitle={t('memberCount', { count: members.length })}
           actions={
             <IconButton
               icon="information-circle-outline"

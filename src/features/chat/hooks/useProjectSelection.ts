@@ -2,7 +2,7 @@ import { useState } from 'react';
 
 import type { Conversation, Project } from '../../../api/generated';
 import type { Option } from '../../../components/OptionList';
-import { useWorkspaceList } from '../../../contexts/WorkspaceContext';
+import { useActiveProjects } from '../../projects/hooks/useActiveProjects';
 
 interface ProjectSelection {
   /** Undefined when the user has no active project. */
@@ -16,9 +16,8 @@ interface ProjectSelection {
 
 /** The state of a project field, which starts at the conversation's own project. */
 export function useProjectSelection(conversation: Conversation): ProjectSelection {
-  const { data: allProjects = [] } = useWorkspaceList('projects');
+  const projects = useActiveProjects();
   const [projectId, setProjectId] = useState(conversation.projectId);
-  const projects = allProjects.filter(({ archived }) => !archived);
   const project = projects.find(({ id }) => id === projectId) ?? projects[0];
   const options = projects.map(({ id, name, isPrivate }): Option => ({
     value: id,

@@ -1,5 +1,6 @@
 import { Lexer, Marked, type MarkedToken, type Token, type TokenizerExtension } from 'marked';
 
+import { isAllowedLinkUrl } from '../../../utils/links';
 import { MENTION_PATTERN } from './mentions';
 
 export interface SpanStyle {
@@ -17,7 +18,6 @@ export type TextSpan = SpanStyle &
 
 export type TextBlock = { kind: 'paragraph'; spans: TextSpan[] } | { kind: 'code'; text: string };
 
-const ALLOWED_URL_PATTERN = /^(?:https?:\/\/|mailto:|crewfox:\/\/)/i;
 const APP_LINK_PATTERN = /crewfox:\/\/[\w/?=&-]*\w/;
 const MULTIPLICATION_PATTERN = /[a-zA-Z\d]\*(?=[a-zA-Z\d])/;
 const DELIMITER_PATTERN = /[*_~]/g;
@@ -62,7 +62,7 @@ function convertTokens(tokens: Token[], style: SpanStyle): TextSpan[] {
 }
 
 function convertMarkdownToken(token: MarkedToken, style: SpanStyle): TextSpan[] {
-  if (token.type === 'link' && ALLOWED_URL_PATTERN.test(token.href)) {
+  if (token.type === 'link' && isAllowedLinkUrl(token.href)) {
     return [{ ...style, kind: 'link', text: token.text || token.href, url: token.href }];
   }
   if (token.type === 'codespan') {

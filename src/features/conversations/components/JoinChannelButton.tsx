@@ -4,12 +4,12 @@ import { useTranslation } from 'react-i18next';
 import { joinChannel, type Conversation } from '../../../api/generated';
 import { Button } from '../../../components/Button';
 import { useToast } from '../../../contexts/ToastContext';
-import { useConversationMutation } from '../hooks/useConversationMutation';
+import { useListMutation } from '../../../sync';
 
 export function JoinChannelButton({ channel }: { channel: Conversation }): ReactNode {
   const { t } = useTranslation('conversations');
   const { showErrorToast } = useToast();
-  const { mutate, isPending } = useConversationMutation(() =>
+  const { mutate, isPending } = useListMutation('conversations', () =>
     joinChannel({ path: { conversationId: channel.id } }),
   );
   return (

@@ -2,7 +2,7 @@ import { useForm, type Control } from 'react-hook-form';
 
 import { ApiError } from '../../../api/ApiError';
 import { getErrorText } from '../../../i18n';
-import { useConversationMutation } from './useConversationMutation';
+import { useListMutation } from '../../../sync';
 
 export interface ChannelValues {
   name: string;
@@ -34,7 +34,7 @@ export function useChannelForm<Result>({
   onSuccess,
 }: ChannelFormOptions<Result>): ChannelForm {
   const { control, formState, handleSubmit, setError } = useForm({ defaultValues });
-  const { mutate, isPending, error } = useConversationMutation(sendRequest);
+  const { mutate, isPending, error } = useListMutation('conversations', sendRequest);
 
   function showNameError(requestError: Error) {
     if (isNameError(requestError)) setError('name', { message: getErrorText(requestError) });

@@ -4,7 +4,7 @@ import { TaskItem, TaskList } from '@tiptap/extension-list';
 import { Placeholder } from '@tiptap/extensions';
 import { StarterKit } from '@tiptap/starter-kit';
 
-import { isAllowedLinkUrl } from '../services/linkUrls';
+import { isAllowedLinkUrl } from '../../../utils/links';
 import { getImageAttachmentId, IMAGE_PATH_PREFIX } from '../services/pageImages';
 
 type ReadImageDataUrl = (attachmentId: string) => Promise<string>;

@@ -1,8 +1,8 @@
-import { useMutation, type UseMutationResult } from '@tanstack/react-query';
+import type { UseMutationResult } from '@tanstack/react-query';
 
 import { createDocSpace, deleteDocSpace, updateDocSpace } from '../../../api/generated';
 import { useWorkspace } from '../../../contexts/WorkspaceContext';
-import { useRefreshList } from '../../../sync';
+import { useListMutation } from '../../../sync';
 
 export interface SpaceValues {
   name: string;
@@ -12,20 +12,13 @@ export interface SpaceValues {
 /** Updates the space `spaceId`, or creates a space without one. */
 export function useSaveSpace(spaceId?: string): UseMutationResult<unknown, Error, SpaceValues> {
   const { id: workspaceId } = useWorkspace();
-  const refreshList = useRefreshList();
-  return useMutation({
-    mutationFn: (values: SpaceValues) =>
-      spaceId
-        ? updateDocSpace({ path: { spaceId }, body: values })
-        : createDocSpace({ body: { workspaceId, ...values } }),
-    onSuccess: () => refreshList('docSpaces'),
-  });
+  return useListMutation('docSpaces', (values: SpaceValues) =>
+    spaceId
+      ? updateDocSpace({ path: { spaceId }, body: values })
+      : createDocSpace({ body: { workspaceId, ...values } }),
+  );
 }
 
-export function useDeleteSpace(spaceId: string): () => Promise<void> {
-  const refreshList = useRefreshList();
-  return async () => {
-    await deleteDocSpace({ path: { spaceId } });
-    await refreshList('docSpaces');
-  };
+export function useDeleteSpace(spaceId: string): () => Promise<unknown> {
+  return useListMutation('docSpaces', () => deleteDocSpace({ path: { spaceId } })).mutateAsync;
 }

@@ -15,8 +15,8 @@ import { useUser } from '../../../contexts/SessionContext';
 import { useToast } from '../../../contexts/ToastContext';
 import { spacing } from '../../../theme';
 import { formatCalendarDate } from '../../../utils/dates';
+import { useActiveProjects } from '../../projects/hooks/useActiveProjects';
 import { useTaskActions } from '../../tasks/hooks/useTaskActions';
-import { useActiveProjects } from '../hooks/useActiveProjects';
 
 const DUE_OPTIONS = [
   { name: 'today', dayOffset: 0 },

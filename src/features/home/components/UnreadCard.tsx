@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 
 import type { Conversation } from '../../../api/generated';
 import { AppText } from '../../../components/AppText';
+import { formatBadgeCount } from '../../../components/Badge';
 import { Divider } from '../../../components/Divider';
 import { IconTile } from '../../../components/IconTile';
 import { ListRow } from '../../../components/ListRow';
@@ -18,17 +19,13 @@ import { OverflowRow } from './OverflowRow';
 import { SectionCard } from './SectionCard';
 
 const MAX_ROW_COUNT = 8;
-/** The server stops counting a conversation's unread messages at 100. */
-const MAX_EXACT_TOTAL = 99;
 
 export function UnreadCard(): ReactNode {
   const { t } = useTranslation('home');
   const conversationsQuery = useWorkspaceList('conversations');
   const unreadTotal = useUnreadTotal();
   const totalLabel = unreadTotal > 0 && (
-    <AppText color="textMuted">
-      {unreadTotal > MAX_EXACT_TOTAL ? `${MAX_EXACT_TOTAL}+` : unreadTotal}
-    </AppText>
+    <AppText color="textMuted">{formatBadgeCount(unreadTotal)}</AppText>
   );
 
   return (

@@ -11,12 +11,12 @@ import { useLayout } from '../../../theme';
 import { NewDirectConversationDialog } from '../../conversations/components/dialogs/NewDirectConversationDialog';
 import { useOpenConversation } from '../../conversations/hooks/useOpenConversation';
 import { NewProjectDialog } from '../../projects/components/NewProjectDialog';
+import { useActiveProjects } from '../../projects/hooks/useActiveProjects';
 import { useProjectProgressRefresh } from '../../projects/hooks/useProjectProgressRefresh';
 import { CreateButton, type CreateDialogName } from '../components/CreateButton';
 import { Dashboard } from '../components/Dashboard';
 import { HomeEmptyView } from '../components/HomeEmptyView';
 import { NewMyTaskDialog } from '../components/NewMyTaskDialog';
-import { useActiveProjects } from '../hooks/useActiveProjects';
 
 const DISPLAYED_LISTS = ['projects', 'myTasks', 'conversations'] as const;
 

@@ -2,11 +2,11 @@ import { groupBy, sortBy } from 'es-toolkit';
 
 import type { LocalTask } from '../../../sync';
 import { getDayOffset } from '../../../utils/dates';
+import { PRIORITIES } from '../../tasks/services/priorities';
 
 const DUE_SOON_DAY_COUNT = 7;
 
 const GROUP_NAMES = ['overdue', 'dueSoon', 'later', 'undated'] as const;
-const PRIORITY_RANKS = { high: 0, medium: 1, low: 2, none: 3 };
 
 export type TaskGroupName = (typeof GROUP_NAMES)[number];
 
@@ -26,7 +26,7 @@ function getGroupName({ dueDate }: LocalTask, now: Date): TaskGroupName {
 export function groupTasks(tasks: LocalTask[], now: Date): TaskGroup[] {
   const sortedTasks = sortBy(tasks, [
     (task) => task.dueDate ?? '',
-    (task) => PRIORITY_RANKS[task.priority],
+    (task) => PRIORITIES.indexOf(task.priority),
     'createdAt',
   ]);
   const tasksByGroup = groupBy(sortedTasks, (task) => getGroupName(task, now));

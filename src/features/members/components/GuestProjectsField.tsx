@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Chip } from '../../../components/Chip';
-import { useWorkspaceList } from '../../../contexts/WorkspaceContext';
+import { useActiveProjects } from '../../projects/hooks/useActiveProjects';
 import { ChipField } from './ChipField';
 
 interface GuestProjectsFieldProps {
@@ -18,15 +18,15 @@ export function GuestProjectsField({
   onChange,
 }: GuestProjectsFieldProps): ReactNode {
   const { t } = useTranslation('members');
-  const projects = useWorkspaceList('projects').data?.filter((project) => !project.archived);
+  const projects = useActiveProjects();
   return (
     <ChipField
       role="group"
       label={t('invite.projects')}
-      hint={projects?.length === 0 ? t('invite.noProjects') : undefined}
+      hint={projects.length === 0 ? t('invite.noProjects') : undefined}
       error={error}
     >
-      {projects?.map(({ id, name, isPrivate }) => (
+      {projects.map(({ id, name, isPrivate }) => (
         <Chip
           key={id}
           label={name}

@@ -11,8 +11,8 @@ import { SectionLabel } from '../../../components/SectionLabel';
 import { useRefreshControl } from '../../../components/useRefreshControl';
 import { useRefreshList } from '../../../sync';
 import { spacing, useLayout } from '../../../theme';
-import { MemberRow } from './MemberRow';
 import { SentInviteRow } from './SentInviteRow';
+import { WorkspaceMemberRow } from './WorkspaceMemberRow';
 
 interface MemberSectionsProps {
   members: Member[];
@@ -53,7 +53,11 @@ export function MemberSections({
       )}
       renderItem={({ item, index, section }) => (
         <CardSegment isLast={index === section.data.length - 1}>
-          {'userId' in item ? <MemberRow member={item} /> : <SentInviteRow invite={item} />}
+          {'userId' in item ? (
+            <WorkspaceMemberRow member={item} />
+          ) : (
+            <SentInviteRow invite={item} />
+          )}
         </CardSegment>
       )}
       renderSectionFooter={() => <View style={styles.sectionGap} />}

@@ -8,7 +8,7 @@ import { ConfirmDialog } from '../../../components/ConfirmDialog';
 import { InlineError } from '../../../components/InlineError';
 import { useWorkspace } from '../../../contexts/WorkspaceContext';
 import { getErrorText } from '../../../i18n';
-import { useRefreshList } from '../../../sync';
+import { useListMutation } from '../../../sync';
 import { removalImpactQueryKey } from '../queryKeys';
 
 export function RemoveMemberDialog({
@@ -20,7 +20,6 @@ export function RemoveMemberDialog({
 }): ReactNode {
   const { t } = useTranslation('members');
   const workspace = useWorkspace();
-  const refreshList = useRefreshList();
   const path = { workspaceId: workspace.id, userId: member.userId };
   const {
     data: impact,
@@ -32,11 +31,7 @@ export function RemoveMemberDialog({
     // A count from an earlier opening of the dialog could be wrong.
     gcTime: 0,
   });
-
-  async function confirmRemoval() {
-    await removeMember({ path });
-    await refreshList('members');
-  }
+  const removal = useListMutation('members', () => removeMember({ path }));
 
   return (
     <ConfirmDialog
@@ -46,7 +41,7 @@ export function RemoveMemberDialog({
       isDestructive
       requiresConnection
       isConfirmDisabled={isPending}
-      onConfirm={confirmRemoval}
+      onConfirm={removal.mutateAsync}
       onClose={onClose}
     >
       {isPending && <AppText color="textMuted">{t('removal.counting')}</AppText>}

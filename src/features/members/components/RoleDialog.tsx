@@ -1,4 +1,3 @@
-import { useMutation } from '@tanstack/react-query';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -7,7 +6,7 @@ import { AppText } from '../../../components/AppText';
 import { Dialog } from '../../../components/Dialog';
 import { SubmitButton } from '../../../components/SubmitButton';
 import { useWorkspace } from '../../../contexts/WorkspaceContext';
-import { useRefreshList } from '../../../sync';
+import { useListMutation } from '../../../sync';
 import { RoleField, type AssignableRole } from './RoleField';
 
 interface RoleDialogProps {
@@ -19,15 +18,10 @@ interface RoleDialogProps {
 export function RoleDialog({ member, currentRole, onClose }: RoleDialogProps): ReactNode {
   const { t } = useTranslation('members');
   const workspaceId = useWorkspace().id;
-  const refreshList = useRefreshList();
   const [role, setRole] = useState(currentRole);
-  const update = useMutation({
-    mutationFn: async () => {
-      await updateMember({ path: { workspaceId, userId: member.userId }, body: { role } });
-      await refreshList('members');
-    },
-    onSuccess: onClose,
-  });
+  const update = useListMutation('members', () =>
+    updateMember({ path: { workspaceId, userId: member.userId }, body: { role } }),
+  );
   const isDemotion = role !== currentRole && (currentRole === 'admin' || role === 'guest');
 
   return (
@@ -40,7 +34,7 @@ export function RoleDialog({ member, currentRole, onClose }: RoleDialogProps): R
           isDisabled={role === currentRole}
           isLoading={update.isPending}
           error={update.error}
-          onPress={update.mutate}
+          onPress={() => update.mutate(undefined, { onSuccess: onClose })}
         />
       }
     >

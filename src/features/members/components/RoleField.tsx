@@ -7,7 +7,7 @@ import { ChipField } from './ChipField';
 
 export type AssignableRole = Exclude<Role, 'owner'>;
 
-const ROLES: AssignableRole[] = ['member', 'admin', 'guest'];
+const ASSIGNABLE_ROLES: AssignableRole[] = ['member', 'admin', 'guest'];
 
 interface RoleFieldProps {
   value: AssignableRole;
@@ -18,7 +18,7 @@ export function RoleField({ value, onChange }: RoleFieldProps): ReactNode {
   const { t } = useTranslation('members');
   return (
     <ChipField role="radiogroup" label={t('role')} hint={t(`roleDescriptions.${value}`)}>
-      {ROLES.map((role) => (
+      {ASSIGNABLE_ROLES.map((role) => (
         <Chip
           key={role}
           role="radio"

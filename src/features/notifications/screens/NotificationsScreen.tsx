@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { useMutation } from '@tanstack/react-query';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -12,7 +11,7 @@ import { Screen } from '../../../components/Screen';
 import { SegmentedControl } from '../../../components/SegmentedControl';
 import { useToast } from '../../../contexts/ToastContext';
 import { useWorkspace, useWorkspaceList } from '../../../contexts/WorkspaceContext';
-import { useRefreshList } from '../../../sync';
+import { useListMutation } from '../../../sync';
 import { sizes, spacing, useLayout } from '../../../theme';
 import { NotificationList } from '../components/NotificationList';
 
@@ -61,13 +60,10 @@ export function NotificationsScreen(): ReactNode {
 function MarkAllReadButton() {
   const { t } = useTranslation('notifications');
   const workspaceId = useWorkspace().id;
-  const refreshList = useRefreshList();
   const { showErrorToast } = useToast();
-  const { mutate, isPending } = useMutation({
-    mutationFn: () => markAllNotificationsRead({ query: { workspaceId } }),
-    onSuccess: () => refreshList('notifications'),
-    onError: showErrorToast,
-  });
+  const { mutate, isPending } = useListMutation('notifications', () =>
+    markAllNotificationsRead({ query: { workspaceId } }),
+  );
   return (
     <Button
       variant="link"
@@ -75,7 +71,7 @@ function MarkAllReadButton() {
       label={t('markAllRead')}
       isLoading={isPending}
       requiresConnection
-      onPress={() => mutate()}
+      onPress={() => mutate(undefined, { onError: showErrorToast })}
     />
   );
 }

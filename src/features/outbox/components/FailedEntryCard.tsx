@@ -1,4 +1,3 @@
-import * as Clipboard from 'expo-clipboard';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -6,22 +5,17 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../components/AppText';
 import { Button } from '../../../components/Button';
 import { Card } from '../../../components/Card';
-import { useToast } from '../../../contexts/ToastContext';
+import { useClipboard } from '../../../contexts/useClipboard';
 import { getErrorText } from '../../../i18n';
-import { getEntryError, type OutboxEntry, useOutbox } from '../../../sync';
+import { type OutboxEntry, useOutbox } from '../../../sync';
 import { spacing } from '../../../theme';
 import { getMutationText } from '../services/getMutationText';
 
 export function FailedEntryCard({ entry }: { entry: OutboxEntry }): ReactNode {
   const { t } = useTranslation('outbox');
-  const { showToast } = useToast();
+  const { copyText } = useClipboard();
   const { retry, discard } = useOutbox();
   const text = getMutationText(entry.mutation);
-
-  async function copyText(): Promise<void> {
-    await Clipboard.setStringAsync(text);
-    showToast({ message: t('textCopied'), tone: 'success' });
-  }
 
   return (
     <Card style={styles.card}>
@@ -32,11 +26,13 @@ export function FailedEntryCard({ entry }: { entry: OutboxEntry }): ReactNode {
         </AppText>
       )}
       <AppText variant="secondary" color="danger">
-        {getErrorText(getEntryError(entry))}
+        {getErrorText(entry.error)}
       </AppText>
       <View style={styles.actions}>
         <Button variant="link" label={t('retry')} onPress={() => retry(entry.id)} />
-        {text !== '' && <Button variant="link" label={t('copyText')} onPress={copyText} />}
+        {text !== '' && (
+          <Button variant="link" label={t('copyText')} onPress={() => copyText(text)} />
+        )}
         <Button variant="link" label={t('discard')} onPress={() => discard(entry.id)} />
       </View>
     </Card>

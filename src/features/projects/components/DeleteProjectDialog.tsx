@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { deleteProject, type Project } from '../../../api/generated';
 import { TypedConfirmDialog } from '../../../components/TypedConfirmDialog';
 import { useToast } from '../../../contexts/ToastContext';
-import { useProjectMutation } from '../hooks/useProjectMutation';
+import { useListMutation } from '../../../sync';
 
 interface DeleteProjectDialogProps {
   project: Project;
@@ -16,7 +16,7 @@ export function DeleteProjectDialog({ project, onClose }: DeleteProjectDialogPro
   const { t } = useTranslation('projects');
   const navigation = useNavigation();
   const { showToast } = useToast();
-  const { mutateAsync } = useProjectMutation(async () => {
+  const { mutateAsync } = useListMutation('projects', async () => {
     await deleteProject({ path: { projectId: project.id } });
     navigation.dispatch(StackActions.popToTop());
     showToast({ message: t('deletion.deleted', { name: project.name }) });

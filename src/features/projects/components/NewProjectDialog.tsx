@@ -8,8 +8,8 @@ import { createProject } from '../../../api/generated';
 import { Dialog } from '../../../components/Dialog';
 import { SubmitButton } from '../../../components/SubmitButton';
 import { useWorkspace } from '../../../contexts/WorkspaceContext';
+import { useListMutation } from '../../../sync';
 import { spacing } from '../../../theme';
-import { useProjectMutation } from '../hooks/useProjectMutation';
 import type { ProjectFormValues } from '../hooks/useProjectSettingsForm';
 import { PrivacyRow } from './PrivacyRow';
 import { ProjectDetailsFields } from './ProjectDetailsFields';
@@ -23,7 +23,7 @@ export function NewProjectDialog({ onClose }: { onClose: () => void }): ReactNod
   const { control, formState, handleSubmit } = useForm<ProjectFormValues>({
     defaultValues: { name: '', description: '', defaultView: 'kanban' },
   });
-  const { mutate, isPending, error } = useProjectMutation((details: ProjectFormValues) =>
+  const { mutate, isPending, error } = useListMutation('projects', (details: ProjectFormValues) =>
     createProject({ body: { ...details, isPrivate, workspaceId } }),
   );
 

@@ -76,7 +76,7 @@ export function ProjectMemberList({
             />
             {members.length > 0 && (
               <CardSegment isFirst>
-                <SectionLabel label={t('settings.memberCount', { count: members.length })} />
+                <SectionLabel label={t('memberCount', { count: members.length })} />
               </CardSegment>
             )}
           </View>

@@ -1,14 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
-import { setStringAsync } from 'expo-clipboard';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { Project } from '../../../api/generated';
 import type { MenuItem } from '../../../components/Menu';
 import { MenuButton } from '../../../components/MenuButton';
-import { useToast } from '../../../contexts/ToastContext';
+import { useClipboard } from '../../../contexts/useClipboard';
 import { useLayout } from '../../../theme';
-import { buildLink } from '../../../utils/links';
 import { useSetProjectArchived } from '../hooks/useSetProjectArchived';
 import { PROJECT_ROUTE_ICONS, type ProjectRouteName } from '../services/projectRoutes';
 import { DeleteProjectDialog } from './DeleteProjectDialog';
@@ -18,7 +16,7 @@ export function ProjectMenu({ project }: { project: Project }): ReactNode {
   const { t } = useTranslation('projects');
   const navigation = useNavigation();
   const { isCompact } = useLayout();
-  const { showToast } = useToast();
+  const { copyLink } = useClipboard();
   const setArchived = useSetProjectArchived(project.id);
   const [isDeleting, setIsDeleting] = useState(false);
   const { id: projectId, workspaceId, archived } = project;
@@ -29,11 +27,6 @@ export function ProjectMenu({ project }: { project: Project }): ReactNode {
     icon: PROJECT_ROUTE_ICONS[routeName],
     onPress: () => navigation.navigate(routeName, { projectId }),
   });
-
-  async function copyLink() {
-    await setStringAsync(buildLink({ type: 'project', workspaceId, projectId }));
-    showToast({ message: t('linkCopied'), tone: 'success' });
-  }
 
   return (
     <>
@@ -48,7 +41,11 @@ export function ProjectMenu({ project }: { project: Project }): ReactNode {
           canManage && buildRouteItem('ProjectStatuses'),
           canManage && buildRouteItem('ProjectSettings'),
           buildRouteItem('DeletedTasks'),
-          { label: t('copyLink'), icon: 'link-outline', onPress: copyLink },
+          {
+            label: t('copyLink'),
+            icon: 'link-outline',
+            onPress: () => copyLink({ type: 'project', workspaceId, projectId }),
+          },
           canManage && {
             label: t(archived ? 'archive.restore' : 'archive.archive'),
             icon: archived ? 'arrow-undo-outline' : 'archive-outline',

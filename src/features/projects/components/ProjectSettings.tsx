@@ -57,10 +57,7 @@ export function ProjectSettings({ project }: { project: Project }): ReactNode {
           isDisabled={!canConfigure || !isOnline}
           onChange={(isPrivate) => setDialogName(isPrivate ? 'private' : 'public')}
         />
-        {renderRouteRow(
-          'ProjectMembers',
-          t('settings.memberCount', { count: project.memberIds.length }),
-        )}
+        {renderRouteRow('ProjectMembers', t('memberCount', { count: project.memberIds.length }))}
       </ListSection>
       <ListSection title={t('settings.workflow')}>
         {renderRouteRow('ProjectStatuses', project.statuses.map(({ name }) => name).join(', '))}

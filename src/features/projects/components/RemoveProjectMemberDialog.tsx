@@ -4,8 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { removeProjectMember, type Member, type Project } from '../../../api/generated';
 import { AppText } from '../../../components/AppText';
 import { ConfirmDialog } from '../../../components/ConfirmDialog';
-import { useTaskScope } from '../../../sync';
-import { useProjectMutation } from '../hooks/useProjectMutation';
+import { useListMutation, useTaskScope } from '../../../sync';
 
 interface RemoveProjectMemberDialogProps {
   project: Project;
@@ -19,7 +18,7 @@ export function RemoveProjectMemberDialog({
   onClose,
 }: RemoveProjectMemberDialogProps): ReactNode {
   const { t } = useTranslation('projects');
-  const { mutateAsync } = useProjectMutation(() =>
+  const { mutateAsync } = useListMutation('projects', () =>
     removeProjectMember({ path: { projectId: project.id, userId } }),
   );
   const openTasks = useTaskScope(project.id).data?.tasks.filter(

@@ -1,10 +1,12 @@
 import type { UseMutationResult } from '@tanstack/react-query';
 
 import { updateProject, type ProjectPatch } from '../../../api/generated';
-import { useProjectMutation } from './useProjectMutation';
+import { useListMutation } from '../../../sync';
 
 export function useUpdateProject(
   projectId: string,
 ): UseMutationResult<unknown, Error, ProjectPatch> {
-  return useProjectMutation((body: ProjectPatch) => updateProject({ path: { projectId }, body }));
+  return useListMutation('projects', (body: ProjectPatch) =>
+    updateProject({ path: { projectId }, body }),
+  );
 }

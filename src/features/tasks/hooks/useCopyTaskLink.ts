@@ -1,9 +1,9 @@
 import type { Task } from '../../../api/generated';
-import { useCopyLink } from '../../../contexts/useCopyLink';
+import { useClipboard } from '../../../contexts/useClipboard';
 import { useWorkspace } from '../../../contexts/WorkspaceContext';
 
 export function useCopyTaskLink({ id: taskId, projectId }: Task): () => Promise<void> {
   const { id: workspaceId } = useWorkspace();
-  const copyLink = useCopyLink();
+  const { copyLink } = useClipboard();
   return () => copyLink({ type: 'task', workspaceId, projectId, taskId });
 }

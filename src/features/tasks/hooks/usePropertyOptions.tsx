@@ -5,10 +5,9 @@ import { MemberAvatar } from '../../members/components/MemberAvatar';
 import { useAssignableMembers } from '../../projects/hooks/useAssignableMembers';
 import { PriorityPill } from '../components/PriorityPill';
 import { StatusPill } from '../components/StatusPill';
+import { PRIORITIES } from '../services/priorities';
 import type { TaskProperty } from '../services/taskProperties';
 import type { Status } from '../../../api/generated';
-
-const PRIORITIES = ['high', 'medium', 'low', 'none'] as const;
 
 export function buildStatusOptions(statuses: Status[]): Option[] {
   return statuses.map((status) => ({

@@ -1,7 +1,8 @@
 import { partition } from 'es-toolkit';
 
-import type { Priority, Task } from '../../../api/generated';
+import type { Task } from '../../../api/generated';
 import { normalizeSearchText } from '../../../utils/text';
+import { PRIORITIES } from '../../tasks/services/priorities';
 import { formatPropertyValue } from '../../tasks/services/propertyText';
 import {
   getPropertyValue,
@@ -9,7 +10,6 @@ import {
   type TaskProperty,
 } from '../../tasks/services/taskProperties';
 
-const PRIORITY_RANKS: Record<Priority, number> = { none: 0, low: 1, medium: 2, high: 3 };
 const PADDED_DIGIT_COUNT = 12;
 
 export const SORT_DIRECTIONS = ['ascending', 'descending'] as const;
@@ -47,7 +47,7 @@ function getSortKey(task: Task, property: TaskProperty, getMember: MemberLookup)
     case 'select':
       return property.options.indexOf(String(value));
     case 'priority':
-      return PRIORITY_RANKS[task.priority];
+      return -PRIORITIES.indexOf(task.priority);
     case 'number':
     case 'checkbox':
       return Number(value);

@@ -11,7 +11,7 @@ import { FormTextField } from '../../../../components/FormTextField';
 import { SelectField } from '../../../../components/SelectField';
 import { useToast } from '../../../../contexts/ToastContext';
 import { useAssignableMembers } from '../../../projects/hooks/useAssignableMembers';
-import { StatusPill } from '../../../tasks/components/StatusPill';
+import { buildStatusOptions } from '../../../tasks/hooks/usePropertyOptions';
 import { useCreateTaskFromMessage } from '../../hooks/useCreateTaskFromMessage';
 import { useMemberName } from '../../hooks/useMemberName';
 import { useProjectSelection } from '../../hooks/useProjectSelection';
@@ -86,11 +86,7 @@ export function CreateTaskDialog({
       <SelectField {...fieldProps} label={t('project.label')} />
       <SelectField
         label={t('createTask.status')}
-        options={project.statuses.map((option) => ({
-          value: option.id,
-          label: option.name,
-          content: <StatusPill status={option} />,
-        }))}
+        options={buildStatusOptions(project.statuses)}
         value={status?.id}
         onChange={setStatusId}
       />

@@ -1,12 +1,10 @@
-import { setStringAsync } from 'expo-clipboard';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { Conversation } from '../../../../api/generated';
 import { Menu } from '../../../../components/Menu';
 import { useUser } from '../../../../contexts/SessionContext';
-import { useToast } from '../../../../contexts/ToastContext';
-import { buildLink } from '../../../../utils/links';
+import { useClipboard } from '../../../../contexts/useClipboard';
 import { useChatContext, type MessageInteraction } from '../../ChatContext';
 import { useMemberName } from '../../hooks/useMemberName';
 import { useMessageActions } from '../../hooks/useMessageActions';
@@ -33,27 +31,15 @@ export function MessageMenu({
   onClose,
 }: MessageMenuProps): ReactNode {
   const { t } = useTranslation('chat');
-  const { showToast } = useToast();
+  const { copyLink, copyText } = useClipboard();
   const user = useUser();
   const getName = useMemberName();
   const { canPost, openThread, startInteraction } = useChatContext();
-  const { toggleReaction, togglePin } = useMessageActions(conversation.id);
+  const { id: conversationId, workspaceId } = conversation;
+  const { toggleReaction, togglePin } = useMessageActions(conversationId);
   // The outbox holds every later change behind a failed one, which Retry or Discard settles first.
   const canChange = canPost && message.localState !== 'failed';
   const openOverlay = (kind: MessageInteraction['kind']) => startInteraction({ kind, message });
-
-  async function copyText() {
-    await setStringAsync(decodeMentions(message.text, getName).text);
-    showToast({ message: t('menu.textCopied'), tone: 'success' });
-  }
-
-  async function copyLink() {
-    const { workspaceId, id: conversationId } = conversation;
-    await setStringAsync(
-      buildLink({ type: 'conversation', workspaceId, conversationId, messageId: message.id }),
-    );
-    showToast({ message: t('linkCopied'), tone: 'success' });
-  }
 
   function selectReaction(emoji: string) {
     onClose();
@@ -93,10 +79,15 @@ export function MessageMenu({
         },
         message.text !== '' && {
           icon: 'copy-outline',
-          label: t('menu.copyText'),
-          onPress: copyText,
+          label: t('copyText'),
+          onPress: () => copyText(decodeMentions(message.text, getName).text),
         },
-        !isUnsent(message) && { icon: 'link-outline', label: t('copyLink'), onPress: copyLink },
+        !isUnsent(message) && {
+          icon: 'link-outline',
+          label: t('copyLink'),
+          onPress: () =>
+            copyLink({ type: 'conversation', workspaceId, conversationId, messageId: message.id }),
+        },
         canChange && {
           icon: 'bookmark-outline',
           label: t(message.pinnedAt === null ? 'menu.pin' : 'menu.unpin'),

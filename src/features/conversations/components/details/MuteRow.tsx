@@ -5,15 +5,14 @@ import { muteConversation, unmuteConversation, type Conversation } from '../../.
 import { ListRow } from '../../../../components/ListRow';
 import { Toggle } from '../../../../components/Toggle';
 import { useToast } from '../../../../contexts/ToastContext';
-import { useIsOnline } from '../../../../sync';
-import { useConversationMutation } from '../../hooks/useConversationMutation';
+import { useIsOnline, useListMutation } from '../../../../sync';
 
 export function MuteRow({ conversation }: { conversation: Conversation }): ReactNode {
   const { t } = useTranslation('conversations');
   const isOnline = useIsOnline();
   const { showErrorToast } = useToast();
   const path = { conversationId: conversation.id };
-  const { mutate, isPending, variables } = useConversationMutation((isMuted: boolean) =>
+  const { mutate, isPending, variables } = useListMutation('conversations', (isMuted: boolean) =>
     isMuted ? muteConversation({ path }) : unmuteConversation({ path }),
   );
 

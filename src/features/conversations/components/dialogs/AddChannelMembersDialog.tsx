@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 
 import { addChannelMembers, type Conversation } from '../../../../api/generated';
 import { ChannelMembersCreateSchema } from '../../../../api/generated/schemas.gen';
-import { useConversationMutation } from '../../hooks/useConversationMutation';
-import { MemberSelectionDialog } from './MemberSelectionDialog';
+import { useListMutation } from '../../../../sync';
+import { MemberSelectionDialog } from '../../../members/components/MemberSelectionDialog';
 
 interface AddChannelMembersDialogProps {
   channel: Conversation;
@@ -16,15 +16,15 @@ export function AddChannelMembersDialog({
   onClose,
 }: AddChannelMembersDialogProps): ReactNode {
   const { t } = useTranslation('conversations');
-  const request = useConversationMutation((userIds: string[]) =>
+  const request = useListMutation('conversations', (userIds: string[]) =>
     addChannelMembers({ path: { conversationId: channel.id }, body: { userIds } }),
   );
   return (
     <MemberSelectionDialog
       title={t('details.addMembers')}
       hint={t('details.addMembersHint', { name: channel.name ?? '' })}
-      submitLabel={t('add')}
-      excludedUserIds={channel.memberIds}
+      getSubmitLabel={() => t('add')}
+      isCandidate={({ userId, role }) => role !== 'guest' && !channel.memberIds.includes(userId)}
       maxCount={ChannelMembersCreateSchema.properties.userIds.maxItems}
       request={request}
       onSubmit={(userIds) => request.mutate(userIds, { onSuccess: onClose })}

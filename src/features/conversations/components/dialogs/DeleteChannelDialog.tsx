@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { deleteChannel, type Conversation } from '../../../../api/generated';
 import { ConfirmDialog } from '../../../../components/ConfirmDialog';
-import { useConversationMutation } from '../../hooks/useConversationMutation';
+import { useListMutation } from '../../../../sync';
 
 interface DeleteChannelDialogProps {
   channel: Pick<Conversation, 'id' | 'name'>;
@@ -17,7 +17,7 @@ export function DeleteChannelDialog({
   onClose,
 }: DeleteChannelDialogProps): ReactNode {
   const { t } = useTranslation('conversations');
-  const { mutateAsync } = useConversationMutation(() =>
+  const { mutateAsync } = useListMutation('conversations', () =>
     deleteChannel({ path: { conversationId: channel.id } }),
   );
   return (

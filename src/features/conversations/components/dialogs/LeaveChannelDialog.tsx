@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { leaveChannel, type Conversation } from '../../../../api/generated';
 import { ConfirmDialog } from '../../../../components/ConfirmDialog';
-import { useConversationMutation } from '../../hooks/useConversationMutation';
+import { useListMutation } from '../../../../sync';
 
 interface LeaveChannelDialogProps {
   channel: Conversation;
@@ -17,7 +17,7 @@ export function LeaveChannelDialog({
   onClose,
 }: LeaveChannelDialogProps): ReactNode {
   const { t } = useTranslation('conversations');
-  const { mutateAsync } = useConversationMutation(() =>
+  const { mutateAsync } = useListMutation('conversations', () =>
     leaveChannel({ path: { conversationId: channel.id } }),
   );
   return (

@@ -5,8 +5,8 @@ import { openDirectConversation } from '../../../../api/generated';
 import { DirectConversationCreateSchema } from '../../../../api/generated/schemas.gen';
 import { useUser } from '../../../../contexts/SessionContext';
 import { useWorkspace } from '../../../../contexts/WorkspaceContext';
-import { useConversationMutation } from '../../hooks/useConversationMutation';
-import { MemberSelectionDialog } from './MemberSelectionDialog';
+import { useListMutation } from '../../../../sync';
+import { MemberSelectionDialog } from '../../../members/components/MemberSelectionDialog';
 
 const MAX_RECIPIENT_COUNT = DirectConversationCreateSchema.properties.memberIds.maxItems;
 
@@ -22,7 +22,7 @@ export function NewDirectConversationDialog({
   const { t } = useTranslation('conversations');
   const workspaceId = useWorkspace().id;
   const currentUserId = useUser().id;
-  const request = useConversationMutation((memberIds: string[]) =>
+  const request = useListMutation('conversations', (memberIds: string[]) =>
     openDirectConversation({ body: { workspaceId, memberIds } }),
   );
 
@@ -39,8 +39,8 @@ export function NewDirectConversationDialog({
     <MemberSelectionDialog
       title={t('create.direct')}
       hint={t('directForm.hint', { limit: MAX_RECIPIENT_COUNT })}
-      submitLabel={t('directForm.submit')}
-      excludedUserIds={[currentUserId]}
+      getSubmitLabel={() => t('directForm.submit')}
+      isCandidate={({ userId, role }) => role !== 'guest' && userId !== currentUserId}
       maxCount={MAX_RECIPIENT_COUNT}
       request={request}
       onSubmit={openConversation}

@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 
 import { removeChannelMember, type Conversation } from '../../../../api/generated';
 import { ConfirmDialog } from '../../../../components/ConfirmDialog';
+import { useListMutation } from '../../../../sync';
 import { useMemberLookup } from '../../../members/hooks/useMemberLookup';
-import { useConversationMutation } from '../../hooks/useConversationMutation';
 
 interface RemoveChannelMemberDialogProps {
   channel: Conversation;
@@ -19,7 +19,7 @@ export function RemoveChannelMemberDialog({
 }: RemoveChannelMemberDialogProps): ReactNode {
   const { t } = useTranslation('conversations');
   const getMember = useMemberLookup();
-  const { mutateAsync } = useConversationMutation(() =>
+  const { mutateAsync } = useListMutation('conversations', () =>
     removeChannelMember({ path: { conversationId: channel.id, userId } }),
   );
   const messageKey = channel.isPrivate

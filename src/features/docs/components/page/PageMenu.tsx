@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Menu, type MenuProps } from '../../../../components/Menu';
 import { buildMoveItems } from '../../../../components/reorder/buildMoveItems';
-import { useCopyLink } from '../../../../contexts/useCopyLink';
+import { useClipboard } from '../../../../contexts/useClipboard';
 import type { LocalPage } from '../../../../sync';
 import { useDeletePage } from '../../hooks/useDeletePage';
 import { useMovePage } from '../../hooks/useMovePage';
@@ -20,7 +20,7 @@ interface PageMenuProps extends SpaceTree, Pick<MenuProps, 'anchorRef' | 'isVisi
 /** Stays mounted while hidden, because it owns the dialogs that its items open. */
 export function PageMenu({ space, tree, page, onDeleted, ...menuProps }: PageMenuProps): ReactNode {
   const { t } = useTranslation('docs');
-  const copyLink = useCopyLink();
+  const { copyLink } = useClipboard();
   const { openNewPageEditor } = usePageNavigation();
   const [dialog, setDialog] = useState<'rename' | 'move' | null>(null);
   const movePage = useMovePage(page);

@@ -8,6 +8,7 @@ import { IconTile } from '../../../../components/IconTile';
 import { Touchable } from '../../../../components/Touchable';
 import { sizes, spacing } from '../../../../theme';
 import { formatDateTime, formatShortRelativeTime } from '../../../../utils/dates';
+import { MENTION_PATTERN } from '../../../chat/services/mentions';
 import { MemberAvatar } from '../../../members/components/MemberAvatar';
 import { useMemberLookup } from '../../../members/hooks/useMemberLookup';
 
@@ -21,7 +22,7 @@ export function ActivityRow({ entry }: { entry: ActivityEntry }): ReactNode {
   const [isExpanded, setIsExpanded] = useState(false);
   const isAutomation = entry.actorId?.startsWith('automation:');
   const text = entry.text.replace(
-    /<@([\w-]+)>/g,
+    new RegExp(MENTION_PATTERN, 'g'),
     (_, userId: string) => getMember(userId).displayName,
   );
 

@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { Button } from '../../../../components/Button';
 import { InlineError } from '../../../../components/InlineError';
 import { getErrorText } from '../../../../i18n';
-import { getEntryError, useOutbox, useOutboxEntries } from '../../../../sync';
+import { useOutbox, useOutboxEntries } from '../../../../sync';
 import { radius, spacing, useTheme } from '../../../../theme';
 
 /** Offers Retry and Discard for the task's failed outbox entry, if it has one. */
@@ -21,7 +21,7 @@ export function FailedChangeNotice({ taskId }: { taskId: string }): ReactNode {
   }
   return (
     <View style={[styles.notice, { backgroundColor: tones.red.tint }]}>
-      <InlineError message={t('detail.notSaved', { reason: getErrorText(getEntryError(entry)) })} />
+      <InlineError message={t('detail.notSaved', { reason: getErrorText(entry.error) })} />
       <View style={styles.actions}>
         <Button variant="ghost" label={t('discard')} onPress={() => discard(entry.id)} />
         <Button variant="ghost" label={t('retry')} onPress={() => retry(entry.id)} />

@@ -13,7 +13,11 @@ import { RemoveMemberDialog } from './RemoveMemberDialog';
 import { RoleDialog } from './RoleDialog';
 import { RolePill } from './RolePill';
 
-export const MemberRow = memo(function MemberRow({ member }: { member: Member }): ReactNode {
+export const WorkspaceMemberRow = memo(function WorkspaceMemberRow({
+  member,
+}: {
+  member: Member;
+}): ReactNode {
   const { canManageMembers } = useWorkspace().permissions;
   return (
     <ListRow

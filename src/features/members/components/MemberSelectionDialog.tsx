@@ -4,49 +4,50 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
-import { AppText } from '../../../../components/AppText';
-import { Button } from '../../../../components/Button';
-import { Chip } from '../../../../components/Chip';
-import { Dialog } from '../../../../components/Dialog';
-import { OptionList } from '../../../../components/OptionList';
-import { SubmitButton } from '../../../../components/SubmitButton';
-import { useWorkspace, useWorkspaceList } from '../../../../contexts/WorkspaceContext';
-import { spacing } from '../../../../theme';
-import { MemberAvatar } from '../../../members/components/MemberAvatar';
+import type { Member } from '../../../api/generated';
+import { AppText } from '../../../components/AppText';
+import { Chip } from '../../../components/Chip';
+import { Dialog } from '../../../components/Dialog';
+import { EmptyView } from '../../../components/EmptyView';
+import { OptionList } from '../../../components/OptionList';
+import { SubmitButton } from '../../../components/SubmitButton';
+import { useWorkspace, useWorkspaceList } from '../../../contexts/WorkspaceContext';
+import { spacing } from '../../../theme';
+import { MemberAvatar } from './MemberAvatar';
 
 interface MemberSelectionDialogProps {
   title: string;
-  hint: string;
-  submitLabel: string;
-  excludedUserIds: string[];
+  hint?: string;
+  getSubmitLabel: (selectedCount: number) => string;
+  isCandidate: (member: Member) => boolean;
   maxCount: number;
   request: { isPending: boolean; error: unknown };
   onSubmit: (userIds: string[]) => void;
   onClose: () => void;
 }
 
-/** Selects among the workspace's members, without its guests. */
 export function MemberSelectionDialog({
   title,
   hint,
-  submitLabel,
-  excludedUserIds,
+  getSubmitLabel,
+  isCandidate,
   maxCount,
   request,
   onSubmit,
   onClose,
 }: MemberSelectionDialogProps): ReactNode {
-  const { t } = useTranslation('conversations');
+  const { t } = useTranslation('members');
   const { data: members = [] } = useWorkspaceList('members');
   const [selectedIds, setSelectedIds] = useState<string[]>([]);
   const toggleMember = (userId: string) => setSelectedIds(xor(selectedIds, [userId]));
 
+  // A submitted member stops being a candidate before the dialog closes.
   const options = members
-    .filter(({ userId, role }) => role !== 'guest' && !excludedUserIds.includes(userId))
-    .map(({ userId, displayName, email }) => ({
+    .filter((member) => isCandidate(member) || selectedIds.includes(member.userId))
+    .map(({ userId, displayName, email, role }) => ({
       value: userId,
       label: displayName,
-      description: email,
+      description: role === 'guest' ? t('roles.guest') : email,
       leading: <MemberAvatar userId={userId} size={32} />,
       isDisabled: selectedIds.length >= maxCount && !selectedIds.includes(userId),
     }));
@@ -60,7 +61,7 @@ export function MemberSelectionDialog({
       onClose={onClose}
       footer={
         <SubmitButton
-          label={submitLabel}
+          label={getSubmitLabel(selectedOptions.length)}
           isDisabled={selectedOptions.length === 0}
           isLoading={request.isPending}
           error={request.error}
@@ -68,7 +69,7 @@ export function MemberSelectionDialog({
         />
       }
     >
-      <AppText color="textMuted">{hint}</AppText>
+      {hint !== undefined && <AppText color="textMuted">{hint}</AppText>}
       <View style={styles.options}>
         <OptionList
           options={options}
@@ -90,7 +91,7 @@ export function MemberSelectionDialog({
             <Chip
               key={value}
               label={label}
-              aria-label={t('memberPicker.remove', { name: label })}
+              aria-label={t('selection.remove', { name: label })}
               trailingIcon="close"
               onPress={() => toggleMember(value)}
             />
@@ -102,7 +103,7 @@ export function MemberSelectionDialog({
 }
 
 function NoCandidatesDialog({ title, onClose }: { title: string; onClose: () => void }) {
-  const { t } = useTranslation('conversations');
+  const { t } = useTranslation('members');
   const navigation = useNavigation();
   const { canManageMembers } = useWorkspace().permissions;
 
@@ -111,17 +112,17 @@ function NoCandidatesDialog({ title, onClose }: { title: string; onClose: () => 
     navigation.navigate('Members', { isInviting: true });
   }
 
+  const inviteAction = { label: t('invite.title'), onPress: openInviteForm };
+
   return (
-    <Dialog
-      title={title}
-      onClose={onClose}
-      footer={
-        canManageMembers && (
-          <Button size="large" label={t('memberPicker.invite')} onPress={openInviteForm} />
-        )
-      }
-    >
-      <AppText color="textMuted">{t('memberPicker.noCandidates')}</AppText>
+    <Dialog title={title} isScrollable={false} onClose={onClose}>
+      <EmptyView
+        illustration="members"
+        size="small"
+        title={t('selection.emptyTitle')}
+        hint={t('selection.emptyHint')}
+        action={canManageMembers ? inviteAction : undefined}
+      />
     </Dialog>
   );
 }

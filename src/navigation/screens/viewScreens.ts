@@ -1,4 +1,0 @@
-import { ProjectViewsScreen } from '../../features/views/screens/ProjectViewsScreen';
-import type { ScreenTable } from '../routes';
-
-export const viewScreens = { Project: ProjectViewsScreen } satisfies ScreenTable;
