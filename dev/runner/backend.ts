@@ -39,7 +39,7 @@ export function getDatabaseUrl(databaseName?: string): string {
   return url.href;
 }
 
-function buildPythonCommand(args: string[], env: Record<string, string> = {}): Command {
+export function buildPythonCommand(args: string[], env: Record<string, string> = {}): Command {
   const devDirectory = path.join(PROJECT_DIRECTORY, 'dev');
   return { executable: PYTHON_PATH, args, env: { PYTHONPATH: devDirectory, ...env } };
 }
