@@ -31,10 +31,11 @@ class Connection:
             self.close()
 
     def write_frames(self) -> None:
-        """Send queued frames until the connection is closed."""
+        """Send queued frames until the connection is closed or a send times out."""
         with suppress(ConnectionClosed, OSError):
             while (frame := self._frames.get()) is not None:
                 self._websocket.send(frame)
+        self.close()
 
     def close(self) -> None:
         self._frames.put(None)

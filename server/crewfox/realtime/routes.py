@@ -1,13 +1,17 @@
+from socket import socket
 from threading import Thread
+from typing import cast
 
 from flask import Blueprint, request
 from simple_websocket import Server
 
 from crewfox.caller import get_caller
+from crewfox.config import get_settings
 from crewfox.errors import ServiceUnavailableError
 from crewfox.extensions import sock
 from crewfox.realtime.connections import Connection, connection_registry
 from crewfox.realtime.dispatch import dispatch_frame
+from crewfox.realtime.serialized_socket import SerializedSocket
 
 blueprint = Blueprint("realtime", __name__)
 
@@ -22,6 +26,8 @@ def prepare_handshake() -> None:
 
 def serve_socket(websocket: Server) -> None:
     caller = get_caller()
+    send_timeout_seconds = get_settings().socket_ping_interval_seconds
+    websocket.sock = cast(socket, SerializedSocket(websocket.sock, send_timeout_seconds))
     connection = Connection(websocket, caller)
     connection_registry.add_connection(connection)
     try:
