@@ -1,19 +1,28 @@
 from collections.abc import Sequence
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, and_, select
+from sqlalchemy import ColumnElement, and_, bindparam, select
 
 from crewfox.automations.models import Automation
 from crewfox.automations.schemas import TriggerType
 from crewfox.extensions import db
 
+_SELECT_AUTOMATIONS = (
+    select(Automation)
+    .where(Automation.project_id == bindparam("project_id"))
+    .order_by(Automation.sequence)
+)
+# Each task write runs this under the project's lock, so it is built once.
+_SELECT_ENABLED_AUTOMATIONS = _SELECT_AUTOMATIONS.where(Automation.enabled)
+
 
 def list_automations(project_id: UUID, *conditions: ColumnElement[bool]) -> Sequence[Automation]:
-    return db.session.scalars(
-        select(Automation)
-        .where(Automation.project_id == project_id, *conditions)
-        .order_by(Automation.sequence)
-    ).all()
+    statement = _SELECT_AUTOMATIONS.where(*conditions)
+    return db.session.scalars(statement, {"project_id": project_id}).all()
+
+
+def list_enabled_automations(project_id: UUID) -> Sequence[Automation]:
+    return db.session.scalars(_SELECT_ENABLED_AUTOMATIONS, {"project_id": project_id}).all()
 
 
 def build_trigger_condition(trigger_type: TriggerType) -> ColumnElement[bool]:

@@ -7,7 +7,7 @@ from crewfox.activity.service import Actor, record_activity
 from crewfox.automations.actions import ActionError, apply_action
 from crewfox.automations.matching import is_condition_met, is_triggered_by_changes
 from crewfox.automations.models import Automation
-from crewfox.automations.queries import build_trigger_condition, list_automations
+from crewfox.automations.queries import list_enabled_automations
 from crewfox.automations.rules import read_rule
 from crewfox.automations.schemas import TriggerType
 from crewfox.clock import get_current_time
@@ -25,7 +25,11 @@ MAX_CONSECUTIVE_FAILURE_COUNT = 3
 
 @task_created.connect
 def run_creation_automations(task: Task, *, project: Project) -> None:
-    automations = list_automations(project.id, build_trigger_condition(TriggerType.TASK_CREATED))
+    automations = [
+        automation
+        for automation in list_enabled_automations(project.id)
+        if read_rule(automation).trigger.type is TriggerType.TASK_CREATED
+    ]
     run_automations(project, task, automations)
 
 
@@ -35,7 +39,7 @@ def run_change_automations(
 ) -> None:
     automations = [
         automation
-        for automation in list_automations(project.id, Automation.enabled.is_(True))
+        for automation in list_enabled_automations(project.id)
         if is_triggered_by_changes(read_rule(automation).trigger, changes)
     ]
     run_automations(project, task, automations)

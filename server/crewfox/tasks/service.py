@@ -1,7 +1,8 @@
 from uuid import UUID
 
 from pydantic import MISSING
-from sqlalchemy import func, select
+from sqlalchemy import bindparam, func, select
+from sqlalchemy.exc import IntegrityError
 
 from crewfox.activity.service import Actor, record_activity
 from crewfox.attachments.models import OwnerKind
@@ -21,20 +22,22 @@ from crewfox.tasks.values import change_task_values, set_task_attributes, sync_a
 
 MAX_TASK_COUNT = 20_000
 
+# Each create runs this under the project's lock, so it is built once.
+_SELECT_TASK_COUNT = select(func.count()).where(
+    Task.project_id == bindparam("project_id"), Task.deleted_at.is_(None)
+)
+
 
 def create_task(project: Project, values: TaskCreate, user_id: UUID) -> Task:
     increment_project_revision(project)
     _require_task_capacity(project)
-    if db.session.get(Task, values.id):
-        raise ConflictError(f"Task {values.id} already exists.")
     if values.status_id is MISSING:
         values = values.model_copy(update={"status_id": project.statuses[0].id})
     task = Task(
         id=values.id, project_id=project.id, created_by=user_id, assignee_ids=[], custom_values={}
     )
     set_task_attributes(project, task, values)
-    db.session.add(task)
-    db.session.flush()
+    _insert_task(task)
 
     actor = Actor(user_id)
     if values.source_task_id:
@@ -92,6 +95,14 @@ def set_task_reply_count(project: Project, task_id: UUID, reply_count: int) -> N
     task.revision = project.revision
 
 
+def _insert_task(task: Task) -> None:
+    db.session.add(task)
+    try:
+        db.session.flush()
+    except IntegrityError as error:
+        raise ConflictError(f"Task {task.id} already exists.") from error
+
+
 def _lock_task(project: Project, task_id: UUID) -> Task:
     """Increment the revision of `project`, then load its task as of that lock."""
     increment_project_revision(project)
@@ -99,9 +110,7 @@ def _lock_task(project: Project, task_id: UUID) -> Task:
 
 
 def _require_task_capacity(project: Project) -> None:
-    task_count = db.session.execute(
-        select(func.count()).where(Task.project_id == project.id, Task.deleted_at.is_(None))
-    ).scalar_one()
+    task_count = db.session.scalars(_SELECT_TASK_COUNT, {"project_id": project.id}).one()
     if task_count >= MAX_TASK_COUNT:
         raise ValidationFailedError(
             f"A project has at most {MAX_TASK_COUNT} tasks.", code="task_limit_reached"
