@@ -1,9 +1,9 @@
 import type { QueryKey } from '@tanstack/react-query';
 
-export function restrictedChannelsQueryKey(workspaceId: string): QueryKey {
+export function getRestrictedChannelsQueryKey(workspaceId: string): QueryKey {
   return ['conversations', 'restricted', workspaceId];
 }
 
-export function conversationFilesQueryKey(conversationId: string): QueryKey {
+export function getConversationFilesQueryKey(conversationId: string): QueryKey {
   return ['conversationFiles', conversationId];
 }

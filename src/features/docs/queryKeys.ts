@@ -3,10 +3,10 @@ import type { QueryKey } from '@tanstack/react-query';
 export const IMAGE_UPLOAD_MUTATION_KEY = ['pageImageUpload'];
 
 /** `latestVersion` is part of the key, so that a save refetches the list. */
-export function pageVersionsQueryKey(pageId: string, latestVersion: number): QueryKey {
+export function getPageVersionsQueryKey(pageId: string, latestVersion: number): QueryKey {
   return ['pageVersions', pageId, latestVersion];
 }
 
-export function pageVersionQueryKey(pageId: string, version: number): QueryKey {
+export function getPageVersionQueryKey(pageId: string, version: number): QueryKey {
   return ['pageVersion', pageId, version];
 }

@@ -1,9 +1,9 @@
 import type { QueryKey } from '@tanstack/react-query';
 
-export function workspaceInvitesQueryKey(workspaceId: string): QueryKey {
+export function getWorkspaceInvitesQueryKey(workspaceId: string): QueryKey {
   return ['workspaceInvites', workspaceId];
 }
 
-export function removalImpactQueryKey(workspaceId: string, userId: string): QueryKey {
+export function getRemovalImpactQueryKey(workspaceId: string, userId: string): QueryKey {
   return ['removalImpact', workspaceId, userId];
 }

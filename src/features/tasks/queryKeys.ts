@@ -1,9 +1,9 @@
 import type { QueryKey } from '@tanstack/react-query';
 
-export function activityQueryKey(taskId: string, updatedAt: string | undefined): QueryKey {
+export function getActivityQueryKey(taskId: string, updatedAt: string | undefined): QueryKey {
   return ['activity', taskId, updatedAt];
 }
 
-export function deletedTasksQueryKey(projectId: string): QueryKey {
+export function getDeletedTasksQueryKey(projectId: string): QueryKey {
   return ['deletedTasks', projectId];
 }

@@ -8,7 +8,7 @@ import type { LocalFile } from '../../../device/DeviceServices';
 import { useDeviceServices } from '../../../device/DeviceServicesContext';
 import { useUploadProgress } from '../../../sync';
 import { radius, spacing } from '../../../theme';
-import { localFileQueryKey } from '../queryKeys';
+import { getLocalFileQueryKey } from '../queryKeys';
 import { FileCard, FileCardStack } from './FileCard';
 
 interface LocalFileListProps {
@@ -53,7 +53,7 @@ function LocalFileCard({ file, isQueued, onRemove }: LocalFileCardProps): ReactN
   const { fileStore } = useDeviceServices();
   const progress = useUploadProgress(file.id);
   const { data: uri } = useQuery({
-    queryKey: localFileQueryKey(file.id),
+    queryKey: getLocalFileQueryKey(file.id),
     queryFn: () => fileStore.getLocalFileUri(file),
     enabled: file.mimeType.startsWith('image/'),
     networkMode: 'always',

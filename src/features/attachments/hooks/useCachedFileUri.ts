@@ -2,7 +2,7 @@ import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 
 import type { DownloadRequest } from '../../../device/DeviceServices';
 import { useDeviceServices } from '../../../device/DeviceServicesContext';
-import { cachedFileQueryKey } from '../queryKeys';
+import { getCachedFileQueryKey } from '../queryKeys';
 
 /** Resolves with a file's URI in its scope's cache, and downloads the file if it is missing. */
 export function useCachedFileUri(
@@ -11,7 +11,7 @@ export function useCachedFileUri(
 ): UseQueryResult<string> {
   const { fileStore } = useDeviceServices();
   return useQuery({
-    queryKey: cachedFileQueryKey(request.scopeId, request.fileId),
+    queryKey: getCachedFileQueryKey(request.scopeId, request.fileId),
     queryFn: ({ signal }) => fileStore.downloadFile({ ...request, signal }),
     enabled: isEnabled,
     // The cache answers offline too.

@@ -3,7 +3,7 @@ import { useState } from 'react';
 
 import type { FileSource } from '../../../device/DeviceServices';
 import { useDeviceServices } from '../../../device/DeviceServicesContext';
-import { sourcePermissionQueryKey } from '../queryKeys';
+import { getSourcePermissionQueryKey } from '../queryKeys';
 
 interface SourcePermission {
   isDenied: boolean;
@@ -16,7 +16,7 @@ export function useSourcePermission(source: FileSource): SourcePermission {
   const { filePicker } = useDeviceServices();
   const queryClient = useQueryClient();
   const [wasRequested, setWasRequested] = useState(false);
-  const queryKey = sourcePermissionQueryKey(source);
+  const queryKey = getSourcePermissionQueryKey(source);
   const { data: status } = useQuery({
     queryKey,
     queryFn: () => filePicker.getPermissionStatus(source),

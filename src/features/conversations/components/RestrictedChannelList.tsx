@@ -7,7 +7,7 @@ import { ListRow } from '../../../components/ListRow';
 import { ListSection } from '../../../components/ListSection';
 import { MenuButton } from '../../../components/MenuButton';
 import { useWorkspace } from '../../../contexts/WorkspaceContext';
-import { restrictedChannelsQueryKey } from '../queryKeys';
+import { getRestrictedChannelsQueryKey } from '../queryKeys';
 import { DeleteChannelDialog } from './dialogs/DeleteChannelDialog';
 import { EditChannelDialog } from './dialogs/EditChannelDialog';
 
@@ -20,7 +20,7 @@ export function RestrictedChannelList({ isMatch }: RestrictedChannelListProps): 
   const { t } = useTranslation('conversations');
   const workspaceId = useWorkspace().id;
   const { data: channels = [] } = useQuery({
-    queryKey: restrictedChannelsQueryKey(workspaceId),
+    queryKey: getRestrictedChannelsQueryKey(workspaceId),
     queryFn: async ({ signal }) =>
       (await listRestrictedChannels({ query: { workspaceId }, signal })).data.items,
   });

@@ -2,13 +2,13 @@ import { useInfiniteQuery, type UseInfiniteQueryResult } from '@tanstack/react-q
 
 import { listConversationFiles, type ConversationFile } from '../../../api/generated';
 import { useSocketEvent } from '../../../sync';
-import { conversationFilesQueryKey } from '../queryKeys';
+import { getConversationFilesQueryKey } from '../queryKeys';
 
 export function useConversationFilesQuery(
   conversationId: string,
 ): UseInfiniteQueryResult<ConversationFile[]> {
   const query = useInfiniteQuery({
-    queryKey: conversationFilesQueryKey(conversationId),
+    queryKey: getConversationFilesQueryKey(conversationId),
     queryFn: async ({ pageParam: cursor, signal }) =>
       (await listConversationFiles({ path: { conversationId }, query: { cursor }, signal })).data,
     initialPageParam: undefined as string | undefined,

@@ -13,12 +13,12 @@ import {
   type PageVersionSummary,
 } from '../../../api/generated';
 import type { LocalPage } from '../../../sync';
-import { pageVersionQueryKey, pageVersionsQueryKey } from '../queryKeys';
+import { getPageVersionQueryKey, getPageVersionsQueryKey } from '../queryKeys';
 
 /** Lists the versions that the server holds, newest first. */
 export function usePageVersions(page: LocalPage): UseInfiniteQueryResult<PageVersionSummary[]> {
   return useInfiniteQuery({
-    queryKey: pageVersionsQueryKey(page.id, page.serverVersion ?? page.version),
+    queryKey: getPageVersionsQueryKey(page.id, page.serverVersion ?? page.version),
     queryFn: async ({ pageParam: cursor }) =>
       (await listPageVersions({ path: { pageId: page.id }, query: { cursor } })).data,
     initialPageParam: undefined as number | undefined,
@@ -30,7 +30,7 @@ export function usePageVersions(page: LocalPage): UseInfiniteQueryResult<PageVer
 
 export function usePageVersion(pageId: string, version: number): UseQueryResult<PageVersion> {
   return useQuery({
-    queryKey: pageVersionQueryKey(pageId, version),
+    queryKey: getPageVersionQueryKey(pageId, version),
     queryFn: async () => (await getPageVersion({ path: { pageId, version } })).data,
     // A version never changes.
     staleTime: Infinity,

@@ -9,7 +9,7 @@ import { InlineError } from '../../../components/InlineError';
 import { useWorkspace } from '../../../contexts/WorkspaceContext';
 import { getErrorText } from '../../../i18n';
 import { useListMutation } from '../../../sync';
-import { removalImpactQueryKey } from '../queryKeys';
+import { getRemovalImpactQueryKey } from '../queryKeys';
 
 export function RemoveMemberDialog({
   member,
@@ -26,7 +26,7 @@ export function RemoveMemberDialog({
     error,
     isPending,
   } = useQuery({
-    queryKey: removalImpactQueryKey(workspace.id, member.userId),
+    queryKey: getRemovalImpactQueryKey(workspace.id, member.userId),
     queryFn: async ({ signal }) => (await getMemberRemovalImpact({ path, signal })).data,
     // A count from an earlier opening of the dialog could be wrong.
     gcTime: 0,

@@ -6,7 +6,7 @@ import {
 
 import { type ActivityEntry, listActivity } from '../../../api/generated';
 import { useScopedTask } from '../../../sync';
-import { activityQueryKey } from '../queryKeys';
+import { getActivityQueryKey } from '../queryKeys';
 
 /** Newest first. Refetched whenever a change set brings a newer copy of the task. */
 export function useActivityQuery(
@@ -15,7 +15,7 @@ export function useActivityQuery(
 ): UseInfiniteQueryResult<ActivityEntry[]> {
   const serverUpdatedAt = useScopedTask(projectId, taskId).data?.serverUpdatedAt;
   return useInfiniteQuery({
-    queryKey: activityQueryKey(taskId, serverUpdatedAt),
+    queryKey: getActivityQueryKey(taskId, serverUpdatedAt),
     queryFn: async ({ pageParam: cursor, signal }) =>
       (await listActivity({ query: { taskId, cursor }, signal })).data,
     initialPageParam: undefined as string | undefined,
