@@ -3,6 +3,7 @@ import { readFile, truncate, writeFile } from 'node:fs/promises';
 
 import { expect, setOffline, test } from './support';
 import { createImageFile, openAttachSheet, pickFiles } from './support/attachments';
+import { createProject } from './support/projects';
 
 const MEBIBYTE = 1024 * 1024;
 const PDF_FILE = {
@@ -27,10 +28,7 @@ async function sendFiles(page, files, text = '') {
 
 const getDownloadButton = (page) => page.getByRole('button', { name: `Download ${PDF_FILE.name}` });
 
-test('check 7: a second member downloads a 5 MB PDF sent with an emoji', async ({
-  team,
-  openDevice,
-}) => {
+test('a second member downloads a 5 MB PDF sent with an emoji', async ({ team, openDevice }) => {
   const senderPage = await openDevice(team.owner, { path });
   const recipientPage = await openDevice(team.member, { path });
 
@@ -43,7 +41,7 @@ test('check 7: a second member downloads a 5 MB PDF sent with an emoji', async (
   expect(content.equals(PDF_FILE.buffer)).toBe(true);
 });
 
-test('check 9: a 150 MB file is rejected with the 100 MB limit', async ({ team, openDevice }) => {
+test('a 150 MB file is rejected with the 100 MB limit', async ({ team, openDevice }) => {
   const filePath = test.info().outputPath('Film.mov');
   await writeFile(filePath, '');
   await truncate(filePath, 150 * MEBIBYTE);
@@ -55,7 +53,7 @@ test('check 9: a 150 MB file is rejected with the 100 MB limit', async ({ team, 
   await expect(page.getByText('“Film.mov” is larger than the 100 MB limit.')).toBeVisible();
 });
 
-test('check 11: denied photo access shows the Settings hint, and the file picker opens', async ({
+test('denied photo access shows the Settings hint, and the file picker opens', async ({
   team,
   openDevice,
 }) => {
@@ -110,7 +108,7 @@ test('Retry sends a message whose upload failed', async ({ team, openDevice }) =
 
 test('a file is attached to a task and removed', async ({ team, openDevice }) => {
   const { api } = team.owner;
-  const project = await api.post('/projects', { workspaceId: team.workspaceId, name: 'Launch' });
+  const project = await createProject(team);
   const taskId = randomUUID();
   await api.post('/tasks', { id: taskId, projectId: project.id, title: 'Press kit' });
   const page = await openDevice(team.owner, { path: `projects/${project.id}/tasks/${taskId}` });

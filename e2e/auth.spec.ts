@@ -1,5 +1,6 @@
 import { createUniqueEmail, createUser, expect, test, waitForMail } from './support';
 import { enterMailedCode, fillField, pressButton } from './support/accountSteps';
+import { createProject } from './support/projects';
 
 test('a new account that creates a workspace sees an empty Home', async ({ openDevice }) => {
   const email = createUniqueEmail();
@@ -53,10 +54,7 @@ test('a reset password works at the next sign-in', async ({ openDevice }) => {
 });
 
 test('a deleted account’s messages read "Former member"', async ({ team, openDevice }) => {
-  const project = await team.owner.api.post('/projects', {
-    workspaceId: team.workspaceId,
-    name: 'Launch',
-  });
+  const project = await createProject(team);
   await team.member.api.sendMessage(project.conversationId, 'Goodbye, all');
   const ownerPage = await openDevice(team.owner, {
     path: `conversations/${project.conversationId}`,

@@ -2,15 +2,15 @@ import { randomUUID } from 'node:crypto';
 
 import { dragAndDrop, expect, test } from './support';
 import { getCard, getColumn } from './support/board';
-import { selectOption, selectProjectMenuItem } from './support/projects';
+import { createProject, selectOption, selectProjectMenuItem } from './support/projects';
 
 const TITLE = 'Write the brief';
 
 /** The member creates the task and assigns it to the owner. */
-async function createProjectWithTask({ workspaceId, owner, member }) {
-  const project = await owner.api.post('/projects', { workspaceId, name: 'Launch' });
+async function createProjectWithTask(team) {
+  const project = await createProject(team);
   const taskId = randomUUID();
-  await member.api.post('/tasks', {
+  await team.member.api.post('/tasks', {
     id: taskId,
     projectId: project.id,
     title: TITLE,
@@ -19,10 +19,7 @@ async function createProjectWithTask({ workspaceId, owner, member }) {
   return { project, taskId };
 }
 
-test('acceptance check 5: moving a task to Done assigns it to its creator', async ({
-  team,
-  openDevice,
-}) => {
+test('moving a task to Done assigns it to its creator', async ({ team, openDevice }) => {
   const { project } = await createProjectWithTask(team);
   const page = await openDevice(team.owner, { path: `projects/${project.id}` });
   await page.getByRole('button', { name: 'Automations' }).click();

@@ -1,6 +1,7 @@
 import { range } from 'es-toolkit';
 
 import { expect, setOffline, test } from './support';
+import { openAttachSheet, pickFiles } from './support/attachments';
 import {
   getComposer,
   getMessageRow,
@@ -113,12 +114,12 @@ test('a draft keeps its mention, emoji and file across a restart', async ({ team
   await page.getByPlaceholder('Search emoji').fill('fox');
   // The glyph ignores pointer events; its cell has no role or label to find it by.
   await page.getByText('🦊').locator('../..').click();
-  await page.getByRole('button', { name: 'Attach' }).click();
-  const fileChooser = page.waitForEvent('filechooser');
-  await page.getByRole('button', { name: 'File', exact: true }).click();
-  await (
-    await fileChooser
-  ).setFiles({ name: 'Brief.txt', mimeType: 'text/plain', buffer: Buffer.from('Brief') });
+  await openAttachSheet(page);
+  await pickFiles(page, {
+    name: 'Brief.txt',
+    mimeType: 'text/plain',
+    buffer: Buffer.from('Brief'),
+  });
   await expect(page.getByText('Brief.txt')).toBeVisible();
 
   await page.reload();

@@ -3,11 +3,12 @@ import { randomUUID } from 'node:crypto';
 import { expect, setOffline, test } from './support';
 import { getCard } from './support/board';
 import { getMessageRow, selectMessageAction, sendMessage, sendReply } from './support/chat';
+import { createProject } from './support/projects';
 
-async function createProject({ workspaceId, owner }, values = {}) {
-  const project = await owner.api.post('/projects', { workspaceId, name: 'Launch', ...values });
+async function createProjectWithTask(team, values = {}) {
+  const project = await createProject(team, values);
   const taskId = randomUUID();
-  await owner.api.post('/tasks', { id: taskId, projectId: project.id, title: 'Pricing page' });
+  await team.owner.api.post('/tasks', { id: taskId, projectId: project.id, title: 'Pricing page' });
   return {
     conversationId: project.conversationId,
     boardPath: `projects/${project.id}`,
@@ -21,7 +22,7 @@ for (const size of ['phone', 'tablet'] as const) {
     team,
     openDevice,
   }) => {
-    const { conversationId, boardPath, chatPath } = await createProject(team);
+    const { conversationId, boardPath, chatPath } = await createProjectWithTask(team);
     await team.member.api.sendMessage(conversationId, 'We need screenshots');
     const page = await openDevice(team.owner, { path: chatPath, size });
     const board = await openDevice(team.member, { path: boardPath });
@@ -42,7 +43,7 @@ test('a task picked on a phone stays current when a colleague changes its status
   team,
   openDevice,
 }) => {
-  const { boardPath, chatPath } = await createProject(team);
+  const { boardPath, chatPath } = await createProjectWithTask(team);
   const phone = await openDevice(team.owner, { path: chatPath, size: 'phone' });
   const board = await openDevice(team.member, { path: boardPath });
 
@@ -61,7 +62,7 @@ test('a pasted link to a private task shows a non-member nothing of it', async (
   openDevice,
 }) => {
   const { workspaceId, owner, member } = team;
-  const { taskPath } = await createProject(team, { isPrivate: true });
+  const { taskPath } = await createProjectWithTask(team, { isPrivate: true });
   const channel = await owner.api.post('/conversations', { workspaceId, name: 'news' });
   const sender = await openDevice(owner, { path: `conversations/${channel.id}` });
   const reader = await openDevice(member, { path: `conversations/${channel.id}` });
@@ -74,7 +75,7 @@ test('a pasted link to a private task shows a non-member nothing of it', async (
 });
 
 test('a task’s discussion is a thread in the project’s chat', async ({ team, openDevice }) => {
-  const { boardPath, taskPath } = await createProject(team);
+  const { boardPath, taskPath } = await createProjectWithTask(team);
   const taskPage = await openDevice(team.owner, { path: taskPath });
   const board = await openDevice(team.member, { path: boardPath });
 

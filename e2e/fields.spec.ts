@@ -1,14 +1,9 @@
 import { expect, test } from './support';
 import { getTableRow } from './support/board';
-import { selectRowMenuItem } from './support/projects';
-
-function createTableProject(team) {
-  const values = { workspaceId: team.workspaceId, name: 'Launch', defaultView: 'table' };
-  return team.owner.api.post('/projects', values);
-}
+import { createProject, selectRowMenuItem } from './support/projects';
 
 test('a new select field becomes a table column', async ({ team, openDevice }) => {
-  const project = await createTableProject(team);
+  const project = await createProject(team, { defaultView: 'table' });
   await team.owner.api.post('/tasks', { projectId: project.id, title: 'Menu' });
   const page = await openDevice(team.owner, { path: `projects/${project.id}` });
   await page.getByRole('button', { name: 'Fields' }).click();
@@ -31,7 +26,7 @@ test('a new select field becomes a table column', async ({ team, openDevice }) =
 
 test('a renamed option keeps its tasks', async ({ team, openDevice }) => {
   const { api } = team.owner;
-  const projectId = (await createTableProject(team)).id;
+  const projectId = (await createProject(team, { defaultView: 'table' })).id;
   await api.post('/fields', { projectId, name: 'Format', type: 'select', options: ['Print'] });
   const [field] = (await api.get('/fields', { projectId })).items;
   await api.post('/tasks', { projectId, title: 'Menu', customValues: { [field.id]: 'Print' } });

@@ -1,9 +1,7 @@
 import { addDays, format } from 'date-fns';
 
 import { expect, setOffline, test } from './support';
-
-const createProject = (team) =>
-  team.owner.api.post('/projects', { workspaceId: team.workspaceId, name: 'Launch' });
+import { createProject } from './support/projects';
 
 async function getUnreadCount(team, conversationId) {
   const { items } = await team.owner.api.get('/conversations', { workspaceId: team.workspaceId });

@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import { expect, test } from './support';
 import { getMessageRow } from './support/chat';
+import { createProject } from './support/projects';
 
 test('a reply raises an alert, and its inbox item opens the thread', async ({
   team,
@@ -28,10 +29,7 @@ test('an assignment is badged and opens its task when permission is denied', asy
   team,
   openDevice,
 }) => {
-  const project = await team.owner.api.post('/projects', {
-    workspaceId: team.workspaceId,
-    name: 'Launch',
-  });
+  const project = await createProject(team);
   const storage = { 'permission:notifications': 'denied' };
   const page = await openDevice(team.member, { size: 'phone', storage });
 

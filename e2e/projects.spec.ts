@@ -1,19 +1,13 @@
 import { expect, test } from './support';
 import { expectColumnTitles } from './support/board';
-import { selectOption, selectProjectMenuItem, selectRowMenuItem } from './support/projects';
+import {
+  createProject,
+  selectOption,
+  selectProjectMenuItem,
+  selectRowMenuItem,
+} from './support/projects';
 
-function createProject(team, values = {}) {
-  return team.owner.api.post('/projects', {
-    workspaceId: team.workspaceId,
-    name: 'Launch',
-    ...values,
-  });
-}
-
-test('acceptance check 2: a new project has three statuses and no cards', async ({
-  team,
-  openDevice,
-}) => {
+test('a new project has three statuses and no cards', async ({ team, openDevice }) => {
   const page = await openDevice(team.owner);
   await page.getByRole('tab', { name: 'Projects' }).click();
 

@@ -1,10 +1,8 @@
+import { range } from 'es-toolkit';
 import { randomUUID } from 'node:crypto';
 
 import { expect, setOffline, test } from './support';
-
-function createProject(team) {
-  return team.owner.api.post('/projects', { workspaceId: team.workspaceId, name: 'Launch' });
-}
+import { createProject } from './support/projects';
 
 test('a result opens a message that is older than the cached ones', async ({
   team,
@@ -12,9 +10,8 @@ test('a result opens a message that is older than the cached ones', async ({
 }) => {
   const { conversationId } = await createProject(team);
   await team.member.api.sendMessage(conversationId, 'The café opens at nine');
-  for (let index = 1; index <= 210; index += 1) {
-    await team.member.api.sendMessage(conversationId, `Update ${index}`);
-  }
+  const laterTexts = range(1, 211).map((index) => `Update ${index}`);
+  await team.member.api.sendMessages(conversationId, laterTexts);
   const page = await openDevice(team.owner);
 
   await page.getByRole('button', { name: 'Search tasks' }).click();

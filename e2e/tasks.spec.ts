@@ -1,13 +1,15 @@
 import { randomUUID } from 'node:crypto';
 
 import { expect, setOffline, test as baseTest } from './support';
+import { createProject } from './support/projects';
 
 const test = baseTest.extend({
-  task: async ({ team: { owner, workspaceId } }, provideFixture) => {
-    const { id: projectId } = await owner.api.post('/projects', { workspaceId, name: 'Launch' });
+  task: async ({ team }, use) => {
+    const { owner } = team;
+    const { id: projectId } = await createProject(team);
     const id = randomUUID();
     await owner.api.post('/tasks', { id, projectId, title: 'Pricing page' });
-    await provideFixture({
+    await use({
       id,
       projectId,
       path: `projects/${projectId}/tasks/${id}`,

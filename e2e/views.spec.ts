@@ -11,10 +11,12 @@ import {
   getTableRow,
   selectView,
 } from './support/board';
+import { createProject } from './support/projects';
 
 /** Creates the project "Launch". `titlesByStatus` holds the titles of To do, Doing and Done. */
-async function createBoard({ workspaceId, owner }, ...titlesByStatus: string[][]) {
-  const project = await owner.api.post('/projects', { workspaceId, name: 'Launch' });
+async function createBoard(team, ...titlesByStatus: string[][]) {
+  const { owner } = team;
+  const project = await createProject(team);
   const projectId = project.id;
   for (const [index, titles] of titlesByStatus.entries()) {
     const statusId = project.statuses[index].id;

@@ -5,14 +5,11 @@ import {
   pressButton,
   selectWorkspaceMenuItem,
 } from './support/accountSteps';
-
-function createProject(team, name, values = {}) {
-  return team.owner.api.post('/projects', { workspaceId: team.workspaceId, name, ...values });
-}
+import { createProject } from './support/projects';
 
 test('a private project is not listed for an unlisted member', async ({ team, openDevice }) => {
-  await createProject(team, 'Launch');
-  await createProject(team, 'Hiring', { isPrivate: true });
+  await createProject(team);
+  await createProject(team, { name: 'Hiring', isPrivate: true });
   const page = await openDevice(team.member);
 
   await page.getByRole('tab', { name: 'Projects' }).click();
@@ -25,7 +22,7 @@ test('a private project’s link shows "No access" to an unlisted member', async
   team,
   openDevice,
 }) => {
-  const project = await createProject(team, 'Hiring', { isPrivate: true });
+  const project = await createProject(team, { name: 'Hiring', isPrivate: true });
 
   const page = await openDevice(team.member, { path: `projects/${project.id}` });
 
@@ -36,8 +33,8 @@ test('an invited guest signs up and sees only their project and its chat', async
   team,
   openDevice,
 }) => {
-  await createProject(team, 'Launch');
-  await createProject(team, 'Harbour Café');
+  await createProject(team);
+  await createProject(team, { name: 'Harbour Café' });
   const email = createUniqueEmail();
   const ownerPage = await openDevice(team.owner);
   await selectWorkspaceMenuItem(ownerPage, 'Members');
@@ -66,7 +63,7 @@ test('an invited guest signs up and sees only their project and its chat', async
 });
 
 test('a removed member’s open project closes at once', async ({ team, openDevice }) => {
-  const project = await createProject(team, 'Launch');
+  const project = await createProject(team);
   const memberPage = await openDevice(team.member, { path: `projects/${project.id}` });
   await expect(memberPage.getByRole('heading', { name: 'Launch', exact: true })).toBeVisible();
   const ownerPage = await openDevice(team.owner);

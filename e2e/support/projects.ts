@@ -1,5 +1,12 @@
 import type { Page } from '@playwright/test';
 
+import type { Team } from './users';
+
+/** Creates the project "Launch", or the one that `values` describe, as the team's owner. */
+export function createProject({ owner, workspaceId }: Team, values: object = {}) {
+  return owner.api.post('/projects', { workspaceId, name: 'Launch', ...values });
+}
+
 /** Opens a screen from an open project's menu. */
 export async function selectProjectMenuItem(page: Page, name: string): Promise<void> {
   await page.getByRole('button', { name: 'Project options' }).click();

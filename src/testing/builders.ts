@@ -15,6 +15,7 @@ import type {
   User,
   Workspace,
 } from '../api/generated';
+import type { LocalFile } from '../device/DeviceServices';
 
 export const USER_ID = '00000000-0000-4000-8000-000000000001';
 export const COLLEAGUE_ID = '00000000-0000-4000-8000-000000000002';
@@ -202,6 +203,16 @@ export function buildAttachment(overrides: Partial<Attachment> = {}): Attachment
     sizeBytes: 5_242_880,
     uploadedBy: COLLEAGUE_ID,
     uploadedAt: CREATED_AT,
+    ...overrides,
+  };
+}
+
+export function buildLocalFile(overrides: Partial<LocalFile> = {}): LocalFile {
+  return {
+    id: randomUUID(),
+    name: 'Plan.pdf',
+    mimeType: 'application/pdf',
+    sizeBytes: 2048,
     ...overrides,
   };
 }

@@ -17,6 +17,13 @@ export async function fillField(label: string, text: string) {
   await flushUpdates();
 }
 
+/** Types into a field that saves on blur, and leaves it. */
+export async function fillAndBlurField(label: string, text: string) {
+  await fillField(label, text);
+  await fireEvent(screen.getByLabelText(label), 'blur');
+  await flushUpdates();
+}
+
 /** Delivers `url` as the system does when a link is opened while the app runs. */
 export async function receiveUrl(url: string) {
   const { calls } = jest.mocked(Linking.addEventListener).mock;

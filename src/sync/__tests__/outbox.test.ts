@@ -3,13 +3,13 @@ import { onlineManager } from '@tanstack/react-query';
 import { range } from 'es-toolkit';
 
 import { ApiError } from '../../api/ApiError';
-import { buildTask } from '../../testing/builders';
+import { buildLocalFile, buildTask } from '../../testing/builders';
 import { buildSendMutation, buildTaskUpdateMutation } from '../../testing/mutationBuilders';
 import { advanceTime, startSyncClient } from '../../testing/startSyncClient';
 
 const PATCH_ROUTE = 'PATCH /tasks/{taskId}';
 const task = buildTask();
-const file = { id: 'file-1', name: 'Press kit.pdf', mimeType: 'application/pdf', sizeBytes: 10 };
+const file = buildLocalFile();
 const renameMutation = buildTaskUpdateMutation(task.id, { title: 'Renamed' });
 const getTexts = (store) => store.messages.map(({ text }) => text);
 
@@ -50,7 +50,7 @@ it('repeats the Idempotency-Key on a retry', async () => {
   ]);
 });
 
-it('does not fail an entry during a long offline spell', async () => {
+it('does not fail an entry during an hour offline', async () => {
   const { store, enqueue } = await startSyncClient();
   onlineManager.setOnline(false);
   enqueue(buildSendMutation('From the train'));

@@ -1,8 +1,8 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
-import { flushUpdates, renderComponent, setAppState, setOnline } from '../../../testing';
+import { buildLocalFile, renderComponent, setAppState, setOnline } from '../../../testing';
+import { pressButton } from '../../../testing/userSteps';
 import { AttachSheet } from '../components/AttachSheet';
-import { buildLocalFile } from './builders';
 
 const SETTINGS_LABEL = 'Allow access in Settings';
 const OVERSIZED_FILE = buildLocalFile({ name: 'Film.mov', sizeBytes: 150 * 1024 * 1024 });
@@ -16,15 +16,10 @@ async function renderSheet(pickedFiles = [], props = {}) {
   return { device, ...callbacks };
 }
 
-async function pressButton(name) {
-  await fireEvent.press(screen.getByRole('button', { name: new RegExp(name) }));
-  await flushUpdates();
-}
-
 it('requests no permission until a source is chosen', async () => {
   const { device } = await renderSheet();
 
-  await pressButton('Camera');
+  await pressButton(/Camera/);
 
   expect(device.filePicker.requestPermission.mock.calls).toEqual([['camera']]);
 });
@@ -33,7 +28,7 @@ it('reports the picked files and closes', async () => {
   const file = buildLocalFile();
   const { onPick, onClose } = await renderSheet([file]);
 
-  await pressButton('File');
+  await pressButton(/File/);
 
   expect(onPick).toHaveBeenCalledWith([file]);
   expect(onClose).toHaveBeenCalled();
@@ -43,7 +38,7 @@ it('picks files while offline', async () => {
   const { onPick } = await renderSheet([buildLocalFile()]);
   await setOnline(false);
 
-  await pressButton('Photo library');
+  await pressButton(/Photo library/);
 
   expect(onPick).toHaveBeenCalled();
 });
@@ -51,7 +46,7 @@ it('picks files while offline', async () => {
 it('stays open and names the size limit for an oversized file', async () => {
   const { onClose } = await renderSheet([OVERSIZED_FILE, buildLocalFile()]);
 
-  await pressButton('File');
+  await pressButton(/File/);
 
   expect(screen.getByText('“Film.mov” is larger than the 100 MB limit.')).toBeOnTheScreen();
   expect(onClose).not.toHaveBeenCalled();
@@ -60,7 +55,7 @@ it('stays open and names the size limit for an oversized file', async () => {
 it('deletes the local copy of a rejected file only', async () => {
   const { device } = await renderSheet([OVERSIZED_FILE, buildLocalFile()]);
 
-  await pressButton('File');
+  await pressButton(/File/);
 
   expect(device.fileStore.deleteLocalFile.mock.calls).toEqual([[OVERSIZED_FILE]]);
 });
@@ -69,7 +64,7 @@ it('explains a picker failure', async () => {
   const { device } = await renderSheet();
   device.filePicker.pickFiles.mockRejectedValue(new Error('No space left on device'));
 
-  await pressButton('File');
+  await pressButton(/File/);
 
   expect(screen.getByText(/free space/)).toBeOnTheScreen();
 });
@@ -84,7 +79,7 @@ describe('after photo access is denied', () => {
   async function denyPhotoAccess() {
     const { device } = await renderSheet();
     device.filePicker.requestPermission.mockResolvedValueOnce('denied');
-    await pressButton('Photo library');
+    await pressButton(/Photo library/);
     return device;
   }
 
@@ -99,7 +94,7 @@ describe('after photo access is denied', () => {
   it('opens only the document picker', async () => {
     const device = await denyPhotoAccess();
 
-    await pressButton('File');
+    await pressButton(/File/);
 
     expect(device.filePicker.pickFiles.mock.calls).toEqual([['documents', expect.anything()]]);
   });

@@ -1,4 +1,4 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
@@ -9,8 +9,9 @@ import {
   renderComponent,
   setOnline,
 } from '../../../testing';
+import { pressButton } from '../../../testing/userSteps';
 import { AttachmentList } from '../components/AttachmentList';
-import { buildImage } from './builders';
+import { buildImage } from './buildImage';
 
 const DOCUMENT = buildAttachment({ id: 'document', name: 'Plan.pdf' });
 const IMAGES = [buildImage('first.png'), buildImage('second.png')];
@@ -20,11 +21,6 @@ async function renderList(attachments, props = {}) {
     <AttachmentList attachments={attachments} scopeId={PROJECT_ID} {...props} />,
   );
   return device;
-}
-
-async function pressButton(name) {
-  await fireEvent.press(screen.getByRole('button', { name }));
-  await flushUpdates();
 }
 
 function downloadUntilAborted({ signal, onProgress }) {

@@ -1,8 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { buildUser, renderComponent, setOnline } from '../../../testing';
+import { buildLocalFile, buildUser, renderComponent, setOnline } from '../../../testing';
 import { AvatarEditor } from '../components/AvatarEditor';
-import { buildLocalFile } from './builders';
 
 async function renderEditor(avatarUrl = null) {
   const { api, device, store } = await renderComponent(<AvatarEditor />, {

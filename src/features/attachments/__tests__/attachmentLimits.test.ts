@@ -1,5 +1,5 @@
+import { buildLocalFile } from '../../../testing/builders';
 import { validateFiles } from '../services/attachmentLimits';
-import { buildLocalFile } from './builders';
 
 it.each([{ sizeBytes: 104_857_600 }, { sizeBytes: 0 }, { name: 'setup.exe.txt' }])(
   'accepts a file with %j',

@@ -1,5 +1,5 @@
+import { buildLocalFile } from '../../../testing/builders';
 import { describeFile } from '../services/fileDescriptions';
-import { buildLocalFile } from './builders';
 
 it.each([
   ['Press kit.pdf', 5_452_595, 'PDF · 5.2 MB'],

@@ -1,21 +1,17 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import {
+  buildLocalFile,
   buildMember,
   buildMessage,
   COLLEAGUE_ID,
   CONVERSATION_ID,
   setOnline,
 } from '../../../testing';
-import {
-  advanceTimers,
-  installFakeTimers,
-  pressControl,
-  renderConversation,
-  typeMessage,
-} from './renderChat';
+import { pressButton, pressControl } from '../../../testing/userSteps';
+import { advanceTimers, installFakeTimers, renderConversation, typeMessage } from './renderChat';
 
-const FILE = { id: 'file', name: 'Brief.pdf', mimeType: 'application/pdf', sizeBytes: 1024 };
+const FILE = buildLocalFile({ name: 'Brief.pdf' });
 const TYPING_EVENT = {
   type: 'typing',
   conversationId: CONVERSATION_ID,
@@ -25,24 +21,31 @@ const TYPING_EVENT = {
 
 async function sendMessage(text) {
   await typeMessage(text);
-  await pressControl('button', 'Send');
+  await pressButton('Send');
 }
 
 async function attachFile(device) {
   device.filePicker.pickFiles.mockResolvedValue([FILE]);
-  await pressControl('button', 'Attach');
-  await pressControl('button', /File$/);
+  await pressButton('Attach');
+  await pressButton(/File$/);
 }
 
 afterEach(() => jest.useRealTimers());
 
 describe('sending', () => {
-  it('sends the trimmed text and clears the field', async () => {
+  it('sends the trimmed text', async () => {
     const { socket } = await renderConversation();
 
     await sendMessage('  Hello\n');
 
     expect(socket.getSentEvents('send')).toMatchObject([{ text: 'Hello', parentId: null }]);
+  });
+
+  it('clears the field', async () => {
+    await renderConversation();
+
+    await sendMessage('Hello');
+
     expect(screen.getByLabelText('Message Launch')).toHaveDisplayValue('');
   });
 
@@ -69,7 +72,7 @@ describe('sending', () => {
     socket.rejectNextSend(422, 'validation_failed');
     await sendMessage('Hello');
 
-    await pressControl('button', 'Retry');
+    await pressButton('Retry');
 
     const [firstEvent, secondEvent] = socket.getSentEvents('send');
     expect(secondEvent.clientId).toBe(firstEvent.clientId);
@@ -81,7 +84,7 @@ describe('sending', () => {
     socket.rejectNextSend(422, 'validation_failed');
     await sendMessage('Hello');
 
-    await pressControl('button', 'Discard');
+    await pressButton('Discard');
 
     expect(screen.getByText('No messages yet')).toBeOnTheScreen();
   });
@@ -113,7 +116,7 @@ describe('mentions', () => {
     await typeMessage('Ask @lin');
 
     await pressControl('menuitem', 'Jonas Lind');
-    await pressControl('button', 'Send');
+    await pressButton('Send');
 
     expect(socket.getSentEvents('send')[0].text).toBe(`Ask <@${COLLEAGUE_ID}>`);
   });
@@ -132,7 +135,7 @@ describe('emoji', () => {
   it('inserts an emoji newer than those that the picker bundles', async () => {
     await renderConversation();
     await typeMessage('Monday ');
-    await pressControl('button', 'Add emoji');
+    await pressButton('Add emoji');
 
     await fireEvent.press(await screen.findByText('🫠'));
 
@@ -153,7 +156,7 @@ describe('files', () => {
     const { device } = await renderConversation();
     await attachFile(device);
 
-    await pressControl('button', 'Remove Brief.pdf');
+    await pressButton('Remove Brief.pdf');
 
     expect(device.fileStore.deleteLocalFile).toHaveBeenCalledWith(FILE);
   });
@@ -164,7 +167,7 @@ describe('files', () => {
     await setOnline(false);
     await sendMessage('The brief');
 
-    await pressControl('button', 'Cancel upload');
+    await pressButton('Cancel upload');
 
     expect(screen.getByLabelText('Message Launch')).toHaveDisplayValue('The brief');
   });
@@ -180,12 +183,18 @@ describe('typing', () => {
     expect(socket.getSentEvents('typing')).toHaveLength(1);
   });
 
-  it('shows a typing member until the timeout', async () => {
+  it('shows a typing member', async () => {
     const { socket } = await renderConversation();
-    installFakeTimers();
 
     await act(() => socket.emitEvent(TYPING_EVENT));
+
     expect(screen.getByText('Jonas Lind is typing…')).toBeOnTheScreen();
+  });
+
+  it('hides a typing member after the timeout', async () => {
+    const { socket } = await renderConversation();
+    installFakeTimers();
+    await act(() => socket.emitEvent(TYPING_EVENT));
 
     await advanceTimers(5000);
     expect(screen.queryByText(/typing/)).toBeNull();

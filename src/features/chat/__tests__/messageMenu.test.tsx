@@ -3,13 +3,8 @@ import { subHours } from 'date-fns';
 import { setStringAsync } from 'expo-clipboard';
 
 import { buildMessage, COLLEAGUE_ID, USER_ID } from '../../../testing';
-import {
-  openMessageMenu,
-  pressControl,
-  renderConversation,
-  selectMenuItem,
-  typeMessage,
-} from './renderChat';
+import { pressButton, pressControl } from '../../../testing/userSteps';
+import { openMessageMenu, renderConversation, selectMenuItem, typeMessage } from './renderChat';
 
 jest.mock('expo-clipboard', () => ({ setStringAsync: jest.fn() }));
 
@@ -68,7 +63,7 @@ describe('editing', () => {
     await selectMenuItem(message, 'Edit');
 
     await typeMessage('@Jonas Lind, thanks', 'Edit message');
-    await pressControl('button', 'Save');
+    await pressButton('Save');
 
     expect(api.getRequests('PATCH /messages/{messageId}')).toMatchObject([
       { body: { text: `<@${COLLEAGUE_ID}>, thanks` } },
@@ -80,7 +75,7 @@ describe('editing', () => {
     await typeMessage('Next message');
     await selectMenuItem(message, 'Edit');
 
-    await pressControl('button', 'Cancel editing');
+    await pressButton('Cancel editing');
 
     expect(screen.getByLabelText('Message Launch')).toHaveDisplayValue('Next message');
   });
@@ -91,7 +86,7 @@ describe('reactions', () => {
     const { message } = await renderMessage({ reactions: { '❤️': [COLLEAGUE_ID] } });
     await openMessageMenu(message);
 
-    await pressControl('button', 'React with ❤️');
+    await pressButton('React with ❤️');
 
     expect(screen.getByRole('checkbox', { name: '❤️ 2 reactions' })).toBeChecked();
   });
@@ -117,7 +112,7 @@ it('deletes a message after confirmation', async () => {
   const { message } = await renderMessage({ senderId: USER_ID });
 
   await selectMenuItem(message, 'Delete');
-  await pressControl('button', 'Delete');
+  await pressButton('Delete');
 
   expect(screen.getByText('Message deleted')).toBeOnTheScreen();
 });

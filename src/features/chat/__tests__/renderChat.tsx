@@ -7,9 +7,9 @@ import {
   buildMessage,
   buildProject,
   CONVERSATION_ID,
-  flushUpdates,
   renderComponent,
 } from '../../../testing';
+import { pressControl } from '../../../testing/userSteps';
 import { ConversationView } from '../components/ConversationView';
 
 /** Renders `element` in a workspace with the project "Launch" and its conversation. */
@@ -43,11 +43,6 @@ export function buildNumberedMessages(count) {
 export function buildUnreadState(messages, lastReadSequence) {
   const unreadCount = messages.length - lastReadSequence;
   return { lastReadSequence, unreadCount, lastMessageAt: messages.at(-1).sentAt };
-}
-
-export async function pressControl(role, name) {
-  await fireEvent.press(await screen.findByRole(role, { name }));
-  await flushUpdates();
 }
 
 export function openMessageMenu(message) {

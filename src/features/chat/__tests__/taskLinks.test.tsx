@@ -10,15 +10,10 @@ import {
   USER_ID,
   WORKSPACE_ID,
 } from '../../../testing';
+import { pressButton, pressControl } from '../../../testing/userSteps';
 import { buildLink } from '../../../utils/links';
 import { ProjectChatPane } from '../components/ProjectChatPane';
-import {
-  pressControl,
-  renderChat,
-  renderConversation,
-  selectMenuItem,
-  typeMessage,
-} from './renderChat';
+import { renderChat, renderConversation, selectMenuItem, typeMessage } from './renderChat';
 
 const TASK = buildTask({ title: 'Pricing page', statusId: 'todo' });
 const REFERENCE = { projectId: PROJECT_ID, taskId: TASK.id };
@@ -42,7 +37,7 @@ describe('task references', () => {
   it('changes the status in place', async () => {
     const { api } = await renderReference();
 
-    await pressControl('button', 'Status: To do');
+    await pressButton('Status: To do');
     await pressControl('radio', 'Done');
 
     expect(api.getRequests('PATCH /tasks/{taskId}')).toMatchObject([
@@ -65,10 +60,10 @@ describe('task references', () => {
   it('sends a task that is picked in the composer', async () => {
     const { socket } = await renderConversation({ tasks: [TASK] });
 
-    await pressControl('button', 'Attach');
-    await pressControl('button', /Task$/);
+    await pressButton('Attach');
+    await pressButton(/Task$/);
     await pressControl('radio', 'Pricing page');
-    await pressControl('button', 'Send');
+    await pressButton('Send');
 
     expect(socket.getSentEvents('send')).toMatchObject([{ text: '', taskReferences: [REFERENCE] }]);
   });
@@ -109,7 +104,7 @@ describe('creating a task from a message', () => {
     const { api } = await renderConversation({ messages: [message] });
 
     await selectMenuItem(message, 'Create task');
-    await pressControl('button', 'Create task');
+    await pressButton('Create task');
 
     expect(api.getRequests('POST /tasks')).toMatchObject([
       { body: { title: 'Take tablet screenshots', sourceMessageId: message.id } },
@@ -146,11 +141,11 @@ describe('ProjectChatPane', () => {
     await renderChat(<ProjectChatPane projectId={PROJECT_ID} onClose={jest.fn()} />, {
       messages: [buildMessage({ replyCount: 1 })],
     });
-    await pressControl('button', /1 reply/);
+    await pressButton(/1 reply/);
     await typeMessage('Half a thought', 'Reply');
 
-    await pressControl('button', 'Back');
-    await pressControl('button', /1 reply/);
+    await pressButton('Back');
+    await pressButton(/1 reply/);
 
     expect(screen.getByLabelText('Reply')).toHaveDisplayValue('Half a thought');
   });

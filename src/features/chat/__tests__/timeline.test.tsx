@@ -1,6 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
 
 import { buildMessage, CONVERSATION_ID, setAppState } from '../../../testing';
+import { pressButton } from '../../../testing/userSteps';
 import { ThreadView } from '../components/ThreadView';
 import * as textParser from '../services/parseMessageText';
 import {
@@ -8,7 +9,6 @@ import {
   installFakeTimers,
   buildNumberedMessages,
   buildUnreadState,
-  pressControl,
   renderChat,
   renderConversation,
   typeMessage,
@@ -75,7 +75,7 @@ describe('a history that opened far back', () => {
   it('jumps to the latest message', async () => {
     await renderFarBack();
 
-    await pressControl('button', 'Jump to latest');
+    await pressButton('Jump to latest');
 
     expect(await screen.findByText('Message 600')).toBeOnTheScreen();
   });
@@ -86,7 +86,7 @@ describe('a history that opened far back', () => {
     socket.dropNextSend();
 
     await typeMessage('Back again');
-    await pressControl('button', 'Send');
+    await pressButton('Send');
 
     expect(await screen.findByText('Back again')).toBeOnTheScreen();
   });
@@ -162,7 +162,7 @@ describe('threads', () => {
     const messages = [root, reply];
     await renderConversation({ messages, conversation: buildUnreadState(messages, 1) });
 
-    await pressControl('button', /1 reply/);
+    await pressButton(/1 reply/);
 
     expect(screen.queryByText('New')).toBeNull();
   });
@@ -180,7 +180,7 @@ describe('threads', () => {
     );
 
     await typeMessage('Any news?', 'Reply');
-    await pressControl('button', 'Send reply');
+    await pressButton('Send reply');
 
     expect(socket.getSentEvents('send')).toMatchObject([{ parentId: 'task-id' }]);
   });

@@ -10,13 +10,11 @@ import {
   setOnline,
   USER_ID,
 } from '../../../testing';
-import { fillField } from '../../../testing/userSteps';
+import { fillField, pressButton, pressControl } from '../../../testing/userSteps';
 import { buildMyTask } from './buildMyTask';
 
 const renderHome = (store = {}, size = 'tablet') =>
   renderApp({ size, store: { projects: [buildProject()], ...store } });
-
-const pressControl = async (role, name) => fireEvent.press(await screen.findByRole(role, { name }));
 
 describe('without projects', () => {
   it('offers to create a project and to invite people', async () => {
@@ -71,7 +69,7 @@ describe('tasks', () => {
   it('links to the rows that exceed the limit of a group', async () => {
     await renderHome({ tasks: range(10).map((index) => buildMyTask(`Task ${index}`, index - 20)) });
 
-    await pressControl('button', '2 more');
+    await pressButton('2 more');
 
     expect(await screen.findByText('Task 9')).toBeVisible();
   });
@@ -88,7 +86,7 @@ describe('tasks', () => {
 
   it('keeps a typed title when the first task is assigned meanwhile', async () => {
     const { socket, store } = await renderHome();
-    await pressControl('button', 'New task');
+    await pressButton('New task');
     await fillField('Title', 'Call the printer');
 
     store.tasks = [buildMyTask('Proofs', 0)];
@@ -102,7 +100,7 @@ describe('tasks', () => {
     const { api } = await renderHome({ tasks: [buildMyTask('Proofs', 0, { statusId: 'doing' })] });
 
     await pressControl('checkbox', 'Mark “Proofs” as done');
-    await pressControl('button', 'Undo');
+    await pressButton('Undo');
 
     const listStatusIds = () =>
       api.getRequests('PATCH /tasks/{taskId}').map(({ body }) => body.statusId);
@@ -126,10 +124,10 @@ it('excludes muted conversations from the unread card', async () => {
 
 describe('create button', () => {
   async function submitNewTask(title) {
-    await pressControl('button', 'Create');
+    await pressButton('Create');
     await pressControl('menuitem', 'New task');
     await fireEvent.changeText(await screen.findByLabelText('Title'), title);
-    await pressControl('button', 'Add to my tasks');
+    await pressButton('Add to my tasks');
   }
 
   it('creates a task that is assigned to the user', async () => {
@@ -153,7 +151,7 @@ describe('create button', () => {
   it('offers a guest only a new task', async () => {
     await renderHome({ workspaces: [buildGuestWorkspace()] });
 
-    await pressControl('button', 'Create');
+    await pressButton('Create');
 
     expect(await screen.findByRole('menuitem')).toHaveAccessibleName('New task');
   });

@@ -11,7 +11,7 @@ async function runFirstRefresh(options = {}) {
   return { ...backend, ...backend.device.notifications, runRefresh };
 }
 
-function buildMyTask(title, dueDate) {
+function buildDueTask(title, dueDate) {
   return buildTask({ title, dueDate, assigneeIds: [USER_ID] });
 }
 
@@ -75,15 +75,15 @@ describe('due date reminders', () => {
   }
 
   it('schedules for 9:00 local time on the due date', async () => {
-    const [reminder] = await scheduleReminders(buildMyTask('Send proofs', '2099-03-12'));
+    const [reminder] = await scheduleReminders(buildDueTask('Send proofs', '2099-03-12'));
 
     expect(reminder.date).toEqual(new Date(2099, 2, 12, 9));
   });
 
   it('combines the tasks of one day', async () => {
     const reminders = await scheduleReminders(
-      buildMyTask('Send proofs', '2099-03-12'),
-      buildMyTask('Choose paper', '2099-03-12'),
+      buildDueTask('Send proofs', '2099-03-12'),
+      buildDueTask('Choose paper', '2099-03-12'),
     );
 
     expect(reminders).toMatchObject([
@@ -93,15 +93,15 @@ describe('due date reminders', () => {
 
   it('skips overdue and undated tasks', async () => {
     const reminders = await scheduleReminders(
-      buildMyTask('Overdue', '2020-01-01'),
-      buildMyTask('Undated', null),
+      buildDueTask('Overdue', '2020-01-01'),
+      buildDueTask('Undated', null),
     );
 
     expect(reminders).toEqual([]);
   });
 
   it('cancels the reminders when the setting is off', async () => {
-    const store = { tasks: [buildMyTask('Send proofs', '2099-03-12')] };
+    const store = { tasks: [buildDueTask('Send proofs', '2099-03-12')] };
     const { api, runRefresh, replaceScheduledNotifications } = await runFirstRefresh({ store });
     api.setHandler('GET /notifications/settings', () => ({ dueDate: false }));
 

@@ -1,15 +1,15 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import {
   buildConversation,
   buildProject,
   buildTask,
-  flushUpdates,
   PROJECT_ID,
   renderApp,
   setOnline,
 } from '../../../testing';
+import { fillAndBlurField, pressButton } from '../../../testing/userSteps';
 
 const task = buildTask();
 
@@ -21,20 +21,13 @@ function renderTask() {
   });
 }
 
-async function saveTitle(title) {
-  await fireEvent.changeText(screen.getByLabelText('Title'), title);
-  await fireEvent(screen.getByLabelText('Title'), 'blur');
-  await flushUpdates();
-}
-
 it('sends a refused change again on Retry', async () => {
   const { api, store } = await renderTask();
   api.failNextRequest('PATCH /tasks/{taskId}', 409, 'project_archived');
-  await saveTitle('Renamed');
+  await fillAndBlurField('Title', 'Renamed');
 
-  await fireEvent.press(screen.getByRole('button', { name: 'Review' }));
-  await fireEvent.press(screen.getByRole('button', { name: 'Retry' }));
-  await flushUpdates();
+  await pressButton('Review');
+  await pressButton('Retry');
 
   expect(store.tasks[0].title).toBe('Renamed');
 });
@@ -45,7 +38,7 @@ it('warns when a change cannot be stored on the device', async () => {
 
   await AsyncStorage.setItem.withImplementation(
     () => Promise.reject(new Error('database or disk is full')),
-    () => saveTitle('Renamed'),
+    () => fillAndBlurField('Title', 'Renamed'),
   );
 
   expect(screen.getByText(/This device is full/)).toBeOnTheScreen();

@@ -12,6 +12,7 @@ import {
   setAppState,
   setOnline,
 } from '../../../testing';
+import { fillAndBlurField, fillField, pressButton, pressControl } from '../../../testing/userSteps';
 
 const PATCH_ROUTE = 'PATCH /tasks/{taskId}';
 const field = buildField();
@@ -35,40 +36,32 @@ async function renderTask(project = buildProject()) {
   return { ...backend, getSentPatches };
 }
 
-const typeText = (label, text) => fireEvent.changeText(screen.getByLabelText(label), text);
-const pressControl = (role, name) => fireEvent.press(screen.getByRole(role, { name }));
-
-async function enterText(label, text) {
-  await typeText(label, text);
-  await fireEvent(screen.getByLabelText(label), 'blur');
-}
-
 async function enterEstimate(text) {
-  await pressControl('button', 'Estimate: 5');
-  await enterText('Estimate', text);
+  await pressButton('Estimate: 5');
+  await fillAndBlurField('Estimate', text);
 }
 
 describe('typed text', () => {
   it('is saved on blur, as a patch of that field alone', async () => {
     const { getSentPatches } = await renderTask();
 
-    await enterText('Title', 'Renamed');
+    await fillAndBlurField('Title', 'Renamed');
 
     expect(await getSentPatches()).toEqual([{ title: 'Renamed' }]);
   });
 
   it('is saved when the screen closes', async () => {
     const { getSentPatches } = await renderTask();
-    await typeText('Description', 'Three plans');
+    await fillField('Description', 'Three plans');
 
-    await pressControl('button', 'Back');
+    await pressButton('Back');
 
     expect(await getSentPatches()).toEqual([{ description: 'Three plans' }]);
   });
 
   it('is saved when the app goes to the background', async () => {
     const { getSentPatches } = await renderTask();
-    await typeText('Description', 'Three plans');
+    await fillField('Description', 'Three plans');
 
     await setAppState('background');
 
@@ -77,7 +70,7 @@ describe('typed text', () => {
 
   it("is not replaced by a colleague's edit", async () => {
     const { socket } = await renderTask();
-    await typeText('Title', 'Mine');
+    await fillField('Title', 'Mine');
 
     await act(() => socket.emitTask({ ...task, title: 'Theirs', priority: 'high' }));
 
@@ -88,7 +81,7 @@ describe('typed text', () => {
   it('stays, with the limit named, when it is too long', async () => {
     const { getSentPatches } = await renderTask();
 
-    await enterText('Title', '🎉'.repeat(201));
+    await fillAndBlurField('Title', '🎉'.repeat(201));
 
     expect(screen.getByText('Use at most 200 characters.')).toBeOnTheScreen();
     expect(screen.getByLabelText('Title')).toHaveDisplayValue('🎉'.repeat(201));
@@ -120,7 +113,7 @@ describe('a number field', () => {
 
 it("sets the due date with the device's date picker", async () => {
   const { getSentPatches } = await renderTask();
-  await pressControl('button', 'Due date: Empty');
+  await pressButton('Due date: Empty');
   await pressControl('menuitem', 'Pick a date');
 
   await fireEvent(screen.getByTestId('date-picker'), 'change', '2027-03-12');
@@ -130,7 +123,7 @@ it("sets the due date with the device's date picker", async () => {
 
 it('assigns a member', async () => {
   const { getSentPatches } = await renderTask();
-  await pressControl('button', 'Assignees: Empty');
+  await pressButton('Assignees: Empty');
 
   await pressControl('checkbox', 'Jonas Lind');
 
@@ -141,17 +134,17 @@ it('marks an offline edit as pending', async () => {
   await renderTask();
   await setOnline(false);
 
-  await enterText('Title', 'Renamed');
+  await fillAndBlurField('Title', 'Renamed');
 
   expect(screen.getByLabelText('Sending')).toBeOnTheScreen();
 });
 
 it('restores a deleted task with Undo', async () => {
   const { api } = await renderTask();
-  await pressControl('button', 'Task actions');
+  await pressButton('Task actions');
   await pressControl('menuitem', 'Delete');
 
-  await pressControl('button', 'Undo');
+  await pressButton('Undo');
   await flushUpdates();
 
   expect(api.getRequests('POST /tasks/{taskId}/restore')).toHaveLength(1);

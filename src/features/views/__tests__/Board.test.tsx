@@ -6,7 +6,7 @@ import { COLLEAGUE_ID, flushUpdates, setOnline } from '../../../testing';
 import {
   expectRequestBodies,
   expectTaskPatch,
-  pressControl,
+  pressByLabel,
   renderProject,
   TASKS,
   withinColumn,
@@ -93,8 +93,8 @@ describe('card menu', () => {
     await renderProject();
     await openCardMenu('Task A');
 
-    await pressControl('Move to…');
-    await pressControl('Done');
+    await pressByLabel('Move to…');
+    await pressByLabel('Done');
 
     expect(withinColumn('Done').getByText('Task A')).toBeOnTheScreen();
   });
@@ -103,7 +103,7 @@ describe('card menu', () => {
     const { api } = await renderProject();
     await openCardMenu('Task A');
 
-    await pressControl('Move down');
+    await pressByLabel('Move down');
 
     await expectTaskPatch(api, { position: { previousTaskId: taskB.id, nextTaskId: null } });
   });
@@ -112,8 +112,8 @@ describe('card menu', () => {
     const { api } = await renderProject({ view: 'people' });
     await openCardMenu('Task A');
 
-    await pressControl('Reassign to…');
-    await pressControl('Jonas Lind');
+    await pressByLabel('Reassign to…');
+    await pressByLabel('Jonas Lind');
 
     await expectTaskPatch(api, { assigneeIds: [COLLEAGUE_ID] });
   });
@@ -122,7 +122,7 @@ describe('card menu', () => {
     const { socket } = await renderProject();
     await openCardMenu('Task A');
 
-    await pressControl('Share in chat');
+    await pressByLabel('Share in chat');
 
     expect(socket.getSentEvents('send')).toMatchObject([
       { taskReferences: [{ taskId: taskA.id }] },
@@ -134,7 +134,7 @@ describe('quick add', () => {
   it('adds tasks at the top of the column in the order typed', async () => {
     const { api } = await renderProject();
     await setOnline(false);
-    await pressControl('Add task to Doing');
+    await pressByLabel('Add task to Doing');
 
     await submitQuickAdd('First');
     await submitQuickAdd('Second');
@@ -152,7 +152,7 @@ describe('quick add', () => {
 
   it('keeps a title that is too long and names the limit', async () => {
     await renderProject();
-    await pressControl('Add task to Doing');
+    await pressByLabel('Add task to Doing');
 
     await submitQuickAdd('x'.repeat(201));
 
@@ -173,7 +173,7 @@ describe('card', () => {
     await setOnline(false);
     await openCardMenu('Task A');
 
-    await pressControl('Move down');
+    await pressByLabel('Move down');
 
     expect(withinColumn('To do').getByLabelText('Sending')).toBeOnTheScreen();
   });
@@ -183,7 +183,7 @@ describe('card', () => {
     api.failNextRequest('PATCH /tasks/{taskId}', 422, 'validation_failed');
     await openCardMenu('Task A');
 
-    await pressControl('Move down');
+    await pressByLabel('Move down');
 
     expect(await withinColumn('To do').findByLabelText('Not sent')).toBeOnTheScreen();
   });

@@ -1,12 +1,12 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { buildTask } from '../../../testing';
-import { expectRequestBodies, expectTaskPatch, pressControl, renderProject } from './renderProject';
+import { expectRequestBodies, expectTaskPatch, pressByLabel, renderProject } from './renderProject';
 
 it('moves a ticked task to the last status', async () => {
   const { api } = await renderProject({ view: 'list' });
 
-  await pressControl('Done: Task A');
+  await pressByLabel('Done: Task A');
 
   await expectTaskPatch(api, { statusId: 'done' });
 });
@@ -19,7 +19,7 @@ it('moves an unticked task to the first status', async () => {
   });
   const { api } = await renderProject({ view: 'list', store: { tasks: [task] } });
 
-  await pressControl('Done: Shipped');
+  await pressByLabel('Done: Shipped');
 
   await expectTaskPatch(api, { statusId: 'todo' });
 });
@@ -27,17 +27,17 @@ it('moves an unticked task to the first status', async () => {
 it('hides only the tasks of a collapsed group', async () => {
   await renderProject({ view: 'list' });
 
-  await pressControl('To do, 2 tasks');
+  await pressByLabel('To do, 2 tasks');
 
   expect(screen.getByText(/^Task [A-C]$/)).toHaveTextContent('Task C');
 });
 
 it('adds a task to the group whose field was used', async () => {
   const { api } = await renderProject({ view: 'list' });
-  await pressControl('Add task to Doing');
+  await pressByLabel('Add task to Doing');
 
   await fireEvent.changeText(screen.getByLabelText('New task title'), 'Book the venue');
-  await pressControl('Add');
+  await pressByLabel('Add');
 
   await expectRequestBodies(api, 'POST /tasks', [{ title: 'Book the venue', statusId: 'doing' }]);
 });

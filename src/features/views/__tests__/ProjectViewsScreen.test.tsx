@@ -2,7 +2,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { navigationRef } from '../../../navigation/navigationRef';
 import { buildConversation, PROJECT_ID, renderApp } from '../../../testing';
-import { expectRequestBodies, pressControl, renderProject, TASKS } from './renderProject';
+import { expectRequestBodies, pressByLabel, renderProject, TASKS } from './renderProject';
 
 const ARCHIVED_PROJECT = { archived: true, permissions: { canManage: true, canEditTasks: false } };
 
@@ -37,7 +37,7 @@ describe('header', () => {
 
   it('restores the selected view after a restart', async () => {
     const { restartApp } = await renderProject();
-    await pressControl('List');
+    await pressByLabel('List');
 
     await restartApp();
 
@@ -63,7 +63,7 @@ describe('panes', () => {
     await fireEvent.press(screen.getByText('Task A'));
     expect(screen.queryByText('Launch chat')).toBeNull();
 
-    await pressControl('Close task');
+    await pressByLabel('Close task');
 
     expect(screen.getByText('Launch chat')).toBeOnTheScreen();
   });
@@ -109,12 +109,12 @@ describe('panes', () => {
 describe('new task dialog', () => {
   it('creates a task with the picked values', async () => {
     const { api } = await renderProject();
-    await pressControl('New task');
+    await pressByLabel('New task');
     await fireEvent.changeText(screen.getByLabelText('Title'), ' Book the venue ');
-    await pressControl('Priority');
-    await pressControl('High');
+    await pressByLabel('Priority');
+    await pressByLabel('High');
 
-    await pressControl('Create task');
+    await pressByLabel('Create task');
 
     await expectRequestBodies(api, 'POST /tasks', [
       { title: 'Book the venue', statusId: 'todo', priority: 'high' },
@@ -123,9 +123,9 @@ describe('new task dialog', () => {
 
   it('refuses an empty title', async () => {
     await renderProject();
-    await pressControl('New task');
+    await pressByLabel('New task');
 
-    await pressControl('Create task');
+    await pressByLabel('Create task');
 
     expect(await screen.findByText('This can’t be empty.')).toBeOnTheScreen();
   });

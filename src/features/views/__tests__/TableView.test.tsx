@@ -1,29 +1,24 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { range } from 'es-toolkit';
 
-import { buildField, flushUpdates } from '../../../testing';
-import { expectTaskPatch, pressControl, renderProject } from './renderProject';
-
-async function enterText(label, text) {
-  await fireEvent.changeText(screen.getByLabelText(label), text);
-  await fireEvent(screen.getByLabelText(label), 'blur');
-  await flushUpdates();
-}
+import { buildField } from '../../../testing';
+import { fillAndBlurField } from '../../../testing/userSteps';
+import { expectTaskPatch, pressByLabel, renderProject } from './renderProject';
 
 it('updates the sum when a number cell is edited', async () => {
   await renderProject({ view: 'table' });
-  await pressControl('Estimate: 5');
+  await pressByLabel('Estimate: 5');
 
-  await enterText('Estimate', '2.5');
+  await fillAndBlurField('Estimate', '2.5');
 
   expect(screen.getByText('Sum 10.5')).toBeOnTheScreen();
 });
 
 it('shows an error for text in a number cell and saves nothing', async () => {
   const { api } = await renderProject({ view: 'table' });
-  await pressControl('Estimate: 5');
+  await pressByLabel('Estimate: 5');
 
-  await enterText('Estimate', 'abc');
+  await fillAndBlurField('Estimate', 'abc');
 
   expect(screen.getByRole('alert')).toHaveTextContent('Enter a number');
   expect(api.getRequests('PATCH /tasks/{taskId}')).toEqual([]);
@@ -31,20 +26,20 @@ it('shows an error for text in a number cell and saves nothing', async () => {
 
 it('sums only the rows that pass a column filter', async () => {
   await renderProject({ view: 'table' });
-  await pressControl('Sort or filter by Estimate');
+  await pressByLabel('Sort or filter by Estimate');
 
-  await enterText('At least', '6');
+  await fillAndBlurField('At least', '6');
 
   expect(screen.getByText('Sum 8', { includeHiddenElements: true })).toBeOnTheScreen();
 });
 
 it('clears the sort when its direction is selected again', async () => {
   await renderProject({ view: 'table' });
-  await pressControl('Sort or filter by Priority');
-  await pressControl('Sort descending');
+  await pressByLabel('Sort or filter by Priority');
+  await pressByLabel('Sort descending');
 
-  await pressControl('Sort or filter by Priority, sorted descending');
-  await pressControl('Sort descending');
+  await pressByLabel('Sort or filter by Priority, sorted descending');
+  await pressByLabel('Sort descending');
 
   expect(screen.getByLabelText('Sort or filter by Priority')).toBeOnTheScreen();
 });
@@ -52,9 +47,9 @@ it('clears the sort when its direction is selected again', async () => {
 it('renames a task inline from the row menu', async () => {
   const { api } = await renderProject({ view: 'table' });
   await fireEvent(screen.getByText('Task A'), 'longPress');
-  await pressControl('Rename');
+  await pressByLabel('Rename');
 
-  await enterText('Title', 'Renamed');
+  await fillAndBlurField('Title', 'Renamed');
 
   await expectTaskPatch(api, { title: 'Renamed' });
 });
@@ -70,7 +65,7 @@ it('renders only the columns near the viewport', async () => {
 it('offers to add a task when the project is empty', async () => {
   await renderProject({ view: 'table', store: { tasks: [] } });
 
-  await pressControl('Add task');
+  await pressByLabel('Add task');
 
   expect(screen.getByLabelText('Create task')).toBeOnTheScreen();
 });

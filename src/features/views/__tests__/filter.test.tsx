@@ -1,6 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { pressControl, renderProject } from './renderProject';
+import { pressByLabel, renderProject } from './renderProject';
 
 function getVisibleTitles() {
   return screen
@@ -10,27 +10,27 @@ function getVisibleTitles() {
 }
 
 async function applyPreset(label) {
-  await pressControl('Filter');
-  await pressControl(label);
-  await pressControl('Done');
+  await pressByLabel('Filter');
+  await pressByLabel(label);
+  await pressByLabel('Done');
 }
 
 it.each(['Kanban', 'Table', 'List', 'People'])('applies to the %s view', async (viewLabel) => {
   await renderProject();
   await applyPreset('My tasks');
 
-  await pressControl(viewLabel);
+  await pressByLabel(viewLabel);
 
   expect(getVisibleTitles()).toEqual(['Task A']);
 });
 
 it('filters by a choice of a property', async () => {
   await renderProject();
-  await pressControl('Filter');
+  await pressByLabel('Filter');
 
   await fireEvent.press(screen.getByText('Assignees'));
-  await pressControl('Unassigned');
-  await pressControl('Done');
+  await pressByLabel('Unassigned');
+  await pressByLabel('Done');
 
   expect(getVisibleTitles()).toEqual(['Task B']);
 });
@@ -48,7 +48,7 @@ it('removes a condition when its chip is pressed', async () => {
   await renderProject();
   await applyPreset('High priority');
 
-  await pressControl('Remove filter Priority: High');
+  await pressByLabel('Remove filter Priority: High');
 
   expect(getVisibleTitles()).toEqual(['Task A', 'Task B', 'Task C']);
 });
@@ -57,7 +57,7 @@ it('offers to clear a filter that matches nothing', async () => {
   await renderProject({ view: 'list' });
   await applyPreset('Overdue');
 
-  await pressControl('Clear filter');
+  await pressByLabel('Clear filter');
 
   expect(getVisibleTitles()).toHaveLength(3);
 });
@@ -65,10 +65,10 @@ it('offers to clear a filter that matches nothing', async () => {
 it('reports a new task that it hides', async () => {
   await renderProject();
   await applyPreset('High priority');
-  await pressControl('Add task to To do');
+  await pressByLabel('Add task to To do');
 
   await fireEvent.changeText(screen.getByLabelText('New task title'), 'Book the venue');
-  await pressControl('Add');
+  await pressByLabel('Add');
 
   expect(screen.getByText('Task added, but your filter hides it')).toBeOnTheScreen();
 });

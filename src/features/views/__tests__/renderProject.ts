@@ -49,8 +49,8 @@ export async function renderProject({
   return app;
 }
 
-export async function pressControl(label, scope = screen) {
-  await fireEvent.press(await scope.findByLabelText(label));
+export async function pressByLabel(label) {
+  await fireEvent.press(await screen.findByLabelText(label));
   await flushUpdates();
 }
 

@@ -1,7 +1,8 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { buildDocSpace, buildPage, setOnline } from '../../../../testing';
-import { pressControl, renderDocs, welcomePage } from './docsFixtures';
+import { pressButton, pressControl } from '../../../../testing/userSteps';
+import { renderDocs, welcomePage } from './docsFixtures';
 
 const childPage = buildPage({ title: 'First week', parentId: welcomePage.id });
 const secondPage = buildPage({ title: 'Time off', order: 1 });
@@ -15,10 +16,10 @@ it('creates the first space from the empty state', async () => {
   const { api } = await renderDocs('Docs', { store: { docSpaces: [] } });
   api.setHandler('POST /doc-spaces', ({ body }) => buildDocSpace(body));
 
-  await pressControl('Create space');
+  await pressButton('Create space');
   await fireEvent.changeText(screen.getByLabelText('Name'), 'Brand');
-  await pressControl('🎨', 'radio');
-  await pressControl('Create space');
+  await pressControl('radio', '🎨');
+  await pressButton('Create space');
 
   await waitFor(() =>
     expect(api.getRequests('POST /doc-spaces')).toMatchObject([
@@ -36,7 +37,7 @@ it('shows the first page beside the tree on a tablet', async () => {
 it('opens a page as a screen on a phone', async () => {
   await renderDocs('Docs');
 
-  await pressControl('Welcome');
+  await pressButton('Welcome');
 
   expect(await screen.findByText('Hello team')).toBeOnTheScreen();
 });
@@ -60,7 +61,7 @@ it('moves a page above its sibling', async () => {
   api.setHandler(MOVE_ROUTE, () => ({ revision: 2 }));
 
   await openPageMenu('Time off');
-  await pressControl('Move up', 'menuitem');
+  await pressControl('menuitem', 'Move up');
 
   await waitFor(() =>
     expect(api.getRequests(MOVE_ROUTE)).toMatchObject([{ body: { parentId: null, index: 0 } }]),
@@ -71,7 +72,7 @@ it('says why a page cannot move under its own child', async () => {
   await renderDocs('Docs', { pages: [welcomePage, childPage] });
 
   await openPageMenu('Welcome');
-  await pressControl('Move to…', 'menuitem');
+  await pressControl('menuitem', 'Move to…');
 
   const option = await screen.findByRole('radio', { name: 'First week', disabled: true });
   expect(option).toHaveTextContent(/A page can’t go inside itself/);
@@ -83,8 +84,8 @@ it('restores a deleted page on Undo', async () => {
   api.setHandler('POST /docs/{pageId}/restore', () => ({ revision: 3 }));
 
   await openPageMenu('Welcome');
-  await pressControl('Delete', 'menuitem');
-  await pressControl('Undo');
+  await pressControl('menuitem', 'Delete');
+  await pressButton('Undo');
 
   await waitFor(() => expect(api.getRequests('POST /docs/{pageId}/restore')).toHaveLength(1));
 });
@@ -106,9 +107,9 @@ it('leaves the selected page when its space is deleted', async () => {
   });
   api.setHandler('DELETE /doc-spaces/{spaceId}', () => void (store.docSpaces = [otherSpace]));
 
-  await pressControl('Options for Handbook');
-  await pressControl('Delete space', 'menuitem');
-  await pressControl('Delete space');
+  await pressButton('Options for Handbook');
+  await pressControl('menuitem', 'Delete space');
+  await pressButton('Delete space');
 
   expect(await screen.findByText('A blank page awaits')).toBeOnTheScreen();
 });
@@ -116,8 +117,8 @@ it('leaves the selected page when its space is deleted', async () => {
 it('names the page count before deleting a space', async () => {
   await renderDocs('Docs', { pages: [welcomePage, childPage] });
 
-  await pressControl('Options for Handbook');
-  await pressControl('Delete space', 'menuitem');
+  await pressButton('Options for Handbook');
+  await pressControl('menuitem', 'Delete space');
 
   expect(await screen.findByText(/Its 2 pages/)).toBeOnTheScreen();
 });

@@ -1,7 +1,8 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { setOnline, SPACE_ID } from '../../../../testing';
-import { pressControl, renderDocs, SAVE_ROUTE, welcomePage } from './docsFixtures';
+import { pressButton } from '../../../../testing/userSteps';
+import { renderDocs, SAVE_ROUTE, welcomePage } from './docsFixtures';
 import { runCommand } from './FakeRichTextEditor';
 
 jest.mock('../../editor/RichTextEditor', () => jest.requireActual('./FakeRichTextEditor'));
@@ -12,7 +13,7 @@ async function typeTitle(title: string) {
 
 async function renderEditedPage(title = 'My title') {
   const app = await renderDocs('Page');
-  await pressControl('Edit');
+  await pressButton('Edit');
   await typeTitle(title);
   return app;
 }
@@ -22,7 +23,7 @@ describe('saving', () => {
     const { api, socket } = await renderEditedPage();
     await act(() => socket.emitPage({ ...welcomePage, version: 2 }));
 
-    await pressControl('Save');
+    await pressButton('Save');
 
     await waitFor(() =>
       expect(api.getRequests(SAVE_ROUTE)).toMatchObject([
@@ -35,9 +36,9 @@ describe('saving', () => {
     await renderDocs('Docs');
     await setOnline(false);
 
-    await pressControl('New page in Handbook');
+    await pressButton('New page in Handbook');
     await typeTitle('Offline notes');
-    await pressControl('Save');
+    await pressButton('Save');
 
     expect(await screen.findByRole('heading', { name: 'Offline notes' })).toBeOnTheScreen();
   });
@@ -55,19 +56,27 @@ describe('drafts', () => {
     const { restartApp } = await renderEditedPage();
 
     await restartApp();
-    await pressControl('Continue editing');
+    await pressButton('Continue editing');
 
     expect(await screen.findByLabelText('Page title')).toHaveDisplayValue('My title');
   });
 
-  it('returns a refused save to the drafts, and names the cause', async () => {
+  async function saveOversizedPage() {
     const { api } = await renderEditedPage();
     api.failNextRequest(SAVE_ROUTE, 422, 'page_content_too_large');
+    await pressButton('Save');
+  }
 
-    await pressControl('Save');
+  it('names the cause of a refused save', async () => {
+    await saveOversizedPage();
 
     expect(await screen.findByText(/can hold up to 1 MB/)).toBeOnTheScreen();
-    await pressControl('Continue editing');
+  });
+
+  it('returns a refused save to the drafts', async () => {
+    await saveOversizedPage();
+
+    await pressButton('Continue editing');
     expect(await screen.findByLabelText('Page title')).toHaveDisplayValue('My title');
   });
 
@@ -82,7 +91,7 @@ describe('drafts', () => {
     };
     await act(() => socket.emitEvent({ type: 'page.updated', changeSet }));
 
-    await pressControl('Save');
+    await pressButton('Save');
 
     await waitFor(() =>
       expect(api.getRequests('POST /docs')).toMatchObject([{ body: { title: 'My title' } }]),
@@ -95,7 +104,7 @@ describe('a version conflict', () => {
     const app = await renderEditedPage();
     await act(() => app.socket.emitPage({ ...welcomePage, title: 'Their title', version: 2 }));
     app.api.failNextRequest(SAVE_ROUTE, 409, 'page_version_conflict');
-    await pressControl('Save');
+    await pressButton('Save');
     await screen.findByText('Page changed by someone else');
     return app;
   }
@@ -103,7 +112,7 @@ describe('a version conflict', () => {
   it('saves over the newer version on "Keep mine"', async () => {
     const { api } = await renderConflict();
 
-    await pressControl('Keep mine');
+    await pressButton('Keep mine');
 
     await waitFor(() =>
       expect(api.getRequests(SAVE_ROUTE)[1].body).toMatchObject({ version: 2, title: 'My title' }),
@@ -113,7 +122,7 @@ describe('a version conflict', () => {
   it('shows the newer version on "Reload"', async () => {
     await renderConflict();
 
-    await pressControl('Reload');
+    await pressButton('Reload');
 
     expect(await screen.findByRole('heading', { name: 'Their title' })).toBeOnTheScreen();
   });
@@ -121,8 +130,8 @@ describe('a version conflict', () => {
   it('keeps the unsent text as a draft on "Reload"', async () => {
     await renderConflict();
 
-    await pressControl('Reload');
-    await pressControl('Continue editing');
+    await pressButton('Reload');
+    await pressButton('Continue editing');
 
     expect(await screen.findByLabelText('Page title')).toHaveDisplayValue('My title');
   });
@@ -132,7 +141,7 @@ describe('the toolbar', () => {
   it('sends a format command to the editor', async () => {
     await renderDocs('PageEditor');
 
-    await pressControl('Checklist');
+    await pressButton('Checklist');
 
     expect(runCommand).toHaveBeenLastCalledWith({ type: 'toggleFormat', format: 'taskList' });
   });
@@ -140,9 +149,9 @@ describe('the toolbar', () => {
   it('completes a link typed without its scheme', async () => {
     await renderDocs('PageEditor');
 
-    await pressControl('Link');
+    await pressButton('Link');
     await fireEvent.changeText(screen.getByLabelText('Web address or page title'), 'example.com');
-    await pressControl('Add link');
+    await pressButton('Add link');
 
     expect(runCommand).toHaveBeenLastCalledWith({
       type: 'setLink',

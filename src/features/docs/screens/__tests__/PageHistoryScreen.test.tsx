@@ -1,10 +1,10 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
 import { setOnline } from '../../../../testing';
+import { pressButton } from '../../../../testing/userSteps';
 import {
   buildContentJson,
   buildParagraph,
-  pressControl,
   renderDocs,
   SAVE_ROUTE,
   welcomePage,
@@ -22,8 +22,8 @@ async function openFirstVersion() {
   const items = [currentVersion, firstVersion];
   app.api.setHandler('GET /docs/{pageId}/versions', () => ({ items, nextCursor: null }));
   app.api.setHandler('GET /docs/{pageId}/versions/1', () => firstVersion);
-  await pressControl('Page history');
-  await pressControl(/Former member/);
+  await pressButton('Page history');
+  await pressButton(/Former member/);
   return app;
 }
 
@@ -36,7 +36,7 @@ it('previews an earlier version', async () => {
 it('restores a version by saving it over the current one', async () => {
   const { api } = await openFirstVersion();
 
-  await pressControl('Restore this version');
+  await pressButton('Restore this version');
 
   const body = { version: 2, contentJson: firstVersion.contentJson };
   await waitFor(() => expect(api.getRequests(SAVE_ROUTE)).toMatchObject([{ body }]));
@@ -45,7 +45,7 @@ it('restores a version by saving it over the current one', async () => {
 it('goes back from a preview to the list on a phone', async () => {
   await openFirstVersion();
 
-  await pressControl('Back');
+  await pressButton('Back');
 
   expect(await screen.findByText('Current')).toBeOnTheScreen();
 });
@@ -54,7 +54,7 @@ it('says that the history needs a connection', async () => {
   await renderDocs('Page');
   await setOnline(false);
 
-  await pressControl('Page history');
+  await pressButton('Page history');
 
   expect(await screen.findByText('You’re offline')).toBeOnTheScreen();
 });

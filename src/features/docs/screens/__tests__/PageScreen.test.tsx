@@ -1,10 +1,10 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { setOnline, SPACE_ID } from '../../../../testing';
+import { pressButton, pressControl } from '../../../../testing/userSteps';
 import {
   buildContentJson,
   buildParagraph,
-  pressControl,
   renderDocs,
   SAVE_ROUTE,
   welcomePage,
@@ -23,7 +23,7 @@ const checklistPage = { ...welcomePage, contentJson: buildChecklistJson(false) }
 it('saves a tick of a nested checklist item', async () => {
   const { api } = await renderDocs('Page', { pages: [checklistPage] });
 
-  await pressControl('Inner', 'checkbox');
+  await pressControl('checkbox', 'Inner');
 
   const body = { version: 1, contentJson: buildChecklistJson(true) };
   await waitFor(() => expect(api.getRequests(SAVE_ROUTE)).toMatchObject([{ body }]));
@@ -33,7 +33,7 @@ it('shows a tick made offline as pending', async () => {
   await renderDocs('Page', { pages: [checklistPage] });
   await setOnline(false);
 
-  await pressControl('Outer', 'checkbox');
+  await pressControl('checkbox', 'Outer');
 
   expect(screen.getByRole('checkbox', { name: 'Outer' })).toBeChecked();
   expect(screen.getByText('Sending')).toBeOnTheScreen();
@@ -53,7 +53,7 @@ it('opens an image in the viewer', async () => {
   const contentJson = buildContentJson({ type: 'image', attrs });
   await renderDocs('Page', { pages: [{ ...welcomePage, contentJson }] });
 
-  await pressControl('Logo.png');
+  await pressButton('Logo.png');
 
   expect(await screen.findByRole('button', { name: 'Close' })).toBeOnTheScreen();
 });

@@ -1,5 +1,3 @@
-import { fireEvent, screen } from '@testing-library/react-native';
-
 import { buildDocSpace, buildPage, renderApp, SPACE_ID } from '../../../../testing';
 
 export const SAVE_ROUTE = 'PATCH /docs/{pageId}';
@@ -28,8 +26,4 @@ export function renderDocs(route: string, { pages = [welcomePage], ...options } 
     store: { docSpaces: [buildDocSpace()], pages },
     ...options,
   });
-}
-
-export async function pressControl(name: string | RegExp, role = 'button') {
-  await fireEvent.press(await screen.findByRole(role, { name }));
 }

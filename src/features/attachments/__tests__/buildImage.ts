@@ -1,16 +1,4 @@
-import { randomUUID } from 'expo-crypto';
-
 import { buildAttachment } from '../../../testing/builders';
-
-export function buildLocalFile(overrides = {}) {
-  return {
-    id: randomUUID(),
-    name: 'Plan.pdf',
-    mimeType: 'application/pdf',
-    sizeBytes: 2048,
-    ...overrides,
-  };
-}
 
 export function buildImage(name) {
   const thumbnailUrl = `/uploads/${name}/thumbnail`;
