@@ -1,10 +1,11 @@
 import { NavigationContext } from '@react-navigation/native';
-import { createContext, use, type ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { createContext, use, useRef, useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { spacing, useLayout, useTheme } from '../theme';
+import { FormScrollView } from './FormScrollView';
 import { OfflineBanner } from './OfflineBanner';
 import { PaneHeader, type PaneHeaderProps } from './PaneHeader';
 import { SurfaceContext } from './SurfaceContext';
@@ -54,6 +55,10 @@ export function Screen({
   const isTabRoot = use(TabRootContext);
   const banner = use(ScreenBannerContext);
   const refreshControl = useRefreshControl(onRefresh);
+  const screenRef = useRef<View>(null);
+  // KeyboardAvoidingView's `automaticOffset` measures the native view, and so fails for a screen
+  // that is laid out while detached: during a push, or on rotation in a hidden tab.
+  const [windowOffset, setWindowOffset] = useState(0);
 
   const goBack = onBack ?? (isTabRoot ? undefined : () => navigation?.goBack());
   const hasTitleBar = title !== undefined && isCompact && !isTabRoot;
@@ -67,6 +72,9 @@ export function Screen({
 
   return (
     <View
+      ref={screenRef}
+      testID="screen"
+      onLayout={() => screenRef.current?.measureInWindow((_x, y) => setWindowOffset(y))}
       style={[styles.fill, { backgroundColor: colors.background, paddingBottom: insets.bottom }]}
     >
       <View style={[sideInsets, { backgroundColor: colors[barColor], paddingTop: insets.top }]}>
@@ -84,7 +92,11 @@ export function Screen({
       </View>
       <OfflineBanner />
       {banner}
-      <KeyboardAvoidingView behavior="padding" automaticOffset style={[styles.fill, sideInsets]}>
+      <KeyboardAvoidingView
+        behavior="padding"
+        keyboardVerticalOffset={windowOffset}
+        style={[styles.fill, sideInsets]}
+      >
         <View style={styles.panes}>
           <View style={styles.fill}>
             {hasLargeTitle && (
@@ -101,8 +113,7 @@ export function Screen({
               />
             )}
             {isScrollable ? (
-              <ScrollView
-                keyboardShouldPersistTaps="handled"
+              <FormScrollView
                 refreshControl={refreshControl}
                 contentContainerStyle={[
                   styles.scrollContent,
@@ -111,7 +122,7 @@ export function Screen({
                 ]}
               >
                 {children}
-              </ScrollView>
+              </FormScrollView>
             ) : (
               <View style={[styles.fill, columnStyle]}>{children}</View>
             )}

@@ -1,12 +1,8 @@
 import { getFocusedRouteNameFromRoute, type NavigationState } from '@react-navigation/native';
-import { useWindowDimensions } from 'react-native';
 
 import { useLayout } from '../theme';
 import type { WorkspaceRouteName } from './routes';
 import { findTabByRootRoute } from './tabs';
-
-/** A window below this height is a phone in landscape. */
-const TABLET_MIN_HEIGHT = 500;
 
 /** On a phone, a composer takes the tab bar's position on these routes. */
 const COMPOSER_ROUTE_NAMES: string[] = [
@@ -29,12 +25,11 @@ export function getFocusedRouteName(tabState: NavigationState): string | undefin
 
 /** Returns the bars around `routeName`, which defaults to a tab's root, in the current window. */
 export function useNavigationBars(routeName = 'Home'): NavigationBars {
-  const { isCompact, isExpanded } = useLayout();
-  const { height } = useWindowDimensions();
+  const { isCompact, isExpanded, isShort } = useLayout();
 
   if (routeName === 'PageEditor') return { appBar: null, tabBar: null };
   const tabBar = isExpanded ? 'left' : 'bottom';
-  if (!isCompact && height >= TABLET_MIN_HEIGHT) return { appBar: 'window', tabBar };
+  if (!isCompact && !isShort) return { appBar: 'window', tabBar };
   return {
     appBar: findTabByRootRoute(routeName) ? 'screen' : null,
     tabBar: COMPOSER_ROUTE_NAMES.includes(routeName) ? null : tabBar,

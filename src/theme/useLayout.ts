@@ -4,20 +4,24 @@ import { spacing } from './metrics';
 
 const MEDIUM_MIN_WIDTH = 700;
 const EXPANDED_MIN_WIDTH = 1000;
+const REGULAR_MIN_HEIGHT = 500;
 
 interface Layout {
   isCompact: boolean;
   isExpanded: boolean;
+  /** True for a phone in landscape. */
+  isShort: boolean;
   /** The horizontal padding of a screen's content. */
   gutter: number;
 }
 
 export function useLayout(): Layout {
-  const { width } = useWindowDimensions();
+  const { width, height } = useWindowDimensions();
   const isCompact = width < MEDIUM_MIN_WIDTH;
   return {
     isCompact,
     isExpanded: width >= EXPANDED_MIN_WIDTH,
+    isShort: height < REGULAR_MIN_HEIGHT,
     gutter: isCompact ? spacing.lg : spacing.xl,
   };
 }

@@ -1,10 +1,12 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 
-import { radius, sizes, spacing, useTheme } from '../../theme';
+import { radius, sizes, spacing, useLayout, useTheme } from '../../theme';
+import { useAnnouncement } from '../../utils/useAnnouncement';
 import { AppText } from '../AppText';
+import { FormScrollView } from '../FormScrollView';
 import { IconButton } from '../IconButton';
 
 export interface DialogFrameProps {
@@ -26,6 +28,21 @@ export function DialogFrame({
 }: DialogFrameProps): ReactNode {
   const { t } = useTranslation();
   const { colors, shadows } = useTheme();
+  const { isShort } = useLayout();
+  useAnnouncement(title);
+
+  // In a short window, pinned bars would leave no room for a field above the keyboard.
+  const areBarsPinned = !isShort || !isScrollable;
+  const titleBar = (
+    <View style={styles.titleRow}>
+      <AppText role="heading" variant="heading" numberOfLines={3} style={styles.title}>
+        {title}
+      </AppText>
+      <IconButton icon="close" label={t('close')} onPress={onClose} />
+    </View>
+  );
+  const footerBar = footer ? <View style={styles.footer}>{footer}</View> : null;
+
   return (
     <SafeAreaView pointerEvents="box-none" style={styles.container}>
       <View
@@ -40,24 +57,17 @@ export function DialogFrame({
           },
         ]}
       >
-        <View style={styles.titleRow}>
-          <AppText role="heading" variant="heading" numberOfLines={3} style={styles.title}>
-            {title}
-          </AppText>
-          <IconButton icon="close" label={t('close')} onPress={onClose} />
-        </View>
+        {areBarsPinned && titleBar}
         {isScrollable ? (
-          <ScrollView
-            keyboardShouldPersistTaps="handled"
-            alwaysBounceVertical={false}
-            contentContainerStyle={styles.body}
-          >
-            {children}
-          </ScrollView>
+          <FormScrollView alwaysBounceVertical={false}>
+            {!areBarsPinned && titleBar}
+            <View style={styles.body}>{children}</View>
+            {!areBarsPinned && footerBar}
+          </FormScrollView>
         ) : (
           <View style={[styles.body, styles.shrinkable]}>{children}</View>
         )}
-        {footer ? <View style={styles.footer}>{footer}</View> : null}
+        {areBarsPinned && footerBar}
       </View>
     </SafeAreaView>
   );

@@ -1,9 +1,10 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { createAutomation, updateAutomation, type Automation } from '../../../../api/generated';
 import { AppText } from '../../../../components/AppText';
+import { FormScrollView } from '../../../../components/FormScrollView';
 import { PaneHeader } from '../../../../components/PaneHeader';
 import { SubmitButton } from '../../../../components/SubmitButton';
 import { spacing } from '../../../../theme';
@@ -73,11 +74,11 @@ export function AutomationBuilder({
         }
         onClose={onCancel}
       />
-      <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.section}>
+      <FormScrollView contentContainerStyle={styles.section}>
         <TriggerStep {...getStepProps('trigger')} />
         <ConditionStep {...getStepProps('condition')} />
         <ActionStep {...getStepProps('action')} />
-      </ScrollView>
+      </FormScrollView>
       <View style={[styles.section, styles.footer]}>
         <AppText variant="callout" color="textMuted" numberOfLines={3}>
           {t('builder.preview', { sentence: buildSentenceParts(draft, context).join('') })}

@@ -1,7 +1,7 @@
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, ScrollView, StyleSheet, View } from 'react-native';
-import { useKeyboardState } from 'react-native-keyboard-controller';
+import { Keyboard, StyleSheet, View } from 'react-native';
+import { KeyboardAwareScrollView, useKeyboardState } from 'react-native-keyboard-controller';
 
 import { AppText } from '../../../../components/AppText';
 import { IconButton } from '../../../../components/IconButton';
@@ -37,15 +37,22 @@ export function TaskContent(fieldsProps: TaskFieldsProps): ReactNode {
           {task.title}
         </AppText>
       ) : (
-        <ScrollView
-          keyboardShouldPersistTaps="handled"
-          keyboardDismissMode="interactive"
-          style={!isEditingFields && styles.sharedFields}
-        >
-          <TaskFields {...fieldsProps} />
-        </ScrollView>
+        <View style={isEditingFields ? styles.fill : styles.sharedFields}>
+          {/* Follows the caret, since a description can be taller than the pane. */}
+          <KeyboardAwareScrollView
+            bottomOffset={spacing.xxxl}
+            keyboardShouldPersistTaps="handled"
+            keyboardDismissMode="interactive"
+          >
+            <TaskFields {...fieldsProps} />
+          </KeyboardAwareScrollView>
+        </View>
       )}
-      <View style={isEditingFields ? styles.hidden : styles.fill}>
+      <View
+        aria-hidden={isEditingFields}
+        collapsable={false}
+        style={isEditingFields ? styles.hidden : styles.fill}
+      >
         <View style={styles.tabBar}>
           <SegmentedControl
             label={t('detail.tabs')}
@@ -80,8 +87,10 @@ export function TaskContent(fieldsProps: TaskFieldsProps): ReactNode {
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  hidden: { display: 'none' },
-  sharedFields: { flexGrow: 0, maxHeight: '62%' },
+  // iOS reports the keyboard before the composer's focus. In between, `display: 'none'` would
+  // remove the composer's native view, and close the keyboard.
+  hidden: { height: 0, overflow: 'hidden' },
+  sharedFields: { maxHeight: '62%' },
   collapsedTitle: { paddingHorizontal: spacing.lg, paddingTop: spacing.md },
   tabBar: {
     flexDirection: 'row',

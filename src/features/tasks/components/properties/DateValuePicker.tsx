@@ -70,5 +70,5 @@ export function DateValuePicker({
 }
 
 const styles = StyleSheet.create({
-  content: { padding: spacing.sm },
+  content: { flexShrink: 1, padding: spacing.sm },
 });
