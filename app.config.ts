@@ -50,12 +50,17 @@ const config: ExpoConfig = {
     supportsTablet: true,
     googleServicesFile: iosFirebaseFile,
     config: { usesNonExemptEncryption: false },
+    infoPlist: {
+      NSLocalNetworkUsageDescription: 'Crewfox connects to your team’s server on this network.',
+    },
   },
   android: {
     package: APPLICATION_ID,
     googleServicesFile: androidFirebaseFile,
     // A restored backup would hold a team's cached content and replay a stale outbox.
     allowBackup: false,
+    // Expo's template requests it for the developer menu; the debug manifest keeps it.
+    blockedPermissions: ['android.permission.SYSTEM_ALERT_WINDOW'],
     adaptiveIcon: {
       foregroundImage: './assets/adaptive-icon.png',
       monochromeImage: './assets/monochrome-icon.png',
@@ -65,7 +70,8 @@ const config: ExpoConfig = {
   plugins: [
     '@react-native-community/datetimepicker',
     'expo-background-task',
-    'expo-localization',
+    // The interface is English. Android would mirror it on an Arabic or Hebrew device.
+    ['expo-localization', { supportsRTL: false }],
     'expo-dev-client',
     [
       'expo-image-picker',

@@ -4,6 +4,7 @@ import { createElement } from 'react';
 
 import { App } from './App';
 import { nativeDeviceServices } from './src/device/nativeDeviceServices';
+import { syncNativeColorScheme } from './src/device/syncNativeColorScheme';
 import { refreshNotificationsInBackground } from './src/features/notifications/services/backgroundRefresh';
 
 const serverUrl = process.env.EXPO_PUBLIC_SERVER_URL;
@@ -15,6 +16,7 @@ nativeDeviceServices.crashReporter.startReporting();
 nativeDeviceServices.notifications.defineBackgroundTask(() =>
   refreshNotificationsInBackground(nativeDeviceServices, serverUrl),
 );
+syncNativeColorScheme();
 void preventAutoHideAsync();
 
 registerRootComponent(() =>
