@@ -27,6 +27,7 @@ export function MenuRow({ item, isSelected = false, ...touchableProps }: MenuRow
     <Touchable
       role="menuitem"
       aria-label={item.label}
+      accessibilityHint={item.description ?? undefined}
       isDisabled={item.isDisabled}
       style={styles.row}
       {...touchableProps}

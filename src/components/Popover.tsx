@@ -3,6 +3,7 @@ import { StyleSheet, useWindowDimensions, View, type LayoutRectangle } from 'rea
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { radius, spacing, useLayout, useTheme } from '../theme';
+import { useAnnouncement } from '../utils/useAnnouncement';
 import { getPopoverPosition } from './overlay/getPopoverPosition';
 import { Overlay } from './overlay/Overlay';
 import { Sheet } from './Sheet';
@@ -41,6 +42,7 @@ function PopoverFrame({ anchorRef, title, width = 300, children }: PopoverProps)
   const { colors, shadows } = useTheme();
   const insets = useSafeAreaInsets();
   const windowSize = useWindowDimensions();
+  useAnnouncement(title);
   const [anchor, setAnchor] = useState<LayoutRectangle | null>(null);
   const [height, setHeight] = useState(0);
   // The keyboard shrinks the container.

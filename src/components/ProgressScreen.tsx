@@ -11,7 +11,7 @@ export function ProgressScreen({ title }: { title: string }): ReactNode {
   const { colors } = useTheme();
   return (
     <EntryScreen title={title}>
-      <ActivityIndicator aria-label={t('loading')} color={colors.accent} />
+      <ActivityIndicator accessible accessibilityLabel={t('loading')} color={colors.accent} />
     </EntryScreen>
   );
 }

@@ -7,6 +7,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { scheduleOnRN } from 'react-native-worklets';
 
 import { durations, radius, spacing, useTheme } from '../theme';
+import { useAnnouncement } from '../utils/useAnnouncement';
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
 import { Overlay } from './overlay/Overlay';
@@ -39,6 +40,7 @@ function SheetFrame({ title, isFullWidth = false, onClose, children }: SheetFram
   const { t } = useTranslation();
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
+  useAnnouncement(title);
   const dragOffset = useSharedValue(0);
   const dragStyle = useAnimatedStyle(() => ({ transform: [{ translateY: dragOffset.get() }] }));
   const dismissGesture = Gesture.Pan()

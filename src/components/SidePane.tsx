@@ -45,6 +45,7 @@ function SidePaneFrame({ width = 352, onClose, children }: SidePaneProps): React
       )}
       <Animated.View
         role="complementary"
+        aria-modal={!isExpanded}
         onAccessibilityEscape={onClose}
         style={[
           { width, backgroundColor: colors.surface, borderLeftColor: colors.divider },

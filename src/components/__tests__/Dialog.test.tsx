@@ -1,10 +1,18 @@
 import { screen } from '@testing-library/react-native';
 import { useState } from 'react';
+import { AccessibilityInfo } from 'react-native';
 
 import { ApiError } from '../../api/ApiError';
 import { useToast } from '../../contexts/ToastContext';
 import { renderComponent, setOnline } from '../../testing';
-import { fillField, mockBackButton, pressButton, pressControl } from '../../testing/userSteps';
+import { findUnlabelledControls } from '../../testing/accessibilityAudit';
+import {
+  fillField,
+  mockBackButton,
+  pressButton,
+  pressControl,
+  resizeWindow,
+} from '../../testing/userSteps';
 import { Button } from '../Button';
 import { Dialog } from '../Dialog';
 import { MenuButton } from '../MenuButton';
@@ -47,6 +55,23 @@ it('opens from a menu item', async () => {
 it('hides the screen behind it from screen readers', async () => {
   await openRenameDialog();
   expect(screen.queryByRole('button', { name: 'More' })).toBeNull();
+});
+
+it('announces its title', async () => {
+  await openRenameDialog();
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith('Rename');
+});
+
+it('hides its backdrop from screen readers', async () => {
+  await openRenameDialog();
+  expect(findUnlabelledControls()).toEqual([]);
+});
+
+it('scrolls its footer with its fields on a phone in landscape', async () => {
+  await openRenameDialog();
+  await resizeWindow(844, 390);
+  const [scrollView] = screen.container.queryAll(({ type }) => type === 'RCTScrollView');
+  expect(scrollView).toContainElement(screen.getByRole('button', { name: 'Save' }));
 });
 
 it('closes on Android’s back button', async () => {

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { ReactNativeModal } from 'react-native-modal';
 import { useReducedMotion } from 'react-native-reanimated';
@@ -57,14 +57,21 @@ export function OverlayLayer({
         isVisible={isVisible}
         deviceWidth={windowSize.width}
         deviceHeight={windowSize.height}
-        backdropColor={colors.backdrop}
+        // A screen reader stops at the default backdrop, which has no name.
+        customBackdrop={
+          <Pressable
+            aria-hidden
+            tabIndex={-1}
+            onPress={onClose}
+            style={[styles.fill, { backgroundColor: colors.backdrop }]}
+          />
+        }
         backdropOpacity={backdropOpacity}
         animationInTiming={duration}
         animationOutTiming={duration}
         backdropTransitionInTiming={duration}
         backdropTransitionOutTiming={duration}
         useNativeDriver
-        onBackdropPress={onClose}
         onBackButtonPress={onClose}
         onModalHide={onHidden}
         style={styles.modal}

@@ -2,6 +2,7 @@ import { avatarColors } from '../colors';
 import { darkTheme, lightTheme } from '../themes';
 
 const MIN_CONTRAST = 4.5;
+const TEXT_COLOR_NAMES = ['text', 'textBody', 'textMuted', 'accentText'];
 
 function parseChannels(color) {
   return color.match(/\w\w/g).map((hex) => parseInt(hex, 16) / 255);
@@ -36,12 +37,23 @@ describe.each([
       ),
     );
 
-  it.each(['text', 'textBody', 'textMuted', 'accentText'])(
+  it.each([...TEXT_COLOR_NAMES, 'success', 'warning', 'danger', 'info'])(
     'keeps %s legible on every surface',
     (name) => {
       expect(getMinContrast(colors[name])).toBeGreaterThanOrEqual(MIN_CONTRAST);
     },
   );
+
+  it.each(TEXT_COLOR_NAMES)('keeps %s legible in a selected row', (name) => {
+    expect(getMinContrast(colors[name], colors.accentTint)).toBeGreaterThanOrEqual(MIN_CONTRAST);
+  });
+
+  it.each([
+    ['textBody', 'fill'],
+    ['text', 'selectedSegment'],
+  ])('keeps %s legible on %s', (name, fill) => {
+    expect(getContrast(colors[name], colors[fill])).toBeGreaterThanOrEqual(MIN_CONTRAST);
+  });
 
   it.each(Object.keys(tones))('keeps a %s pill legible on every surface', (tone) => {
     expect(getMinContrast(tones[tone].color, tones[tone].tint)).toBeGreaterThanOrEqual(

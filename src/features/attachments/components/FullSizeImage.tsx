@@ -50,7 +50,12 @@ export function FullSizeImage({ image, scopeId }: FullSizeImageProps): ReactNode
   }
   if (thumbnail.isFetching) {
     return (
-      <ActivityIndicator aria-label={t('loading')} color={colors.onAccent} style={styles.status} />
+      <ActivityIndicator
+        accessible
+        accessibilityLabel={t('loading')}
+        color={colors.onAccent}
+        style={styles.status}
+      />
     );
   }
   return (

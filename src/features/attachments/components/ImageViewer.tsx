@@ -10,6 +10,7 @@ import { AppText } from '../../../components/AppText';
 import { IconButton } from '../../../components/IconButton';
 import { Overlay } from '../../../components/overlay/Overlay';
 import { sizes, spacing, useTheme } from '../../../theme';
+import { useAnnouncement } from '../../../utils/useAnnouncement';
 import { describeFile } from '../services/fileDescriptions';
 import { getAspectRatio } from '../services/imageGeometry';
 import { FullSizeImage } from './FullSizeImage';
@@ -35,6 +36,7 @@ export function ImageViewer({
   // Someone else can remove an image while the viewer is open.
   const index = clamp(requestedIndex, 0, images.length - 1);
   const image = images[index];
+  useAnnouncement(image?.name);
   if (!image) return null;
 
   const moveIndex = (step: number) => setRequestedIndex(index + step);
@@ -76,7 +78,7 @@ export function ImageViewer({
               isDisabled={index === 0}
               onPress={() => moveIndex(-1)}
             />
-            <AppText aria-live="polite" variant="callout" color="onAccent">
+            <AppText variant="callout" color="onAccent">
               {t('viewer.position', { position: index + 1, total: images.length })}
             </AppText>
             <IconButton

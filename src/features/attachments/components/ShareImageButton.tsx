@@ -19,7 +19,12 @@ export function ShareImageButton({ image, scopeId }: ShareImageButtonProps): Rea
 
   if (progress !== undefined) {
     return (
-      <ActivityIndicator aria-label={t('loading')} color={colors.onAccent} style={styles.spinner} />
+      <ActivityIndicator
+        accessible
+        accessibilityLabel={t('loading')}
+        color={colors.onAccent}
+        style={styles.spinner}
+      />
     );
   }
   return (

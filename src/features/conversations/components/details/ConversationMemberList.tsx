@@ -8,8 +8,10 @@ import { IconButton } from '../../../../components/IconButton';
 import { ListRow } from '../../../../components/ListRow';
 import { Pill } from '../../../../components/Pill';
 import { SectionLabel } from '../../../../components/SectionLabel';
+import { useRefreshControl } from '../../../../components/useRefreshControl';
 import { useUser } from '../../../../contexts/SessionContext';
 import { useWorkspaceList } from '../../../../contexts/WorkspaceContext';
+import { useRefreshList } from '../../../../sync';
 import { spacing } from '../../../../theme';
 import { MemberAvatar } from '../../../members/components/MemberAvatar';
 import { useConversationMemberIds } from '../../hooks/useConversationMemberIds';
@@ -31,6 +33,8 @@ export function ConversationMemberList({
   const { data: workspaceMembers = [] } = useWorkspaceList('members');
   const memberIds = new Set(useConversationMemberIds(conversation));
   const members = workspaceMembers.filter(({ userId }) => memberIds.has(userId));
+  const refreshList = useRefreshList();
+  const refreshControl = useRefreshControl(() => refreshList('conversations'));
   const [isAdding, setIsAdding] = useState(false);
   const [removedUserId, setRemovedUserId] = useState<string | null>(null);
   const canManage = conversation.kind === 'channel' && conversation.permissions.canManage;
@@ -63,6 +67,7 @@ export function ConversationMemberList({
     <>
       <FlatList
         data={members}
+        refreshControl={refreshControl}
         keyExtractor={({ userId }) => userId}
         contentContainerStyle={styles.content}
         ListHeaderComponent={

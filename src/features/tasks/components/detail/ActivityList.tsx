@@ -5,6 +5,7 @@ import { FlatList, StyleSheet } from 'react-native';
 import type { Task } from '../../../../api/generated';
 import { AppText } from '../../../../components/AppText';
 import { QueryView } from '../../../../components/QueryView';
+import { useRefreshControl } from '../../../../components/useRefreshControl';
 import { useIsOnline } from '../../../../sync';
 import { spacing } from '../../../../theme';
 import { useActivityQuery } from '../../hooks/useActivityQuery';
@@ -14,6 +15,7 @@ export function ActivityList({ task }: { task: Task }): ReactNode {
   const { t } = useTranslation('tasks');
   const isOnline = useIsOnline();
   const query = useActivityQuery(task.projectId, task.id);
+  const refreshControl = useRefreshControl(query.refetch);
 
   // QueryView's offline illustration does not fit under the task's fields.
   if (!query.data && !isOnline) {
@@ -28,6 +30,7 @@ export function ActivityList({ task }: { task: Task }): ReactNode {
       {(entries) => (
         <FlatList
           data={entries}
+          refreshControl={refreshControl}
           renderItem={({ item }) => <ActivityRow entry={item} />}
           onEndReached={() =>
             query.hasNextPage && void query.fetchNextPage({ cancelRefetch: false })

@@ -6,6 +6,7 @@ import { AppText } from '../../../../components/AppText';
 import { Chip } from '../../../../components/Chip';
 import type { IconName } from '../../../../components/Icon';
 import { spacing, useLayout } from '../../../../theme';
+import { useAnnouncement } from '../../../../utils/useAnnouncement';
 import { useProjectView } from '../../hooks/ProjectViewContext';
 import { useConditionSummary } from '../../hooks/useConditionSummary';
 import { useTaskFilter } from '../../hooks/useTaskFilter';
@@ -23,6 +24,8 @@ export function ActiveFilterBar({ visibleCount, totalCount }: ActiveFilterBarPro
   const { projectId, properties } = useProjectView();
   const { filter, setText, setCondition } = useTaskFilter(projectId);
   const text = filter.text.trim();
+  const countText = t('filter.resultCount', { visibleCount, totalCount });
+  useAnnouncement(countText);
 
   return (
     <View style={[styles.bar, { paddingRight: gutter }]}>
@@ -42,9 +45,7 @@ export function ActiveFilterBar({ visibleCount, totalCount }: ActiveFilterBarPro
           />
         ))}
       </ScrollView>
-      <AppText variant="secondary" aria-live="polite">
-        {t('filter.resultCount', { visibleCount, totalCount })}
-      </AppText>
+      <AppText variant="secondary">{countText}</AppText>
     </View>
   );
 }
