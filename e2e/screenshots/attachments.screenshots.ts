@@ -1,5 +1,6 @@
 import { createImageFile, openAttachSheet, pickFiles } from '../support/attachments';
-import { captureScreenshots, expect, test } from '../support/screenshots';
+import { dismissOverlay } from '../support/scenes';
+import { captureScreenshots, expect, SELECTED_SIZES, test } from '../support/screenshots';
 
 function createFile(name, mimeType, sizeBytes) {
   return { name, mimeType, buffer: Buffer.alloc(sizeBytes) };
@@ -15,8 +16,8 @@ async function limitUploadRate(session, bytesPerSecond) {
 }
 
 // A change of layout remounts the composer, which closes its sheet, so each size has its own page.
-for (const size of ['tablet', 'phone'] as const) {
-  test(`attachments on a ${size}`, async ({ team, openDevice }) => {
+for (const size of SELECTED_SIZES) {
+  test(`attachments, ${size}`, async ({ team, openDevice }) => {
     const { items } = await team.owner.api.get('/conversations', { workspaceId: team.workspaceId });
     const page = await openDevice(team.owner, {
       path: `conversations/${items[0].id}`,
@@ -34,7 +35,7 @@ for (const size of ['tablet', 'phone'] as const) {
     await expect(page.getByText('can’t be attached')).toBeVisible();
     await captureScreenshots(page, 'attachments-sheet', [size]);
 
-    await page.getByRole('button', { name: 'Close' }).click();
+    await dismissOverlay(page);
     await captureScreenshots(page, 'attachments-tray', [size]);
 
     const session = await page.context().newCDPSession(page);

@@ -10,7 +10,8 @@ import {
   selectMessageAction,
   sendMessage,
 } from '../support/chat';
-import { captureScreenshots, expect, test } from '../support/screenshots';
+import { dismissOverlay } from '../support/scenes';
+import { captureScreenshots, expect, SIZE_GROUPS, test } from '../support/screenshots';
 
 const REQUEST_TEXT = 'We still need tablet screenshots for the store';
 
@@ -50,12 +51,7 @@ async function createScene({ workspaceId, owner, member, addUser }) {
   return `conversations/${id}`;
 }
 
-function closeOverlay(page) {
-  return page.getByRole('dialog').getByRole('button', { name: 'Close' }).click();
-}
-
-// Resizing across the compact breakpoint changes the route, which closes an open menu.
-for (const sizes of [['tablet', 'portrait'], ['phone']]) {
+for (const sizes of SIZE_GROUPS) {
   const [size] = sizes;
 
   test.describe(size, () => {
@@ -68,15 +64,15 @@ for (const sizes of [['tablet', 'portrait'], ['phone']]) {
       await captureScreenshots(page, 'chat-menu', sizes);
       await page.getByRole('menuitem', { name: 'Create task' }).click();
       await captureScreenshots(page, 'chat-create-task', sizes);
-      await closeOverlay(page);
+      await dismissOverlay(page);
 
       await selectMessageAction(page, REQUEST_TEXT, 'See who reacted');
       await captureScreenshots(page, 'chat-reactions', sizes);
-      await closeOverlay(page);
+      await dismissOverlay(page);
 
       await selectMessageAction(page, REQUEST_TEXT, 'Delete');
       await captureScreenshots(page, 'chat-delete', sizes);
-      await closeOverlay(page);
+      await dismissOverlay(page);
 
       await selectMessageAction(page, REQUEST_TEXT, 'Edit');
       await captureScreenshots(page, 'chat-edit', sizes);
@@ -90,7 +86,7 @@ for (const sizes of [['tablet', 'portrait'], ['phone']]) {
       const page = await openDevice(team.owner, { path: await createScene(team), size });
       await page.getByRole('button', { name: 'Add emoji' }).click();
       await captureScreenshots(page, 'chat-emoji', sizes);
-      await closeOverlay(page);
+      await dismissOverlay(page);
 
       await page.getByRole('button', { name: 'Attach' }).click();
       await page.getByRole('button', { name: 'Task' }).click();

@@ -3,7 +3,7 @@ import {
   captureScreenshots,
   expect,
   findSeededItem,
-  signInSeededUser,
+  SIZE_GROUPS,
   test,
 } from '../support/screenshots';
 
@@ -19,9 +19,8 @@ test('conversation list', async ({ maya, openDevice }) => {
   await captureScreenshots(page, 'conversations-list', ['phone']);
 });
 
-// A wide layout opens #general, which must stay unread for Maya in the other scenes.
-test('dialogs and channel browser', async ({ openDevice }) => {
-  const page = await openDevice(await signInSeededUser('jonas'));
+test('dialogs and channel browser', async ({ jonas, openDevice }) => {
+  const page = await openDevice(jonas);
   await page.getByRole('tab', { name: 'Chat' }).click();
   await page.getByRole('button', { name: 'New direct message' }).click();
   await page.getByRole('checkbox', { name: 'Priya Rao' }).click();
@@ -39,10 +38,9 @@ test('dialogs and channel browser', async ({ openDevice }) => {
   await captureScreenshots(page, 'conversations-new-channel');
 });
 
-for (const [size, sizes] of [
-  ['tablet', ['tablet', 'portrait']],
-  ['phone', ['phone']],
-]) {
+for (const sizes of SIZE_GROUPS) {
+  const [size] = sizes;
+
   test(`conversation and thread on a ${size}`, async ({ maya, openDevice }) => {
     const path = await getConversationPath(maya, 'design-review');
     const page = await openDevice(maya, { size, path });

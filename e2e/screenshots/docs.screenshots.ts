@@ -1,14 +1,9 @@
-import type { Page } from '@playwright/test';
-
 import { setOffline } from '../support';
+import { pressButton } from '../support/accountSteps';
 import { createSpace, SAMPLE_BLOCKS } from '../support/pages';
-import { captureScreenshots, expect, test } from '../support/screenshots';
+import { captureScreenshots, expect, SIZE_GROUPS, test } from '../support/screenshots';
 
-const pressButton = (page: Page, name: string) =>
-  page.getByRole('button', { name, exact: true }).click();
-
-// A page is a pane on a tablet and a screen on a phone, so each needs its own navigation.
-for (const sizes of [['tablet', 'portrait'], ['phone']] as const) {
+for (const sizes of SIZE_GROUPS) {
   const [size] = sizes;
 
   test(`reading docs, ${size}`, async ({ maya, openDevice }) => {
@@ -63,6 +58,8 @@ for (const sizes of [['tablet', 'portrait'], ['phone']] as const) {
     await captureScreenshots(page, 'docs-conflict', sizes);
     await pressButton(page, 'Reload');
     await captureScreenshots(page, 'docs-draft', sizes);
+    await pressButton(page, 'Discard');
+    await captureScreenshots(page, 'docs-discard-draft', sizes);
   });
 }
 

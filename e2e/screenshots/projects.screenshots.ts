@@ -1,6 +1,12 @@
 import { setOffline } from '../support';
 import { selectProjectMenuItem, selectRowMenuItem } from '../support/projects';
-import { captureScreenshots, expect, findSeededItem, test } from '../support/screenshots';
+import {
+  captureScreenshots,
+  expect,
+  findSeededItem,
+  SELECTED_SIZES,
+  test,
+} from '../support/screenshots';
 
 async function openProjectScreen(maya, openDevice, menuItemName, projectName = 'Harbour Café') {
   const project = await findSeededItem(maya, '/projects', projectName);
@@ -28,7 +34,7 @@ test('empty project list', async ({ team, openDevice }) => {
 });
 
 // A menu closes when the header changes its layout, so each size opens its own.
-for (const size of ['tablet', 'portrait', 'phone']) {
+for (const size of SELECTED_SIZES) {
   test(`project menu at ${size} size`, async ({ maya, openDevice }) => {
     const project = await findSeededItem(maya, '/projects', 'Hiring');
     const page = await openDevice(maya, { path: `projects/${project.id}`, size });

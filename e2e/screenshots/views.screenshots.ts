@@ -1,6 +1,13 @@
 import { longPress, setOffline, startDrag } from '../support';
 import { getCard, getColumn, getTableRow, selectView } from '../support/board';
-import { captureScreenshots, expect, findSeededItem, test } from '../support/screenshots';
+import { dismissOverlay } from '../support/scenes';
+import {
+  captureScreenshots,
+  expect,
+  findSeededItem,
+  SELECTED_SIZES,
+  test,
+} from '../support/screenshots';
 
 async function openLaunch(maya, openDevice, size = 'tablet') {
   const project = await findSeededItem(maya, '/projects', 'Launch');
@@ -56,15 +63,14 @@ test('table with a task, an inline error and the chat', async ({ maya, openDevic
   await captureScreenshots(page, 'views-task-with-chat', ['tablet']);
 });
 
-for (const size of ['tablet', 'phone'] as const) {
-  test(`menus, forms and the filter on a ${size}`, async ({ maya, openDevice }) => {
+for (const size of SELECTED_SIZES) {
+  test(`menus, forms and the filter, ${size}`, async ({ maya, openDevice }) => {
     const page = await openLaunch(maya, openDevice, size);
     const captureScene = (name: string) => captureScreenshots(page, `views-${name}`, [size]);
-    const dismissOverlay = () => page.mouse.click(200, 20);
 
     await longPress(getCard(page, 'Translate'));
     await captureScene('card-menu');
-    await dismissOverlay();
+    await dismissOverlay(page);
 
     await page.getByRole('button', { name: 'Add task to To do' }).click();
     await page.getByLabel('New task title').fill('Book the photographer');
@@ -72,7 +78,7 @@ for (const size of ['tablet', 'phone'] as const) {
 
     await page.getByRole('button', { name: 'New task' }).click();
     await captureScene('new-task');
-    await dismissOverlay();
+    await dismissOverlay(page);
 
     await selectView(page, 'Table');
     await page.getByRole('button', { name: 'Sort or filter by Status' }).click();

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import { createUser, setOffline } from '../support';
 import { fillField, pressButton, selectWorkspaceMenuItem } from '../support/accountSteps';
-import { captureScreenshots, expect, test } from '../support/screenshots';
+import { captureScreenshots, expect, SELECTED_SIZES, test } from '../support/screenshots';
 
 test('workspace picker', async ({ team, openDevice }) => {
   const user = await createUser('Robin Ito');
@@ -17,6 +17,9 @@ test('workspace picker', async ({ team, openDevice }) => {
   });
   await expect(page.getByRole('button', { name: 'Accept' })).toBeVisible();
   await captureScreenshots(page, 'picker');
+  await pressButton(page, 'Decline');
+  await captureScreenshots(page, 'picker-decline');
+  await pressButton(page, 'Cancel');
   await pressButton(page, 'New workspace');
   await fillField(page, 'Name', 'Studio North');
   await captureScreenshots(page, 'picker-new-workspace');
@@ -39,8 +42,8 @@ test('workspace settings', async ({ maya, openDevice }) => {
   }
 });
 
-for (const size of ['tablet', 'phone'] as const) {
-  test(`workspace switcher on a ${size}`, async ({ maya, openDevice }) => {
+for (const size of SELECTED_SIZES) {
+  test(`workspace switcher, ${size}`, async ({ maya, openDevice }) => {
     const page = await openDevice(maya, { size });
     await pressButton(page, /^Workspace: /);
     await captureScreenshots(page, 'workspace-switcher', [size]);

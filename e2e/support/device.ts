@@ -24,6 +24,8 @@ export interface DeviceOptions extends StorageOptions {
   path?: string;
   locale?: string;
   timeZone?: string;
+  /** Intercepts requests from the app's first load on. */
+  addRoutes?: (context: BrowserContext) => Promise<unknown>;
 }
 
 function servePreviewFile(route: Route): Promise<void> {
@@ -55,6 +57,7 @@ export async function createDeviceContext(
   });
   await context.addInitScript(fillEmptyStorage, buildDeviceStorage(user, options));
   await context.route(`${PREVIEW_ORIGIN}/**`, servePreviewFile);
+  await options.addRoutes?.(context);
   return context;
 }
 

@@ -14,19 +14,37 @@ type ColorScheme = 'dark' | 'light';
 
 const OUTPUT_DIRECTORY =
   process.env.SCREENSHOT_DIRECTORY ?? path.join(PROJECT_DIRECTORY, 'screenshots');
-const SELECTED_SIZES = (process.env.SIZES?.split(',') ?? Object.keys(VIEWPORTS)) as DeviceSize[];
+export const SELECTED_SIZES = (process.env.SIZES?.split(',') ??
+  Object.keys(VIEWPORTS)) as DeviceSize[];
 const SELECTED_THEMES = (process.env.THEMES?.split(',') ?? ['dark', 'light']) as ColorScheme[];
 
 /** Longer than the app's animations, which run in JavaScript where Playwright cannot see them. */
 const ANIMATION_TIMEOUT_MS = 500;
 
-/** The end-to-end fixtures, plus `maya`, the owner of the seeded workspace. */
-export const test = baseTest.extend<object, { maya: TestUser }>({
+/** A pane on a tablet is a route on a phone, so each group of sizes navigates separately. */
+export const SIZE_GROUPS: DeviceSize[][] = [['tablet', 'portrait'], ['phone']];
+
+/** The seed dates its messages relative to now, within office hours if now is this hour. */
+const LOCAL_HOUR = 11;
+
+/** Returns the time zone in which it is now LOCAL_HOUR on UTC's date. */
+function getSceneTimeZone(): string {
+  const hoursBehindUtc = new Date().getUTCHours() - LOCAL_HOUR;
+  return `Etc/GMT${hoursBehindUtc < 0 ? '' : '+'}${hoursBehindUtc}`;
+}
+
+/**
+ * The end-to-end fixtures, plus the seeded workspace's owner `maya` and its admin `jonas`.
+ * A scene that opens #general uses `jonas`, so that Maya's unread badges stay in the other scenes.
+ */
+export const test = baseTest.extend<object, { maya: TestUser; jonas: TestUser }>({
   maya: [async ({}, use) => use(await signInSeededUser('maya')), { scope: 'worker' }],
+  jonas: [async ({}, use) => use(await signInSeededUser('jonas')), { scope: 'worker' }],
 
   // With the System theme, captureScreenshots switches themes without changing the app's state.
   openDevice: async ({ openDevice }, use) => {
-    await use((user, options) => openDevice(user, { theme: 'system', ...options }));
+    const timeZone = getSceneTimeZone();
+    await use((user, options) => openDevice(user, { theme: 'system', timeZone, ...options }));
   },
 });
 

@@ -51,7 +51,7 @@ def seed_docs(context: SeedContext) -> None:
         )
 
     # Each edit ticks one more item, which gives the page a history.
-    for version, editor, age_hours in ((1, context.jonas, 75), (2, context.priya, 2)):
+    for version, editor, age_hours in ((1, context.jonas, 68), (2, context.priya, 2)):
         content_json = _serialize_content(*_build_checklist(tone_page_link, version))
         with backdate_requests(hours=age_hours):
             editor.patch(f"/docs/{checklist_id}", {"version": version, "contentJson": content_json})
@@ -102,7 +102,7 @@ def _seed_logo_page(context: SeedContext, space: SeedSpace) -> None:
     space.create_page(
         "Logo and colours",
         build_paragraph(
-            "Warm above, deep below. Leave the sun ", build_text("room", "italic"), "."
+            "Warm above, deep below. Always give the sun ", build_text("room to breathe", "italic"), "."
         ),
         {"type": "image", "attrs": {"src": upload["url"], "alt": upload["name"], **details}},
         build_heading("Palette"),

@@ -1,4 +1,7 @@
-"""The sample messages that everyone has read, oldest first."""
+"""The sample messages that everyone has read, oldest first.
+
+Each age falls within office hours when the current time is about 11:00.
+"""
 
 # A sender, named as in `SeedContext`, and a text.
 SampleMessage = tuple[str, str]
@@ -12,7 +15,7 @@ PINNED_MESSAGES = [
 # A conversation's name, an age in hours, and consecutive messages.
 CONVERSATION_MESSAGES: list[tuple[str, int, list[SampleMessage]]] = [
     ("Studio move", 120, [("jonas", "The movers come on the 22nd. Label your boxes, please 📦")]),
-    ("Hiring", 100, [("priya", "Forty applications so far, and six are really good.")]),
+    ("Hiring", 98, [("priya", "Forty applications so far, and six are really good.")]),
     (
         "inspiration",
         96,
@@ -21,7 +24,7 @@ CONVERSATION_MESSAGES: list[tuple[str, int, list[SampleMessage]]] = [
             ("priya", "Going to steal that for the café menu."),
         ],
     ),
-    ("tomas", 75, [("tomas", "Can I borrow the good camera?"), ("maya", "It's on my desk 📷")]),
+    ("tomas", 74, [("tomas", "Can I borrow the good camera?"), ("maya", "It's on my desk 📷")]),
     (
         "leads",
         50,
@@ -30,10 +33,10 @@ CONVERSATION_MESSAGES: list[tuple[str, int, list[SampleMessage]]] = [
             ("jonas", "Let's decide after the launch."),
         ],
     ),
-    ("jonas", 30, [("jonas", "Moving our one-to-one to Thursday."), ("maya", "Works for me.")]),
+    ("jonas", 44, [("jonas", "Moving our one-to-one to Thursday."), ("maya", "Works for me.")]),
     (
         "Harbour Café",
-        28,
+        43,
         [
             ("priya", "Welcome, Elena! The menu proofs will be here for you this week."),
             ("elena", "Lovely. The regulars keep asking about the new sign ☕"),
@@ -55,7 +58,7 @@ CONVERSATION_MESSAGES: list[tuple[str, int, list[SampleMessage]]] = [
             ("maya", "Huge. Case studies are next."),
         ],
     ),
-    ("priya", 5, [("maya", "Has the print shop billed us yet?")]),
+    ("priya", 2, [("maya", "Has the print shop billed us yet?")]),
 ]
 
 # The title of a task in the project Launch, an age in hours, and consecutive messages.
@@ -72,7 +75,7 @@ DISCUSSION_MESSAGES: list[tuple[str, int, list[SampleMessage]]] = [
     ),
     (
         "New logo and colours",
-        66,
+        67,
         [
             ("tomas", "Warmer orange, rounder letters. Thoughts?"),
             ("jonas", "Does it hold up at icon size?"),
@@ -81,7 +84,7 @@ DISCUSSION_MESSAGES: list[tuple[str, int, list[SampleMessage]]] = [
             ("maya", "Ship it 🧡"),
         ],
     ),
-    ("Brief the support team", 54, [("jonas", "They would like a one-page summary first.")]),
+    ("Brief the support team", 50, [("jonas", "They would like a one-page summary first.")]),
     (
         "Welcome e-mail series",
         48,
@@ -89,7 +92,7 @@ DISCUSSION_MESSAGES: list[tuple[str, int, list[SampleMessage]]] = [
     ),
     (
         "Write the press release",
-        30,
+        25,
         [
             ("priya", "I need one customer quote."),
             ("maya", "Ask Elena at the café, she offered."),

@@ -1,0 +1,37 @@
+import { selectView } from '../support/board';
+import { createOverflowWorkspace } from '../support/overflowWorkspace';
+import { performSteps, SCREEN_SCENES, waitForContent } from '../support/scenes';
+import { captureScreenshots, expect, SIZE_GROUPS, test as baseTest } from '../support/screenshots';
+
+const test = baseTest.extend({
+  workspace: [async ({}, use) => use(await createOverflowWorkspace()), { scope: 'worker' }],
+});
+
+for (const sizes of SIZE_GROUPS) {
+  const [size] = sizes;
+
+  for (const scene of SCREEN_SCENES) {
+    test(`${scene.name}, ${size}`, async ({ workspace: { user, linkPaths }, openDevice }) => {
+      const page = await openDevice(user, { size, path: linkPaths[scene.link] });
+      await performSteps(page, scene);
+      await waitForContent(page);
+      await captureScreenshots(page, `overflow-${scene.name}`, sizes);
+    });
+  }
+}
+
+test('project views', async ({ workspace: { user, linkPaths }, openDevice }) => {
+  const page = await openDevice(user, { size: 'phone', path: linkPaths.project });
+  for (const view of ['Table', 'List', 'People']) {
+    await selectView(page, view);
+    await captureScreenshots(page, `overflow-${view.toLowerCase()}`);
+  }
+});
+
+test('search results', async ({ workspace: { user }, openDevice }) => {
+  const page = await openDevice(user);
+  await page.getByRole('button', { name: 'Search tasks' }).click();
+  await page.getByRole('searchbox').fill('campaign');
+  await expect(page.getByRole('heading', { name: 'Tasks', exact: true })).toBeVisible();
+  await captureScreenshots(page, 'overflow-search');
+});
