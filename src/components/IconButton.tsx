@@ -46,5 +46,5 @@ const styles = StyleSheet.create({
     height: sizes.touchTarget,
     borderRadius: radius.control,
   },
-  badge: { position: 'absolute', top: 3, left: 22 },
+  badge: { position: 'absolute', top: 1, right: 1 },
 });

@@ -12,6 +12,7 @@ import { Touchable } from './Touchable';
 interface ListRowProps {
   title: string;
   subtitle?: string | null;
+  subtitleLineCount?: number;
   icon?: IconName;
   leading?: ReactNode;
   /** Rendered outside the pressable area, so it may hold controls of its own. */
@@ -28,6 +29,7 @@ interface ListRowProps {
 export function ListRow({
   title,
   subtitle,
+  subtitleLineCount = 3,
   icon,
   leading,
   trailing,
@@ -51,7 +53,7 @@ export function ListRow({
           {title}
         </AppText>
         {description ? (
-          <AppText variant="secondary" numberOfLines={2}>
+          <AppText variant="secondary" numberOfLines={subtitleLineCount}>
             {description}
           </AppText>
         ) : null}

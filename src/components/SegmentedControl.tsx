@@ -48,6 +48,7 @@ export function SegmentedControl<Value extends string>({
                 weight="semibold"
                 color={color}
                 numberOfLines={1}
+                adjustsFontSizeToFit
                 maxFontSizeMultiplier={1.4}
                 style={styles.label}
               >

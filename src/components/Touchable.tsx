@@ -28,5 +28,5 @@ export function Touchable({ style, isDisabled, ...pressableProps }: TouchablePro
 
 const styles = StyleSheet.create({
   pressed: { opacity: 0.65 },
-  disabled: { opacity: 0.45 },
+  disabled: { opacity: 0.55 },
 });

@@ -7,39 +7,50 @@ export type Tone = 'gray' | 'blue' | 'yellow' | 'green' | 'red' | 'orange' | 'pu
 export interface Theme {
   isDark: boolean;
   colors: Colors;
-  /** A foreground `color` with the translucent `tint` that goes behind it. */
-  tones: Record<Tone, { color: string; tint: string }>;
+  /** A text `color`, the translucent `tint` that goes behind it, and the `hue` of a dot. */
+  tones: Record<Tone, { color: string; tint: string; hue: string }>;
   /** `boxShadow` values. */
   shadows: { raised: string; overlay: string };
 }
 
-const TINT_OPACITY = 0.15;
+function getSemanticToneColors(colors: Colors) {
+  const { textMuted, info, warning, success, danger } = colors;
+  return { gray: textMuted, blue: info, yellow: warning, green: success, red: danger };
+}
 
-function createTones(
-  colors: Colors,
-  extraColors: { orange: string; purple: string; pink: string },
-): Theme['tones'] {
-  const toneColors = {
-    gray: colors.textMuted,
-    blue: colors.info,
-    yellow: colors.warning,
-    green: colors.success,
-    red: colors.danger,
-    ...extraColors,
-  };
-  return mapValues(toneColors, (color) => ({ color, tint: applyOpacity(color, TINT_OPACITY) }));
+/** Both themes tint with these: a tint of the light theme's dark text colors looks gray or brown. */
+const HUES = {
+  ...getSemanticToneColors(darkColors),
+  orange: '#FF8547',
+  purple: '#BFA1FF',
+  pink: '#FF94C2',
+};
+
+const LIGHT_TONE_COLORS = {
+  ...getSemanticToneColors(lightColors),
+  orange: '#A33A08',
+  purple: '#6236B8',
+  pink: '#A3215C',
+};
+
+function createTones(textColors: Record<Tone, string>, tintOpacity: number): Theme['tones'] {
+  return mapValues(HUES, (hue, tone) => ({
+    color: textColors[tone],
+    tint: applyOpacity(hue, tintOpacity),
+    hue,
+  }));
 }
 
 export const darkTheme: Theme = {
   isDark: true,
   colors: darkColors,
-  tones: createTones(darkColors, { orange: '#FF8547', purple: '#BFA1FF', pink: '#FF94C2' }),
+  tones: createTones(HUES, 0.15),
   shadows: { raised: '0 6px 16px #00000073', overlay: '0 16px 48px #0000008C' },
 };
 
 export const lightTheme: Theme = {
   isDark: false,
   colors: lightColors,
-  tones: createTones(lightColors, { orange: '#A33A08', purple: '#6236B8', pink: '#A3215C' }),
+  tones: createTones(LIGHT_TONE_COLORS, 0.24),
   shadows: { raised: '0 6px 16px #19191933', overlay: '0 16px 48px #1919192E' },
 };

@@ -6,7 +6,7 @@ export const docs = {
     noSpacesTitle: 'Start your team’s wiki',
     noSpacesHint: 'A space holds the pages on one subject, like a handbook.',
     noPagesTitle: 'A blank page awaits',
-    noPagesHint: 'Write down something your team keeps asking about.',
+    noPagesHint: 'Write down what your team keeps asking.',
     createPage: 'Create page',
   },
   space: {

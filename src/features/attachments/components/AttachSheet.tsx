@@ -8,7 +8,7 @@ import type { IconName } from '../../../components/Icon';
 import { IconTile } from '../../../components/IconTile';
 import { InlineError } from '../../../components/InlineError';
 import { ListRow } from '../../../components/ListRow';
-import { Sheet } from '../../../components/Sheet';
+import { Popover, type PopoverProps } from '../../../components/Popover';
 import type { FileSource, LocalFile } from '../../../device/DeviceServices';
 import { useDeviceServices } from '../../../device/DeviceServicesContext';
 import { spacing, useTheme } from '../../../theme';
@@ -38,14 +38,15 @@ interface AttachOptionsProps {
 
 export function AttachSheet({
   isVisible,
+  anchorRef,
   ...props
-}: AttachOptionsProps & { isVisible?: boolean }): ReactNode {
+}: AttachOptionsProps & Pick<PopoverProps, 'isVisible' | 'anchorRef'>): ReactNode {
   const { t } = useTranslation('attachments');
   const title = t(props.isImageOnly ? 'sheet.imageTitle' : 'sheet.title');
   return (
-    <Sheet isVisible={isVisible} title={title} onClose={props.onClose}>
+    <Popover isVisible={isVisible} anchorRef={anchorRef} title={title} onClose={props.onClose}>
       <AttachOptions {...props} />
-    </Sheet>
+    </Popover>
   );
 }
 
@@ -134,6 +135,6 @@ function AttachOptions({
 }
 
 const styles = StyleSheet.create({
-  content: { paddingHorizontal: spacing.xl },
-  notes: { gap: spacing.md, paddingVertical: spacing.md },
+  content: { paddingHorizontal: spacing.xl, paddingTop: spacing.sm },
+  notes: { gap: spacing.md, paddingBottom: spacing.md },
 });

@@ -1,10 +1,11 @@
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
 import { Avatar } from '../../../components/Avatar';
 import { Icon } from '../../../components/Icon';
 import { Touchable } from '../../../components/Touchable';
+import { usePopover } from '../../../components/usePopover';
 import { useUser } from '../../../contexts/SessionContext';
 import { useIsOnline } from '../../../sync';
 import { radius, useTheme } from '../../../theme';
@@ -17,7 +18,7 @@ export function AvatarEditor(): ReactNode {
   const { displayName, avatarUrl } = useUser();
   const isOnline = useIsOnline();
   const { mutate: updateAvatar, isPending } = useUpdateAvatar();
-  const [isSheetVisible, setIsSheetVisible] = useState(false);
+  const { anchorRef, isVisible, open, close } = usePopover();
   const badgeColors = { backgroundColor: colors.accentFill, borderColor: colors.background };
   const removeOption = {
     icon: 'trash' as const,
@@ -28,11 +29,12 @@ export function AvatarEditor(): ReactNode {
   return (
     <>
       <Touchable
+        ref={anchorRef}
         aria-label={t(avatarUrl ? 'avatar.change' : 'avatar.add')}
         aria-busy={isPending}
         accessibilityHint={isOnline ? undefined : t('connection.required')}
         isDisabled={isPending || !isOnline}
-        onPress={() => setIsSheetVisible(true)}
+        onPress={open}
       >
         <Avatar name={displayName} avatarUrl={avatarUrl} size={88} />
         <View style={[styles.badge, badgeColors]}>
@@ -44,13 +46,14 @@ export function AvatarEditor(): ReactNode {
         </View>
       </Touchable>
       <AttachSheet
-        isVisible={isSheetVisible}
+        isVisible={isVisible}
+        anchorRef={anchorRef}
         remainingCount={1}
         isImageOnly
         isCropped
         extraOption={avatarUrl ? removeOption : undefined}
         onPick={([file]) => file && updateAvatar(file)}
-        onClose={() => setIsSheetVisible(false)}
+        onClose={close}
       />
     </>
   );

@@ -3,9 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet } from 'react-native';
 
 import type { Conversation } from '../../../api/generated';
-import { Button } from '../../../components/Button';
+import { AddButton } from '../../../components/AddButton';
 import { EmptyView } from '../../../components/EmptyView';
-import { IconButton } from '../../../components/IconButton';
 import { QueryView } from '../../../components/QueryView';
 import { Screen } from '../../../components/Screen';
 import { SearchField } from '../../../components/SearchField';
@@ -33,13 +32,12 @@ export function ChannelBrowserScreen(): ReactNode {
   const isMatch = ({ name, topic }: Pick<Conversation, 'name' | 'topic'>) =>
     matchesSearchQuery(`#${name} ${topic}`, searchText);
   const openDialog = () => setIsCreating(true);
-  const CreateButton = isCompact ? IconButton : Button;
 
   return (
     <Screen
       title={t('browser.title')}
       maxWidth={sizes.listWidth}
-      actions={<CreateButton icon="add" label={t('create.channel')} onPress={openDialog} />}
+      actions={<AddButton label={t('create.channel')} onPress={openDialog} />}
     >
       <SearchField
         label={t('browser.search')}

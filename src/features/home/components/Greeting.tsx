@@ -23,7 +23,7 @@ export function Greeting(): ReactNode {
   return (
     <View>
       <AppText color="textMuted">{format(now, 'EEEE d MMMM')}</AppText>
-      <AppText role="heading" variant="title" numberOfLines={2}>
+      <AppText role="heading" variant="title" numberOfLines={2} maxFontSizeMultiplier={1.5}>
         {t(`greeting.${getDayPeriod(now.getHours())}`, { name })}
       </AppText>
     </View>

@@ -5,7 +5,6 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../../components/AppText';
 import { Checkbox } from '../../../components/Checkbox';
-import { Divider } from '../../../components/Divider';
 import { PendingMark } from '../../../components/PendingMark';
 import { Touchable } from '../../../components/Touchable';
 import { useToast } from '../../../contexts/ToastContext';
@@ -36,41 +35,38 @@ export const MyTaskRow = memo(function MyTaskRow({ task }: { task: LocalTask }):
   };
 
   return (
-    <View>
-      <Divider />
-      <View style={styles.row}>
-        <Checkbox
-          shape="circle"
-          label={t('tasks.complete', { title })}
-          value={false}
-          onChange={completeTask}
-        />
-        <Touchable
-          onPress={() => navigation.navigate('Task', { projectId, taskId })}
-          style={styles.content}
-        >
-          <View style={styles.texts}>
-            <AppText variant="bodyStrong" numberOfLines={2}>
-              {title}
+    <View style={styles.row}>
+      <Checkbox
+        shape="circle"
+        label={t('tasks.complete', { title })}
+        value={false}
+        onChange={completeTask}
+      />
+      <Touchable
+        onPress={() => navigation.navigate('Task', { projectId, taskId })}
+        style={styles.content}
+      >
+        <View style={styles.texts}>
+          <AppText variant="bodyStrong" numberOfLines={2}>
+            {title}
+          </AppText>
+          <View style={styles.subtitle}>
+            {isCompact && <DueDateLabel task={task} />}
+            <AppText variant="secondary" numberOfLines={1} style={styles.projectName}>
+              {project.name}
             </AppText>
-            <View style={styles.subtitle}>
-              {isCompact && <DueDateLabel task={task} />}
-              <AppText variant="secondary" numberOfLines={1} style={styles.projectName}>
-                {project.name}
-              </AppText>
-            </View>
           </View>
-          <PendingMark state={task.localState} />
-          <View>
-            <PriorityPill priority={task.priority} />
+        </View>
+        <PendingMark state={task.localState} />
+        <View>
+          <PriorityPill priority={task.priority} />
+        </View>
+        {!isCompact && (
+          <View style={styles.dueDateColumn}>
+            <DueDateLabel task={task} />
           </View>
-          {!isCompact && (
-            <View style={styles.dueDateColumn}>
-              <DueDateLabel task={task} />
-            </View>
-          )}
-        </Touchable>
-      </View>
+        )}
+      </Touchable>
     </View>
   );
 });
@@ -87,7 +83,7 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.sm,
   },
   texts: { flex: 1 },
-  subtitle: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-  projectName: { flex: 1 },
+  subtitle: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.md },
+  projectName: { flexGrow: 1, flexShrink: 1, flexBasis: 80 },
   dueDateColumn: { minWidth: 92 },
 });

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { Divider } from '../../../components/Divider';
 import { EmptyView } from '../../../components/EmptyView';
 import { QueryView } from '../../../components/QueryView';
 import { useWorkspace } from '../../../contexts/WorkspaceContext';
@@ -60,9 +61,12 @@ function UrgentTaskGroups({ tasks, onSeeAll }: UrgentTaskGroupsProps): ReactNode
   return groups.map((group) => (
     // The date in the key renews the rows' relative due dates at midnight.
     <View key={`${group.name}-${now.getDate()}`}>
-      <TaskGroupLabel name={group.name} />
+      <TaskGroupLabel name={group.name} isDense />
       {group.tasks.slice(0, MAX_GROUP_ROW_COUNT).map((task) => (
-        <MyTaskRow key={task.id} task={task} />
+        <View key={task.id}>
+          <Divider />
+          <MyTaskRow task={task} />
+        </View>
       ))}
       <OverflowRow hiddenCount={group.tasks.length - MAX_GROUP_ROW_COUNT} onPress={onSeeAll} />
     </View>

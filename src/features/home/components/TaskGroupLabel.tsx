@@ -5,17 +5,22 @@ import { StyleSheet } from 'react-native';
 import { SectionLabel } from '../../../components/SectionLabel';
 import type { TaskGroupName } from '../services/groupTasks';
 
-export function TaskGroupLabel({ name }: { name: TaskGroupName }): ReactNode {
+interface TaskGroupLabelProps {
+  name: TaskGroupName;
+  isDense?: boolean;
+}
+
+export function TaskGroupLabel({ name, isDense = false }: TaskGroupLabelProps): ReactNode {
   const { t } = useTranslation('home');
   return (
     <SectionLabel
       label={t(`tasks.groups.${name}`)}
       color={name === 'overdue' ? 'danger' : 'textMuted'}
-      style={styles.label}
+      style={isDense && styles.dense}
     />
   );
 }
 
 const styles = StyleSheet.create({
-  label: { minHeight: 32 },
+  dense: { minHeight: 32 },
 });

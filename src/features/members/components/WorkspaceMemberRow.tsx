@@ -23,6 +23,7 @@ export const WorkspaceMemberRow = memo(function WorkspaceMemberRow({
     <ListRow
       title={member.displayName}
       subtitle={member.email}
+      subtitleLineCount={1}
       leading={<Avatar name={member.displayName} avatarUrl={member.avatarUrl} size={40} />}
       trailing={
         <>

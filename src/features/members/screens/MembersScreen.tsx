@@ -4,8 +4,7 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { Role } from '../../../api/generated';
-import { Button } from '../../../components/Button';
-import { IconButton } from '../../../components/IconButton';
+import { AddButton } from '../../../components/AddButton';
 import { QueryView } from '../../../components/QueryView';
 import { Screen } from '../../../components/Screen';
 import { SearchField } from '../../../components/SearchField';
@@ -30,7 +29,6 @@ export function MembersScreen({ route }: MembersScreenProps): ReactNode {
   const { data: invites = [], isError: hasInvitesError } = useWorkspaceInvitesQuery();
   const [searchQuery, setSearchQuery] = useState(route.params?.searchQuery ?? '');
   const [isInviting, setIsInviting] = useState(route.params?.isInviting ?? false);
-  const InviteButton = isCompact ? IconButton : Button;
 
   return (
     <Screen
@@ -38,7 +36,7 @@ export function MembersScreen({ route }: MembersScreenProps): ReactNode {
       maxWidth={sizes.listWidth}
       actions={
         canManageMembers && (
-          <InviteButton
+          <AddButton
             icon="person-add-outline"
             label={t('invite.title')}
             onPress={() => setIsInviting(true)}

@@ -41,7 +41,7 @@ export function EditableList<Item extends { id: string; name: string }>({
   const canEdit = useIsOnline() && isEditable;
 
   const buildMenuItems = (item: Item, index: number): MenuProps['items'] => [
-    { label: t('edit'), icon: 'pencil-outline', onPress: () => onEdit(item) },
+    { label: t('edit'), icon: 'create-outline', onPress: () => onEdit(item) },
     ...buildMoveItems(index, items.length, (targetIndex) => onMove(item, targetIndex)),
     {
       label: t('delete'),

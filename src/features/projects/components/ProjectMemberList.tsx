@@ -86,6 +86,7 @@ export function ProjectMemberList({
             <ListRow
               title={member.displayName}
               subtitle={member.email}
+              subtitleLineCount={1}
               leading={<MemberAvatar userId={member.userId} size={40} />}
               trailing={renderTrailing(member)}
             />

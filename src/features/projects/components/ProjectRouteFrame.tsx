@@ -3,12 +3,12 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import type { Project } from '../../../api/generated';
+import { AddButton, type AddButtonProps } from '../../../components/AddButton';
 import { Pill } from '../../../components/Pill';
 import { Screen } from '../../../components/Screen';
 import { sizes, spacing, useLayout } from '../../../theme';
 import { canConfigureProject } from '../services/canConfigureProject';
 import type { ProjectRouteName } from '../services/projectRoutes';
-import { AddButton, type AddButtonProps } from './AddButton';
 
 export interface ProjectRouteFrameProps extends ComponentProps<typeof Screen> {
   routeName: ProjectRouteName;

@@ -24,7 +24,7 @@ export function StatusColorField({ value, onChange }: StatusColorFieldProps): Re
       <AppText variant="bodyStrong">{t('statuses.color')}</AppText>
       <View role="radiogroup" aria-label={t('statuses.color')} style={styles.options}>
         {StatusColorSchema.enum.map((name) => {
-          const { color, tint } = tones[name];
+          const { color, tint, hue } = tones[name];
           const isSelected = name === value;
           return (
             <Touchable
@@ -39,8 +39,8 @@ export function StatusColorField({ value, onChange }: StatusColorFieldProps): Re
                 { backgroundColor: tint, borderColor: isSelected ? color : 'transparent' },
               ]}
             >
-              <View style={[styles.swatch, { backgroundColor: color }]}>
-                {isSelected && <Icon name="checkmark" size={16} color="surface" />}
+              <View style={[styles.swatch, { backgroundColor: hue }]}>
+                {isSelected && <Icon name="checkmark" size={16} color="backdrop" />}
               </View>
             </Touchable>
           );

@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 import type { DeletedTask } from '../../../api/generated';
 import { Button } from '../../../components/Button';
 import { ListRow } from '../../../components/ListRow';
-import { ListSection } from '../../../components/ListSection';
 import { useToast } from '../../../contexts/ToastContext';
 import { formatRelativeTime } from '../../../utils/dates';
 import { useProjectQuery } from '../../projects/hooks/useProjectQuery';
@@ -22,22 +21,20 @@ export function DeletedTaskRow({ task }: { task: DeletedTask }): ReactNode {
   }
 
   return (
-    <ListSection>
-      <ListRow
-        title={task.title}
-        subtitle={t('recentlyDeleted.deletedAt', { time: formatRelativeTime(task.deletedAt) })}
-        icon="trash-outline"
-        trailing={
-          project?.permissions.canEditTasks && (
-            <Button
-              variant="link"
-              label={t('recentlyDeleted.restore')}
-              aria-label={t('recentlyDeleted.restoreTask', { title: task.title })}
-              onPress={handleRestore}
-            />
-          )
-        }
-      />
-    </ListSection>
+    <ListRow
+      title={task.title}
+      subtitle={t('recentlyDeleted.deletedAt', { time: formatRelativeTime(task.deletedAt) })}
+      icon="trash-outline"
+      trailing={
+        project?.permissions.canEditTasks && (
+          <Button
+            variant="link"
+            label={t('recentlyDeleted.restore')}
+            aria-label={t('recentlyDeleted.restoreTask', { title: task.title })}
+            onPress={handleRestore}
+          />
+        )
+      }
+    />
   );
 }

@@ -9,7 +9,7 @@ import {
 
 const COLUMN_WIDTHS: Record<PropertyType, number> = {
   status: 112,
-  assignees: 116,
+  assignees: 128,
   priority: 116,
   number: 116,
   checkbox: 116,

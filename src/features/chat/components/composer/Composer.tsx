@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from 'react';
+import { useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -32,6 +32,7 @@ export function Composer({ conversation, parentId, onFocusChange }: ComposerProp
   const { draft, ...draftActions } = useMessageDraft(conversation.id, parentId);
   const { files, taskReferences } = draft;
   const [openPicker, setOpenPicker] = useState<'attachment' | 'task' | null>(null);
+  const anchorRef = useRef<View>(null);
   const closePicker = () => setOpenPicker(null);
 
   function handleChange(value: EditableText) {
@@ -74,6 +75,7 @@ export function Composer({ conversation, parentId, onFocusChange }: ComposerProp
         }
         leadingButton={
           <IconButton
+            ref={anchorRef}
             icon="add-circle-outline"
             label={t('composer.attach')}
             onPress={() => setOpenPicker('attachment')}
@@ -85,6 +87,7 @@ export function Composer({ conversation, parentId, onFocusChange }: ComposerProp
       />
       <AttachSheet
         isVisible={openPicker === 'attachment'}
+        anchorRef={anchorRef}
         remainingCount={MAX_ATTACHMENT_COUNT - files.length}
         extraOption={taskReferences.length < MAX_TASK_REFERENCE_COUNT ? taskOption : undefined}
         onPick={draftActions.addFiles}
@@ -92,6 +95,7 @@ export function Composer({ conversation, parentId, onFocusChange }: ComposerProp
       />
       {openPicker === 'task' && (
         <TaskPicker
+          anchorRef={anchorRef}
           conversation={conversation}
           onSelect={draftActions.addTaskReference}
           onClose={closePicker}

@@ -6,6 +6,7 @@ import type { Conversation, Member } from '../../../../api/generated';
 import { AppText } from '../../../../components/AppText';
 import type { IconName } from '../../../../components/Icon';
 import { IconButton } from '../../../../components/IconButton';
+import { useControlFillColor } from '../../../../components/SurfaceContext';
 import { radius, sizes, spacing, typography, useTheme } from '../../../../theme';
 import { countCodePoints } from '../../../../utils/text';
 import { useRecipients } from '../../hooks/useRecipients';
@@ -39,6 +40,7 @@ export function ComposerInput(props: ComposerInputProps): ReactNode {
   const { conversation, value, label, onChange, onSubmit, onFocusChange } = props;
   const { t } = useTranslation('chat');
   const { colors, isDark } = useTheme();
+  const backgroundColor = useControlFillColor();
   const inputRef = useRef<TextInput>(null);
   const [isFocused, setIsFocused] = useState(false);
   const [isPickingEmoji, setIsPickingEmoji] = useState(false);
@@ -70,7 +72,7 @@ export function ComposerInput(props: ComposerInputProps): ReactNode {
     <>
       <MentionSuggestions members={editing.suggestions} onSelect={insertMention} />
       <LengthCounter remainingLength={remainingLength} />
-      <View style={[styles.frame, { backgroundColor: colors.background, borderColor }]}>
+      <View style={[styles.frame, { backgroundColor, borderColor }]}>
         {props.header}
         <View style={styles.row}>
           {props.leadingButton}

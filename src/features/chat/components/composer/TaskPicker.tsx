@@ -6,21 +6,25 @@ import { StyleSheet, View } from 'react-native';
 import type { Conversation, TaskReferenceIds } from '../../../../api/generated';
 import { EmptyView } from '../../../../components/EmptyView';
 import { OptionList, type Option } from '../../../../components/OptionList';
+import { Popover, type PopoverProps } from '../../../../components/Popover';
 import { QueryView } from '../../../../components/QueryView';
 import { SelectField } from '../../../../components/SelectField';
-import { Sheet } from '../../../../components/Sheet';
 import { useTaskScope, type LocalTaskScope } from '../../../../sync';
 import { spacing } from '../../../../theme';
 import { useProjectSelection } from '../../hooks/useProjectSelection';
 import { NoProjectsView } from '../NoProjectsView';
 
-interface TaskPickerProps {
+interface TaskPickerProps extends Pick<PopoverProps, 'anchorRef' | 'onClose'> {
   conversation: Conversation;
   onSelect: (reference: TaskReferenceIds) => void;
-  onClose: () => void;
 }
 
-export function TaskPicker({ conversation, onSelect, onClose }: TaskPickerProps): ReactNode {
+export function TaskPicker({
+  conversation,
+  anchorRef,
+  onSelect,
+  onClose,
+}: TaskPickerProps): ReactNode {
   const { t } = useTranslation('chat');
   const { project, fieldProps } = useProjectSelection(conversation);
 
@@ -30,7 +34,7 @@ export function TaskPicker({ conversation, onSelect, onClose }: TaskPickerProps)
   }
 
   return (
-    <Sheet title={t('taskPicker.title')} onClose={onClose}>
+    <Popover anchorRef={anchorRef} title={t('taskPicker.title')} width={360} onClose={onClose}>
       {project ? (
         <View style={styles.content}>
           <SelectField
@@ -44,7 +48,7 @@ export function TaskPicker({ conversation, onSelect, onClose }: TaskPickerProps)
       ) : (
         <NoProjectsView />
       )}
-    </Sheet>
+    </Popover>
   );
 }
 
@@ -83,5 +87,5 @@ function buildTaskOptions({ tasks, statuses }: LocalTaskScope): Option[] {
 const styles = StyleSheet.create({
   // A fixed height keeps the search field in place while the results change.
   content: { height: 460, flexShrink: 1 },
-  field: { marginHorizontal: spacing.md },
+  field: { marginHorizontal: spacing.md, marginTop: spacing.md },
 });

@@ -46,6 +46,7 @@ export function MessageHeader({ message, hasDate = false }: MessageHeaderProps):
 
 const styles = StyleSheet.create({
   header: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.sm },
-  name: { flexShrink: 1 },
+  // Leaves room for the time on the same line.
+  name: { maxWidth: '75%' },
   pin: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
 });

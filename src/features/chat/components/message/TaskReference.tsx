@@ -106,7 +106,6 @@ const styles = StyleSheet.create({
   },
   details: {
     flexDirection: 'row',
-    flexWrap: 'wrap',
     alignItems: 'center',
     columnGap: spacing.sm,
     paddingHorizontal: spacing.md,
@@ -115,7 +114,7 @@ const styles = StyleSheet.create({
   status: {
     justifyContent: 'center',
     minWidth: sizes.touchTarget,
-    maxWidth: '100%',
+    flexShrink: 1,
     minHeight: sizes.touchTarget,
   },
   assignees: { marginLeft: 'auto', pointerEvents: 'none' },

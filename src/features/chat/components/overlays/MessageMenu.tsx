@@ -39,7 +39,8 @@ export function MessageMenu({
   const { toggleReaction, togglePin } = useMessageActions(conversationId);
   // The outbox holds every later change behind a failed one, which Retry or Discard settles first.
   const canChange = canPost && message.localState !== 'failed';
-  const openOverlay = (kind: MessageInteraction['kind']) => startInteraction({ kind, message });
+  const openOverlay = (kind: MessageInteraction['kind']) =>
+    startInteraction({ kind, message, anchorRef });
 
   function selectReaction(emoji: string) {
     onClose();

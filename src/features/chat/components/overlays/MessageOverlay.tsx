@@ -15,7 +15,7 @@ type MessageOverlayProps = MessageMenuProps & Pick<MessageInteraction, 'kind'>;
 /** One instance serves all rows of a list, so that a row mounts no dialog of its own. */
 export function MessageOverlay({ kind, ...menuProps }: MessageOverlayProps): ReactNode {
   const { t } = useTranslation('chat');
-  const { conversation, message, onClose } = menuProps;
+  const { conversation, message, anchorRef, onClose } = menuProps;
   const { toggleReaction, deleteMessage } = useMessageActions(conversation.id);
 
   switch (kind) {
@@ -24,7 +24,7 @@ export function MessageOverlay({ kind, ...menuProps }: MessageOverlayProps): Rea
     case 'react':
       return <EmojiPicker onSelect={(emoji) => toggleReaction(message, emoji)} onClose={onClose} />;
     case 'reactions':
-      return <ReactionDetails message={message} onClose={onClose} />;
+      return <ReactionDetails message={message} anchorRef={anchorRef} onClose={onClose} />;
     case 'createTask':
       return <CreateTaskDialog conversation={conversation} message={message} onClose={onClose} />;
     case 'delete':

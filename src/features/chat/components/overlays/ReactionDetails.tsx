@@ -5,24 +5,23 @@ import { FlatList, StyleSheet } from 'react-native';
 import type { Message } from '../../../../api/generated';
 import { AppText } from '../../../../components/AppText';
 import { ListRow } from '../../../../components/ListRow';
-import { Sheet } from '../../../../components/Sheet';
+import { Popover, type PopoverProps } from '../../../../components/Popover';
 import { spacing } from '../../../../theme';
 import { MemberAvatar } from '../../../members/components/MemberAvatar';
 import { useMemberName } from '../../hooks/useMemberName';
 
-interface ReactionDetailsProps {
+interface ReactionDetailsProps extends Pick<PopoverProps, 'anchorRef' | 'onClose'> {
   message: Message;
-  onClose: () => void;
 }
 
-export function ReactionDetails({ message, onClose }: ReactionDetailsProps): ReactNode {
+export function ReactionDetails({ message, ...popoverProps }: ReactionDetailsProps): ReactNode {
   const { t } = useTranslation('chat');
   const getName = useMemberName();
   const reactions = Object.entries(message.reactions).flatMap(([emoji, userIds]) =>
     userIds.map((userId) => ({ emoji, userId })),
   );
   return (
-    <Sheet title={t('reactions.title')} onClose={onClose}>
+    <Popover title={t('reactions.title')} {...popoverProps}>
       <FlatList
         data={reactions}
         keyExtractor={({ emoji, userId }) => emoji + userId}
@@ -36,7 +35,7 @@ export function ReactionDetails({ message, onClose }: ReactionDetailsProps): Rea
           />
         )}
       />
-    </Sheet>
+    </Popover>
   );
 }
 

@@ -1,9 +1,10 @@
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 import { KeyboardController } from 'react-native-keyboard-controller';
 
 import { IconButton } from '../../../../components/IconButton';
+import { usePopover } from '../../../../components/usePopover';
 import { useToast } from '../../../../contexts/ToastContext';
 import { useIsOnline } from '../../../../sync';
 import { sizes, useTheme } from '../../../../theme';
@@ -21,13 +22,13 @@ export function ImageButton({ onUploaded }: ImageButtonProps): ReactNode {
   const { showToast } = useToast();
   const isOnline = useIsOnline();
   const upload = useImageUpload(onUploaded);
-  const [isPicking, setIsPicking] = useState(false);
+  const { anchorRef, isVisible, open, close } = usePopover();
 
   function openPicker() {
     if (!isOnline) return showToast({ message: t('connection.required') });
     // React Native's Keyboard.dismiss knows only TextInputs, and the WebView has the focus.
     void KeyboardController.dismiss();
-    setIsPicking(true);
+    open();
   }
 
   return (
@@ -40,6 +41,7 @@ export function ImageButton({ onUploaded }: ImageButtonProps): ReactNode {
         />
       ) : (
         <IconButton
+          ref={anchorRef}
           icon="image-outline"
           label={t('editor.image')}
           color={isOnline ? 'textBody' : 'textMuted'}
@@ -47,11 +49,12 @@ export function ImageButton({ onUploaded }: ImageButtonProps): ReactNode {
         />
       )}
       <AttachSheet
-        isVisible={isPicking}
+        isVisible={isVisible}
+        anchorRef={anchorRef}
         remainingCount={1}
         isImageOnly
         onPick={(files) => files.forEach((file) => upload.mutate(file))}
-        onClose={() => setIsPicking(false)}
+        onClose={close}
       />
     </>
   );

@@ -75,7 +75,7 @@ function VersionRow({ summary, isCurrent, isSelected, onPress }: VersionRowProps
           <AppText variant="secondary" numberOfLines={1} style={styles.name}>
             {getMember(summary.updatedBy).displayName}
           </AppText>
-          {isCurrent && <Pill tone="green" label={t('history.current')} />}
+          {isCurrent && <Pill tone="green" label={t('history.current')} style={styles.pill} />}
         </View>
       </View>
     </Touchable>
@@ -94,4 +94,5 @@ const styles = StyleSheet.create({
   texts: { flex: 1 },
   details: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   name: { flexShrink: 1 },
+  pill: { flexShrink: 0 },
 });

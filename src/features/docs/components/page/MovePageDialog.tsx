@@ -49,6 +49,7 @@ export function MovePageDialog({ space, tree, page, onClose }: MovePageDialogPro
   return (
     <Dialog title={t('move.title', { title: page.title })} isScrollable={false} onClose={onClose}>
       <OptionList
+        isFlush
         options={[topLevelOption, ...pageOptions]}
         selectedValues={[currentValue]}
         onSelect={selectParent}

@@ -46,7 +46,7 @@ export function PageMenu({ space, tree, page, onDeleted, ...menuProps }: PageMen
     {
       ...directRequest,
       label: t('rename'),
-      icon: 'pencil-outline',
+      icon: 'create-outline',
       onPress: () => setDialog('rename'),
     },
     {

@@ -59,7 +59,7 @@ export function SpaceRow({ space, pageCount, onDeleted }: SpaceRowProps): ReactN
         items={[
           {
             label: t('space.edit'),
-            icon: 'pencil-outline',
+            icon: 'create-outline',
             requiresConnection: true,
             onPress: () => setDialog('edit'),
           },

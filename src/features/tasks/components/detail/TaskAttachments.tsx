@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import type { Attachment } from '../../../../api/generated';
 import { Button } from '../../../../components/Button';
 import { ConfirmDialog } from '../../../../components/ConfirmDialog';
+import { usePopover } from '../../../../components/usePopover';
 import type { LocalTask } from '../../../../sync';
 import { spacing } from '../../../../theme';
 import { AttachmentList } from '../../../attachments/components/AttachmentList';
@@ -23,7 +24,7 @@ export function TaskAttachments({ task, isReadOnly }: TaskAttachmentsProps): Rea
   const { t } = useTranslation('tasks');
   const { updateTask } = useTaskActions(task.projectId);
   const { attachFiles, cancelUpload } = useTaskUploads(task);
-  const [isAttaching, setIsAttaching] = useState(false);
+  const { anchorRef, isVisible, open, close } = usePopover();
   const [attachmentToRemove, setAttachmentToRemove] = useState<Attachment | null>(null);
   const { attachments, localFiles = [] } = task;
 
@@ -41,18 +42,20 @@ export function TaskAttachments({ task, isReadOnly }: TaskAttachmentsProps): Rea
       )}
       {!isReadOnly && (
         <Button
+          ref={anchorRef}
           variant="link"
           icon="attach"
           label={t('detail.addAttachment')}
-          onPress={() => setIsAttaching(true)}
+          onPress={open}
           style={styles.addButton}
         />
       )}
       <AttachSheet
-        isVisible={isAttaching}
+        isVisible={isVisible}
+        anchorRef={anchorRef}
         remainingCount={MAX_ATTACHMENT_COUNT}
         onPick={attachFiles}
-        onClose={() => setIsAttaching(false)}
+        onClose={close}
       />
       {attachmentToRemove && (
         <ConfirmDialog

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import type { Task } from '../../../../api/generated';
 import { AppText } from '../../../../components/AppText';
@@ -10,6 +10,9 @@ import { useMemberLookup } from '../../../members/hooks/useMemberLookup';
 import { useTaskActions } from '../../hooks/useTaskActions';
 import { PROPERTY_ICONS, type TaskProperty } from '../../services/taskProperties';
 import { PropertyEditor } from '../properties/PropertyEditor';
+
+/** Above this scale a label no longer fits its column, and moves above its value. */
+const MAX_INLINE_FONT_SCALE = 1.3;
 
 interface TaskPropertyListProps {
   task: Task;
@@ -25,16 +28,17 @@ export function TaskPropertyList({
   const { t } = useTranslation('tasks');
   const getMember = useMemberLookup();
   const { updateTask } = useTaskActions(task.projectId);
+  const isInline = useWindowDimensions().fontScale <= MAX_INLINE_FONT_SCALE;
 
   return properties.map((property) => (
-    <View key={property.id} style={styles.row}>
-      <View aria-hidden style={styles.label}>
+    <View key={property.id} style={isInline && styles.row}>
+      <View aria-hidden style={[styles.label, isInline && styles.labelColumn]}>
         <Icon name={PROPERTY_ICONS[property.type]} size={17} color="textMuted" />
         <AppText variant="callout" color="textMuted" numberOfLines={2} style={styles.fill}>
           {property.name}
         </AppText>
       </View>
-      <View style={styles.fill}>
+      <View style={isInline && styles.fill}>
         <PropertyEditor
           task={task}
           property={property}
@@ -54,9 +58,8 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.sm,
-    width: '36%',
-    maxWidth: 180,
     minHeight: sizes.touchTarget,
   },
+  labelColumn: { width: '36%', maxWidth: 180 },
   fill: { flex: 1 },
 });

@@ -29,7 +29,7 @@ export function BoardColumnHeader({ column, onAdd }: BoardColumnHeaderProps): Re
     <View style={styles.header}>
       {column.kind === 'status' ? (
         <>
-          <View style={[styles.dot, { backgroundColor: tones[column.status.color].color }]} />
+          <View style={[styles.dot, { backgroundColor: tones[column.status.color].hue }]} />
           {name}
           <AppText color="textMuted">{t('number', { value: column.tasks.length })}</AppText>
         </>

@@ -98,5 +98,5 @@ const styles = StyleSheet.create({
   completed: { textDecorationLine: 'line-through' },
   details: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.sm },
   dueDateColumn: { minWidth: 92 },
-  assigneeColumn: { alignItems: 'flex-end', minWidth: 72, marginLeft: -spacing.sm },
+  assigneeColumn: { alignItems: 'flex-end', minWidth: 76 },
 });

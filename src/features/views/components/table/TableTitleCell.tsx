@@ -39,7 +39,7 @@ export function TableTitleCell({ task, property, width }: TableTitleCellProps): 
         <TaskRowButton
           task={task}
           editItems={[
-            { label: t('rename'), icon: 'pencil-outline', onPress: () => setIsEditing(true) },
+            { label: t('rename'), icon: 'create-outline', onPress: () => setIsEditing(true) },
           ]}
           style={styles.button}
         >

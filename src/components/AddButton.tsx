@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 
-import { Button } from '../../../components/Button';
-import type { IconName } from '../../../components/Icon';
-import { IconButton } from '../../../components/IconButton';
-import { useIsOnline } from '../../../sync';
-import { useLayout } from '../../../theme';
+import { Button } from './Button';
+import type { IconName } from './Icon';
+import { IconButton } from './IconButton';
+import { useIsOnline } from '../sync';
+import { useLayout } from '../theme';
 
 export interface AddButtonProps {
   label: string;
@@ -13,7 +13,7 @@ export interface AddButtonProps {
   onPress: () => void;
 }
 
-/** The main action in the title bar of a project's configuration screens. */
+/** The main action in the title bar of a list. It needs a connection. */
 export function AddButton({ icon = 'add', isDisabled, ...buttonProps }: AddButtonProps): ReactNode {
   const { isCompact } = useLayout();
   const isOnline = useIsOnline();
