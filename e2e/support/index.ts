@@ -1,8 +1,7 @@
 export { expect } from '@playwright/test';
 
-export { ApiClient } from './ApiClient';
-export { setOffline, VIEWPORTS } from './device';
+export { setOffline } from './device';
 export { test } from './fixtures';
 export { dragAndDrop, longPress, startDrag } from './gestures';
-export { listMail, waitForMail } from './mail';
-export { createUniqueEmail, createUser, type Team, type TestUser } from './users';
+export { waitForMail } from './mail';
+export { createUniqueEmail, createUser } from './users';

@@ -11,7 +11,7 @@ interface Mail {
 }
 
 /** Returns what the SMTP sink has received for `recipient`, oldest first. */
-export async function listMail(recipient: string): Promise<Mail[]> {
+async function listMail(recipient: string): Promise<Mail[]> {
   const log = await readFile(getTestEnvironment().mailLogPath, 'utf8');
   const completeLines = log.split('\n').slice(0, -1);
   return completeLines

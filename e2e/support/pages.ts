@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import type { Team } from './users';
 
-export const buildText = (text: string, ...marks: object[]) => ({ type: 'text', text, marks });
+const buildText = (text: string, ...marks: object[]) => ({ type: 'text', text, marks });
 
 export const buildNode = (type: string, content: object[], attrs?: object) => ({
   type,
@@ -10,7 +10,7 @@ export const buildNode = (type: string, content: object[], attrs?: object) => ({
   content,
 });
 
-export const buildParagraph = (text: string) => buildNode('paragraph', [buildText(text)]);
+const buildParagraph = (text: string) => buildNode('paragraph', [buildText(text)]);
 
 export const buildTaskItem = (text: string, checked = false) =>
   buildNode('taskItem', [buildParagraph(text)], { checked });
@@ -40,7 +40,7 @@ export const SAMPLE_BLOCKS = [
   buildParagraph('Last paragraph'),
 ];
 
-export function serializeBlocks(blocks: object[]): string {
+function serializeBlocks(blocks: object[]): string {
   return JSON.stringify({ type: 'doc', content: blocks });
 }
 

@@ -11,7 +11,7 @@ interface Credentials {
   onTokenRejected: () => void;
 }
 
-export interface AuthorizedSource {
+interface AuthorizedSource {
   uri: string;
   headers: Record<string, string>;
 }

@@ -5,19 +5,12 @@ import { DialogFrame, type DialogFrameProps } from './overlay/DialogFrame';
 import { Overlay } from './overlay/Overlay';
 
 interface DialogProps extends DialogFrameProps {
-  isVisible?: boolean;
   /** Asks before a dismissal discards what was typed. */
   isDirty?: boolean;
 }
 
-export function Dialog({
-  isVisible = true,
-  isDirty = false,
-  onClose,
-  ...frameProps
-}: DialogProps): ReactNode {
+export function Dialog({ isDirty = false, onClose, ...frameProps }: DialogProps): ReactNode {
   const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
-  if (!isVisible) return null;
 
   const requestClose = () => (isDirty ? setIsConfirmingDiscard(true) : onClose());
   return (

@@ -2,17 +2,16 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { radius, spacing, useTheme } from '../theme';
-import { Icon, type IconName } from './Icon';
+import { Icon } from './Icon';
 import { Touchable, type TouchableProps } from './Touchable';
 
 interface FloatingActionButtonProps extends Omit<TouchableProps, 'children' | 'style'> {
   label: string;
-  icon?: IconName;
 }
 
 export function FloatingActionButton({
   label,
-  icon = 'add',
+
   ...touchableProps
 }: FloatingActionButtonProps): ReactNode {
   const { colors, shadows } = useTheme();
@@ -22,7 +21,7 @@ export function FloatingActionButton({
       style={[styles.button, { backgroundColor: colors.accent, boxShadow: shadows.raised }]}
       {...touchableProps}
     >
-      <Icon name={icon} size={32} color="onAccent" />
+      <Icon name="add" size={32} color="onAccent" />
     </Touchable>
   );
 }

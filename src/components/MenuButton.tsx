@@ -1,19 +1,17 @@
 import type { ReactNode } from 'react';
 
-import type { IconName } from './Icon';
 import { IconButton } from './IconButton';
 import { Menu, type MenuProps } from './Menu';
 import { usePopover } from './usePopover';
 
-interface MenuButtonProps extends Pick<MenuProps, 'items' | 'title' | 'width'> {
+interface MenuButtonProps extends Pick<MenuProps, 'items' | 'title'> {
   label: string;
-  icon?: IconName;
 }
 
 /** An overflow button with its menu. */
 export function MenuButton({
   label,
-  icon = 'ellipsis-horizontal',
+
   ...menuProps
 }: MenuButtonProps): ReactNode {
   const { anchorRef, isVisible, open, close } = usePopover();
@@ -21,7 +19,7 @@ export function MenuButton({
     <>
       <IconButton
         ref={anchorRef}
-        icon={icon}
+        icon="ellipsis-horizontal"
         label={label}
         aria-expanded={isVisible}
         onPress={open}

@@ -6,7 +6,6 @@ import { Popover, type PopoverProps } from './Popover';
 interface OptionPickerProps<Value extends string>
   extends OptionListProps<Value>, Omit<PopoverProps, 'children'> {
   title: string;
-  footer?: ReactNode;
 }
 
 /** Closes after a selection unless `isMultiple`. */
@@ -16,7 +15,6 @@ export function OptionPicker<Value extends string>({
   onSelect,
   isMultiple,
   isSearchable,
-  footer,
   ...popoverProps
 }: OptionPickerProps<Value>): ReactNode {
   function selectValue(value: Value) {
@@ -33,7 +31,6 @@ export function OptionPicker<Value extends string>({
         isSearchable={isSearchable}
         onSelect={selectValue}
       />
-      {footer}
     </Popover>
   );
 }

@@ -3,7 +3,7 @@ import { create } from 'zustand';
 import { createJSONStorage, persist } from 'zustand/middleware';
 
 export const THEME_PREFERENCES = ['dark', 'light', 'system'] as const;
-export type ThemePreference = (typeof THEME_PREFERENCES)[number];
+type ThemePreference = (typeof THEME_PREFERENCES)[number];
 
 /** The preference belongs to the device, so it also applies while signed out. */
 export const useThemeStore = create(

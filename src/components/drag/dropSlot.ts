@@ -10,7 +10,7 @@ export interface DropSlot {
   sourceHeight: number;
 }
 
-export interface ListMetrics {
+interface ListMetrics {
   itemCount: number;
   /** The dragged item's index, or -1 when it is not in this list. */
   sourceIndex: number;

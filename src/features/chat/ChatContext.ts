@@ -12,7 +12,7 @@ export interface MessageInteraction {
 }
 
 /** Every message row reads this value, so it must keep its identity when a message arrives. */
-export interface ChatContextValue {
+interface ChatContextValue {
   canPost: boolean;
   /** Undefined inside a thread. */
   openThread: ((parentId: string) => void) | undefined;

@@ -9,15 +9,9 @@ interface AttachmentCardProps {
   attachment: Attachment;
   scopeId: string;
   onRemove?: () => void;
-  onLongPress?: () => void;
 }
 
-export function AttachmentCard({
-  attachment,
-  scopeId,
-  onRemove,
-  onLongPress,
-}: AttachmentCardProps): ReactNode {
+export function AttachmentCard({ attachment, scopeId, onRemove }: AttachmentCardProps): ReactNode {
   const { t } = useTranslation('attachments');
   const { progress, shareAttachment, cancelDownload } = useShareAttachment(attachment, scopeId);
   const isDownloading = progress !== undefined;
@@ -31,7 +25,6 @@ export function AttachmentCard({
         label: t(isDownloading ? 'cancelDownload' : 'download', { name }),
         icon: isDownloading ? 'stop-circle-outline' : 'download-outline',
         onPress: isDownloading ? cancelDownload : () => void shareAttachment(),
-        onLongPress,
       }}
       removeAction={onRemove && { label: t('removeFile', { name }), onPress: onRemove }}
     />

@@ -14,15 +14,9 @@ interface AttachmentListProps {
   /** The project or conversation that holds the attachments. */
   scopeId: string;
   onRemove?: (attachment: Attachment) => void;
-  onLongPress?: () => void;
 }
 
-export function AttachmentList({
-  attachments,
-  scopeId,
-  onRemove,
-  onLongPress,
-}: AttachmentListProps): ReactNode {
+export function AttachmentList({ attachments, scopeId, onRemove }: AttachmentListProps): ReactNode {
   // An id, not an index: a virtualized list may recycle this component for another message.
   const [openedImageId, setOpenedImageId] = useState<string | null>(null);
   const [images, otherFiles] = partition(attachments, ({ thumbnailUrl }) => thumbnailUrl !== null);
@@ -39,7 +33,6 @@ export function AttachmentList({
               scopeId={scopeId}
               isSingle={images.length === 1}
               onPress={() => setOpenedImageId(image.id)}
-              onLongPress={onLongPress}
               onRemove={onRemove && (() => onRemove(image))}
             />
           ))}
@@ -52,7 +45,6 @@ export function AttachmentList({
               key={attachment.id}
               attachment={attachment}
               scopeId={scopeId}
-              onLongPress={onLongPress}
               onRemove={onRemove && (() => onRemove(attachment))}
             />
           ))}

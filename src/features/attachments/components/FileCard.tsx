@@ -24,7 +24,7 @@ interface FileCardProps {
   statusText?: string;
   /** The transferred fraction, while an upload or a download is running. */
   progress?: number;
-  primaryAction?: { label: string; icon: IconName; onPress: () => void; onLongPress?: () => void };
+  primaryAction?: { label: string; icon: IconName; onPress: () => void };
   removeAction?: { label: string; onPress: () => void };
   style?: StyleProp<ViewStyle>;
 }
@@ -79,7 +79,6 @@ export function FileCard({
         <Touchable
           aria-label={primaryAction.label}
           onPress={primaryAction.onPress}
-          onLongPress={primaryAction.onLongPress}
           style={styles.content}
         >
           {content}

@@ -24,7 +24,6 @@ interface ImageTileProps {
   /** A single image keeps its proportions; several are cropped to tiles of one size. */
   isSingle: boolean;
   onPress: () => void;
-  onLongPress?: () => void;
   onRemove?: () => void;
 }
 
@@ -38,7 +37,6 @@ export function ImageTile({
   scopeId,
   isSingle,
   onPress,
-  onLongPress,
   onRemove,
 }: ImageTileProps): ReactNode {
   const { t } = useTranslation('attachments');
@@ -49,7 +47,7 @@ export function ImageTile({
 
   return (
     <View style={widthStyle}>
-      <Touchable aria-label={t('viewImage', { name })} onPress={onPress} onLongPress={onLongPress}>
+      <Touchable aria-label={t('viewImage', { name })} onPress={onPress}>
         <RemoteImage
           attachmentId={image.id}
           scopeId={scopeId}

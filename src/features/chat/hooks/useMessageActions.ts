@@ -5,7 +5,7 @@ import { useUser } from '../../../contexts/SessionContext';
 import type { LocalFile } from '../../../device/DeviceServices';
 import { useOutbox } from '../../../sync';
 
-export interface MessageContent {
+interface MessageContent {
   text: string;
   files: LocalFile[];
   taskReferences: TaskReferenceIds[];

@@ -6,7 +6,7 @@ import { useDeviceServices } from '../../../device/DeviceServicesContext';
 import { useDraft } from '../../../sync';
 import type { EditableText } from '../services/mentions';
 
-export interface MessageDraft extends EditableText {
+interface MessageDraft extends EditableText {
   files: LocalFile[];
   taskReferences: TaskReferenceIds[];
 }

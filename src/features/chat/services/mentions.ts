@@ -18,7 +18,7 @@ export interface EditableText {
 }
 
 /** The "@query" that ends at the caret, as the range `[start, end)` of the text. */
-export interface MentionQuery {
+interface MentionQuery {
   start: number;
   end: number;
   query: string;

@@ -10,7 +10,7 @@ const GROUP_NAMES = ['overdue', 'dueSoon', 'later', 'undated'] as const;
 
 export type TaskGroupName = (typeof GROUP_NAMES)[number];
 
-export interface TaskGroup {
+interface TaskGroup {
   name: TaskGroupName;
   tasks: LocalTask[];
 }

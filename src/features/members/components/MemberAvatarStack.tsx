@@ -6,7 +6,6 @@ import { useMemberLookup } from '../hooks/useMemberLookup';
 interface MemberAvatarStackProps {
   userIds: readonly string[];
   size?: number;
-  maxCount?: number;
 }
 
 export function MemberAvatarStack({ userIds, ...stackProps }: MemberAvatarStackProps): ReactNode {

@@ -8,7 +8,7 @@ const LINE_SEPARATOR = '·';
 const MAX_LEADING_CHARACTER_COUNT = 28;
 const MAX_EXCERPT_CHARACTER_COUNT = 240;
 
-export interface TextSegment {
+interface TextSegment {
   text: string;
   isMatch: boolean;
 }

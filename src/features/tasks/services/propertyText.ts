@@ -16,7 +16,7 @@ const MAX_DIGIT_COUNT = 15;
 
 const t = i18n.getFixedT(null, 'tasks');
 
-export type ParseResult = { value: TaskValue; error?: undefined } | { error: string };
+type ParseResult = { value: TaskValue; error?: undefined } | { error: string };
 
 /** Converts what was typed into a text or number property's value, or into the user's error. */
 export function parsePropertyInput(property: TaskProperty, text: string): ParseResult {

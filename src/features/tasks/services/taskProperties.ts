@@ -31,7 +31,7 @@ const BUILT_IN_TYPES = {
   priority: 'priority',
 } satisfies Partial<Record<keyof Task, PropertyType>>;
 
-export type BuiltInPropertyId = keyof typeof BUILT_IN_TYPES;
+type BuiltInPropertyId = keyof typeof BUILT_IN_TYPES;
 
 export const PROPERTY_ICONS: Record<PropertyType, IconName> = {
   text: 'text-outline',

@@ -12,7 +12,7 @@ import {
   USER_ID,
 } from '../../../testing';
 
-export const ESTIMATE_FIELD = buildField();
+const ESTIMATE_FIELD = buildField();
 
 export const TASKS = [
   buildTask({

@@ -8,7 +8,7 @@ import type { TaskActions } from '../../tasks/hooks/useTaskActions';
 import type { buildViewProperties } from '../services/viewProperties';
 
 /** What every row of a view needs. It holds no tasks, so a task change re-renders no other row. */
-export interface ProjectViewContextValue {
+interface ProjectViewContextValue {
   projectId: string;
   conversationId: string;
   statuses: Status[];

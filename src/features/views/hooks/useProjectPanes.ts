@@ -8,7 +8,7 @@ import { usePreference } from '../../../sync';
 import { sizes, useLayout } from '../../../theme';
 import { getPaneWidths, hasRoomForChat } from '../services/paneLayout';
 
-export interface ProjectPanes extends ReturnType<typeof getPaneWidths> {
+interface ProjectPanes extends ReturnType<typeof getPaneWidths> {
   isChatOpen: boolean;
   toggleChat: () => void;
   /** Handles Android's back button and the backdrop while the chat is open. */

@@ -25,7 +25,7 @@ interface AssigneeColumn extends ColumnBase {
 
 export type TaskColumn = StatusColumn | AssigneeColumn;
 
-export type ColumnValues = Pick<NewTaskValues, 'statusId' | 'assigneeIds' | 'position'>;
+type ColumnValues = Pick<NewTaskValues, 'statusId' | 'assigneeIds' | 'position'>;
 
 export function groupTasksByStatus(tasks: LocalTask[], statuses: Status[]): StatusColumn[] {
   const tasksByStatusId = groupBy(tasks, (task) => task.statusId);
