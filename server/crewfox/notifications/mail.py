@@ -1,3 +1,4 @@
+import re
 from collections.abc import Sequence
 
 from sqlalchemy import select
@@ -9,6 +10,8 @@ from crewfox.notifications.schemas import NotificationSchema
 from crewfox.workspaces.models import Workspace
 
 MAX_QUOTED_NOTIFICATION_COUNT = 20
+# Mail clients show the app's scheme as inert text, and its addresses consist of ids.
+APP_LINK_PATTERN = re.compile(r"crewfox://[\w/?=&-]+", re.ASCII)
 
 
 def build_unread_mail(notifications: Sequence[NotificationSchema]) -> MailContent:
@@ -18,7 +21,10 @@ def build_unread_mail(notifications: Sequence[NotificationSchema]) -> MailConten
         subject += f" (and {len(notifications) - 1} more)"
 
     quoted_notifications = notifications[:MAX_QUOTED_NOTIFICATION_COUNT]
-    paragraphs = [f"{item.title}: {item.text}" for item in reversed(quoted_notifications)]
+    paragraphs = [
+        f"{item.title}: {APP_LINK_PATTERN.sub('[link]', item.text)}"
+        for item in reversed(quoted_notifications)
+    ]
     if omitted_count := len(notifications) - len(quoted_notifications):
         paragraphs.append(f"And {omitted_count} more in the app.")
 

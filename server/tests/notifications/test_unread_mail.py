@@ -70,6 +70,14 @@ def test_mail_escapes_message_text(receive_mail_after, channel, owner, member):
     assert "&lt;script&gt;" in mail.get_body("html").get_content()
 
 
+def test_mail_omits_app_link_addresses(receive_mail_after, channel, owner, member):
+    create_message(channel, owner, f"<@{member.id}> see crewfox://workspaces/a/projects/b.")
+
+    (mail,) = receive_mail_after(minutes=11)
+
+    assert "see [link]." in mail.get_body("plain").get_content()
+
+
 def test_inbox_page_links_to_app(create_client, workspace):
     response = create_client().get(f"/inbox/{workspace.id}")
 

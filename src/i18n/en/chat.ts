@@ -68,6 +68,13 @@ export const chat = {
     guestNotice: 'Guests can read this',
     readOnly: 'This project is archived, so its chat is read-only.',
   },
+  appLinks: {
+    project: '[project link]',
+    task: '[task link]',
+    conversation: '[chat link]',
+    page: '[page link]',
+    other: '[link]',
+  },
   reference: {
     task: 'Task',
     page: 'Page',

@@ -1,6 +1,7 @@
 import { Lexer, Marked, type MarkedToken, type Token, type TokenizerExtension } from 'marked';
 
-import { isAllowedLinkUrl } from '../../../utils/links';
+import { i18n } from '../../../i18n';
+import { isAllowedLinkUrl, parseLink } from '../../../utils/links';
 import { MENTION_PATTERN } from './mentions';
 
 export interface SpanStyle {
@@ -49,13 +50,21 @@ const { defaults: lexerOptions } = new Marked({
   tokenizer: { tag: () => undefined },
 });
 
+/** An app link's address consists of ids, so its text names the kind of target instead. */
+function describeAppLink(url: string): string {
+  const type = parseLink(url)?.type;
+  const hasLabel =
+    type === 'project' || type === 'task' || type === 'conversation' || type === 'page';
+  return i18n.t(`chat:appLinks.${hasLabel ? type : 'other'}`);
+}
+
 function convertTokens(tokens: Token[], style: SpanStyle): TextSpan[] {
   return tokens.flatMap((token): TextSpan[] => {
     if (token.type === 'mention') {
       return [{ ...style, kind: 'mention', userId: String(token.value) }];
     }
     if (token.type === 'appLink') {
-      return [{ ...style, kind: 'link', text: token.raw, url: token.raw }];
+      return [{ ...style, kind: 'link', text: describeAppLink(token.raw), url: token.raw }];
     }
     return convertMarkdownToken(token as MarkedToken, style);
   });
@@ -109,8 +118,8 @@ export function convertToPlainText(text: string, getName: (userId: string) => st
     .join('\n');
 }
 
-export function listLinkUrls(text: string): string[] {
+export function listLinks(text: string): { text: string; url: string }[] {
   return parseMessageText(text)
     .flatMap((block) => (block.kind === 'paragraph' ? block.spans : []))
-    .flatMap((span) => (span.kind === 'link' ? [span.url] : []));
+    .filter((span) => span.kind === 'link');
 }

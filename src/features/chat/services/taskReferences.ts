@@ -2,12 +2,12 @@ import { uniqBy } from 'es-toolkit';
 
 import type { Message, TaskReferenceIds } from '../../../api/generated';
 import { LINK_PREFIX, parseLink } from '../../../utils/links';
-import { listLinkUrls } from './parseMessageText';
+import { listLinks } from './parseMessageText';
 
 /** Returns the tasks attached to `message`, followed by those that its text links to. */
 export function listTaskReferences({ text, taskReferences }: Message): TaskReferenceIds[] {
   if (!text.includes(LINK_PREFIX)) return taskReferences;
-  const linkedReferences = listLinkUrls(text).flatMap((url) => {
+  const linkedReferences = listLinks(text).flatMap(({ url }) => {
     const target = parseLink(url);
     return target?.type === 'task' ? [{ projectId: target.projectId, taskId: target.taskId }] : [];
   });

@@ -6,6 +6,7 @@ import type { Notifications } from '../../../device/DeviceServices';
 import { readJson } from '../../../sync/storage/chunkedRecord';
 import { getUserKeyPrefix } from '../../../sync/storage/storageKeys';
 import { buildLink } from '../../../utils/links';
+import { convertToPlainText } from '../../chat/services/parseMessageText';
 import { getNotificationTarget } from './notificationTarget';
 
 /** After a long absence, only the newest are shown. The inbox holds the rest. */
@@ -37,10 +38,15 @@ export async function syncLocalNotifications(
     await notificationService.showNotification({
       id: notification.id,
       title: notification.title,
-      body: notification.text,
+      body: getAlertBody(notification),
       url: buildLink(getNotificationTarget(notification)),
     });
   }
+}
+
+function getAlertBody({ messageId, text }: Notification): string {
+  // The server has already replaced each mention with a name.
+  return messageId ? convertToPlainText(text, () => '') : text;
 }
 
 /** Stores `ids`, and returns the ids of the previous call, if any. */
