@@ -8,6 +8,7 @@ import { useUser } from '../../../contexts/SessionContext';
 import { useMessageScope, type LocalMessage, type LocalMessageScope } from '../../../sync';
 import { useConversationQuery } from '../../conversations/hooks/useConversationQuery';
 import { ChatContext, type MessageInteraction } from '../ChatContext';
+import { useHighlightedId } from '../hooks/useHighlightedId';
 import { useMessageLookup } from '../hooks/useMessageLookup';
 import { useStableCallback } from '../hooks/useStableCallback';
 import { getUnreadRange, isRangeMissing } from '../services/unreadRange';
@@ -93,6 +94,7 @@ function LoadedChatPanel({
     isRootHidden ? null : (parentId ?? linkedThreadId),
   );
   const target = linkedThreadId ? root.message : linked.message;
+  const highlightedId = useHighlightedId(target?.id);
   useEffect(() => {
     if (linkedThreadId) openThread(linkedThreadId, messageId);
   }, [linkedThreadId, messageId, openThread]);
@@ -118,7 +120,7 @@ function LoadedChatPanel({
             scope={scope}
             root={parentId === null ? undefined : root.message}
             target={target}
-            highlightedId={interaction?.message.id ?? target?.id}
+            highlightedId={interaction?.message.id ?? highlightedId}
             unreadRange={unreadRange}
             openedThreadIds={openedThreadIds}
           />
