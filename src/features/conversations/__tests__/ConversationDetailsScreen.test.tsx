@@ -132,3 +132,14 @@ it('lists the files', async () => {
 
   expect(await screen.findByText('Press kit.pdf')).toBeOnTheScreen();
 });
+
+it('shows a picture among the files as a preview', async () => {
+  const { api } = await renderDetails();
+  const image = buildAttachment({ name: 'Logo.png', thumbnailUrl: '/uploads/logo/thumbnail' });
+  const items = [{ ...image, messageId: 'message', parentId: null }];
+  api.setHandler('GET /conversations/design/files', () => ({ items, nextCursor: null }));
+
+  await pressControl('radio', 'Files');
+
+  expect(await screen.findByRole('button', { name: 'View Logo.png' })).toBeOnTheScreen();
+});

@@ -1,3 +1,4 @@
+import { groupBy } from 'es-toolkit';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, View } from 'react-native';
@@ -12,7 +13,7 @@ import { Touchable } from '../../../../components/Touchable';
 import { useRefreshControl } from '../../../../components/useRefreshControl';
 import { sizes, spacing } from '../../../../theme';
 import { formatDateTime } from '../../../../utils/dates';
-import { AttachmentCard } from '../../../attachments/components/AttachmentCard';
+import { AttachmentList } from '../../../attachments/components/AttachmentList';
 import { useMemberLookup } from '../../../members/hooks/useMemberLookup';
 import { useConversationFilesQuery } from '../../hooks/useConversationFilesQuery';
 
@@ -37,7 +38,8 @@ export function ConversationFileList({
     <QueryView query={query}>
       {(files) => (
         <FlatList
-          data={files}
+          data={Object.entries(groupBy(files, (file) => file.messageId))}
+          keyExtractor={([messageId]) => messageId}
           refreshControl={refreshControl}
           contentContainerStyle={styles.content}
           onEndReached={loadNextPage}
@@ -50,12 +52,12 @@ export function ConversationFileList({
               hint={t('details.noFilesHint')}
             />
           }
-          renderItem={({ item: file, index }) => (
+          renderItem={({ item: [messageId, messageFiles] }) => (
             <View style={styles.item}>
-              {file.messageId !== files[index - 1]?.messageId && (
-                <FileOrigin file={file} onPress={() => onOpenMessage(file.messageId)} />
+              {messageFiles[0] && (
+                <FileOrigin file={messageFiles[0]} onPress={() => onOpenMessage(messageId)} />
               )}
-              <AttachmentCard attachment={file} scopeId={conversationId} />
+              <AttachmentList attachments={messageFiles} scopeId={conversationId} />
             </View>
           )}
         />
