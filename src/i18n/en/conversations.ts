@@ -9,6 +9,7 @@ export const conversations = {
   empty: {
     title: 'Start the conversation',
     hint: 'Create a channel for your team, or message someone directly.',
+    guestTitle: 'No chats yet',
     guestHint: 'The chat of each project you are invited to appears here.',
   },
   create: { channel: 'New channel', project: 'New project', direct: 'New direct message' },

@@ -85,6 +85,12 @@ describe('on a phone', () => {
     expect(await screen.findByText('No access')).toBeOnTheScreen();
   });
 
+  it('tells a guest without projects why there is no chat', async () => {
+    await renderApp({ route: 'Chat', store: { workspaces: [buildGuestWorkspace()] } });
+
+    expect(screen.getByText('No chats yet')).toBeOnTheScreen();
+  });
+
   it('offers a guest no channels or direct messages', async () => {
     const guestStore = {
       workspaces: [buildGuestWorkspace()],

@@ -18,7 +18,7 @@ export function NoConversationView({ onCreated }: NoConversationViewProps): Reac
     <>
       <EmptyView
         illustration="chat"
-        title={t('empty.title')}
+        title={t(canUseChannels ? 'empty.title' : 'empty.guestTitle')}
         hint={t(canUseChannels ? 'empty.hint' : 'empty.guestHint')}
         action={canUseChannels ? createAction : undefined}
       />

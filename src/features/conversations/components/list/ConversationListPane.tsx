@@ -17,6 +17,7 @@ import { buildConversationSections } from '../../services/conversationSections';
 import { getBadgeCount } from '../../services/unread';
 import { NewChannelDialog } from '../dialogs/NewChannelDialog';
 import { NewDirectConversationDialog } from '../dialogs/NewDirectConversationDialog';
+import { NoConversationView } from '../NoConversationView';
 import { ConversationSectionList } from './ConversationSectionList';
 
 const FILTER_MIN_CONVERSATION_COUNT = 20;
@@ -33,7 +34,7 @@ export function ConversationListPane({
   onBack,
 }: ConversationListPaneProps): ReactNode {
   const { t } = useTranslation('conversations');
-  const { gutter } = useLayout();
+  const { isCompact, gutter } = useLayout();
   const { canUseChannels } = useWorkspace().permissions;
   const getTitle = useConversationTitleLookup();
   const query = useWorkspaceList('conversations');
@@ -53,6 +54,10 @@ export function ConversationListPane({
     (section) => !isFiltered || section.data.length > 0,
   );
 
+  // A wider layout shows this view beside the list.
+  if (isCompact && !canUseChannels && query.data?.length === 0) {
+    return <NoConversationView onCreated={onSelect} />;
+  }
   return (
     <>
       <PaneHeader
