@@ -59,6 +59,7 @@ export const workspaces = {
     message:
       'Every project, message, file and page in it is erased for everyone. This can’t be undone.',
     confirmation: 'Type the workspace’s name to confirm',
+    deleted: '{{name}} was deleted',
   },
   errors: {
     invalid_new_owner: 'Only a member or an admin can become the owner.',

@@ -49,12 +49,21 @@ it('disables deletion until the name is typed', async () => {
   expect(screen.getByRole('button', { name: 'Delete workspace' })).toBeDisabled();
 });
 
-it('returns to the picker after a deletion', async () => {
-  await openSettings();
-  await pressButton(/Delete workspace/);
-  await fillField('Type the workspace’s name to confirm', 'acme design ');
-  await pressButton('Delete workspace');
-  expect(await screen.findByText('Welcome, Maya Okafor')).toBeOnTheScreen();
+describe('a deletion', () => {
+  beforeEach(async () => {
+    await openSettings();
+    await pressButton(/Delete workspace/);
+    await fillField('Type the workspace’s name to confirm', 'acme design ');
+    await pressButton('Delete workspace');
+  });
+
+  it('returns to the picker', async () => {
+    expect(await screen.findByText('Welcome, Maya Okafor')).toBeOnTheScreen();
+  });
+
+  it('is confirmed as a deletion, not as a loss of access', async () => {
+    expect(await screen.findByText('Acme Design was deleted')).toBeOnTheScreen();
+  });
 });
 
 it('returns to the picker after leaving', async () => {

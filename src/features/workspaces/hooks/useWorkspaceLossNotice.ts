@@ -17,7 +17,9 @@ export function useWorkspaceLossNotice(): void {
     const previousWorkspace = previousWorkspaceRef.current;
     previousWorkspaceRef.current = workspace;
     if (previousWorkspace && workspaces?.every(({ id }) => id !== previousWorkspace.id)) {
-      showToast({ message: t('accessEnded', { name: previousWorkspace.name }) });
+      // An owner can neither leave nor be removed.
+      const key = previousWorkspace.role === 'owner' ? 'deletion.deleted' : 'accessEnded';
+      showToast({ message: t(key, { name: previousWorkspace.name }) });
     }
   }, [workspace, workspaces, showToast, t]);
 }
