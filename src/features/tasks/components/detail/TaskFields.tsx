@@ -9,6 +9,7 @@ import { Button } from '../../../../components/Button';
 import type { LocalTask } from '../../../../sync';
 import { spacing } from '../../../../theme';
 import type { TaskProperty } from '../../services/taskProperties';
+import { DescriptionLinks } from './DescriptionLinks';
 import { FailedChangeNotice } from './FailedChangeNotice';
 import { TaskAttachments } from './TaskAttachments';
 import { TaskPropertyList } from './TaskPropertyList';
@@ -32,6 +33,7 @@ export function TaskFields({ project, task, properties }: TaskFieldsProps): Reac
       {project.archived && <AppText variant="secondary">{t('detail.archived')}</AppText>}
       <TaskTextField task={task} propertyId="title" isReadOnly={isReadOnly} />
       <TaskTextField task={task} propertyId="description" isReadOnly={isReadOnly} />
+      <DescriptionLinks description={task.description} />
       <TaskPropertyList task={task} properties={properties} isReadOnly={isReadOnly} />
       {conversationId && messageId && (
         <Button
