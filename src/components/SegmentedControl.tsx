@@ -63,8 +63,14 @@ export function SegmentedControl<Value extends string>({
 }
 
 const styles = StyleSheet.create({
-  track: { flexDirection: 'row', paddingHorizontal: spacing.xs, borderRadius: radius.control + 2 },
-  target: { flexGrow: 1, flexShrink: 1, minHeight: sizes.touchTarget, paddingVertical: spacing.xs },
+  track: {
+    flexDirection: 'row',
+    // On a device, a row of growing children fills the available width unless its height is fixed.
+    height: sizes.touchTarget,
+    paddingHorizontal: spacing.xs,
+    borderRadius: radius.control + 2,
+  },
+  target: { flexGrow: 1, flexShrink: 1, paddingVertical: spacing.xs },
   segment: {
     flexGrow: 1,
     flexDirection: 'row',

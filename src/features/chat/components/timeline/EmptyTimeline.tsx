@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 
 import { AppText } from '../../../../components/AppText';
 import { EmptyView } from '../../../../components/EmptyView';
@@ -21,23 +21,22 @@ export function EmptyTimeline({ isThread }: { isThread: boolean }): ReactNode {
     );
   }
   return (
-    <View style={styles.thread}>
+    <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.thread}>
       <IconTile icon="chatbubbles" tone="orange" />
       <AppText variant="bodyStrong">{t('thread.emptyTitle')}</AppText>
       <AppText variant="secondary" align="center">
         {t('thread.emptyHint')}
       </AppText>
-    </View>
+    </ScrollView>
   );
 }
 
 const styles = StyleSheet.create({
   thread: {
-    flex: 1,
+    flexGrow: 1,
     alignItems: 'center',
     justifyContent: 'center',
     gap: spacing.xs,
     paddingHorizontal: spacing.xl,
-    overflow: 'hidden',
   },
 });
