@@ -57,7 +57,11 @@ export function EditorFields({
 
   useEffect(() => {
     // The keyboard shrinks the WebView, which can hide the cursor.
-    const revealCursor = () => editor.isFocused && editor.commands.scrollIntoView();
+    function revealCursor() {
+      // iOS may already have scrolled the whole page for the keyboard, which the user cannot undo.
+      window.scrollTo(0, 0);
+      if (editor.isFocused) editor.commands.scrollIntoView();
+    }
     window.addEventListener('resize', revealCursor);
     return () => window.removeEventListener('resize', revealCursor);
   }, [editor]);

@@ -35,7 +35,8 @@ export function ImageButton({ onUploaded }: ImageButtonProps): ReactNode {
     <>
       {upload.isPending ? (
         <ActivityIndicator
-          aria-label={t('editor.uploadingImage')}
+          accessible
+          accessibilityLabel={t('editor.uploadingImage')}
           color={colors.accent}
           style={styles.spinner}
         />
