@@ -1,7 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { focusManager, notifyManager, onlineManager, timeoutManager } from '@tanstack/react-query';
 import { configure } from '@testing-library/react-native';
-import { AppState, DeviceEventEmitter, NativeModules } from 'react-native';
+import { AppState, DeviceEventEmitter, InteractionManager, NativeModules } from 'react-native';
 
 jest.mock('@react-native-async-storage/async-storage', () =>
   jest.requireActual('@react-native-async-storage/async-storage/jest/async-storage-mock'),
@@ -30,6 +30,11 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
 NativeModules.NativeAnimatedModule.startAnimatingNode.mockImplementation(
   (_id, _tag, _config, onEnd) => void Promise.resolve({ finished: true }).then(onEnd),
 );
+
+// react-native-modal uses InteractionManager, whose first read prints a deprecation warning.
+const warnSpy = jest.spyOn(console, 'warn').mockImplementation();
+void InteractionManager;
+warnSpy.mockRestore();
 
 configure({ asyncUtilTimeout: 5_000 });
 // Notifications then land inside `act`, with real and with fake timers.
