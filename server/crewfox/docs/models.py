@@ -27,9 +27,7 @@ class DocPage(Base):
 
     __tablename__ = "doc_pages"
     __table_args__ = (
-        # Without `revision`: changing an indexed column would re-index the text of each sibling
-        # that a move renumbers.
-        Index(None, "space_id"),
+        Index(None, "space_id", "revision"),
         Index(None, "deleted_at", postgresql_where=text("deleted_at IS NOT NULL")),
         build_search_index(),
         build_search_index("search_title"),

@@ -13,6 +13,8 @@ from crewfox.errors import ValidationFailedError
 from crewfox.extensions import db
 
 MAX_PAGE_LEVEL = 5
+# The gaps let a move change one row. PostgreSQL indexes the text of each changed row again.
+ORDER_STEP = 1024
 
 IS_NOT_DELETED = DocPage.deleted_at.is_(None)
 
@@ -58,7 +60,7 @@ def get_next_order(space_id: UUID, parent_id: UUID | None) -> int:
     last_order = db.session.scalar(
         select(func.max(DocPage.order)).where(_build_child_condition(space_id, parent_id))
     )
-    return 0 if last_order is None else last_order + 1
+    return 0 if last_order is None else last_order + ORDER_STEP
 
 
 def move_page(page: DocPage, move: PageMove) -> int:
@@ -75,13 +77,34 @@ def move_page(page: DocPage, move: PageMove) -> int:
             .order_by(DocPage.order, DocPage.id)
         )
     )
-    siblings.insert(len(siblings) if move.index is None else move.index, page)
+    index = len(siblings) if move.index is None else min(move.index, len(siblings))
+    free_order = _find_free_order([sibling.order for sibling in siblings], index)
     page.parent_id = move.parent_id
-    for order, sibling in enumerate(siblings):
-        if sibling is page or sibling.order != order:
-            sibling.order = order
-            sibling.revision = revision
+    page.revision = revision
+    if free_order is None:
+        siblings.insert(index, page)
+        _renumber_pages(siblings, revision)
+    else:
+        page.order = free_order
     return revision
+
+
+def _find_free_order(orders: list[int], index: int) -> int | None:
+    """Return an order that sorts at `index` of the ascending `orders`, if there is a gap."""
+    if not orders:
+        return 0
+    if index == 0:
+        return orders[0] - ORDER_STEP
+    if index == len(orders):
+        return orders[-1] + ORDER_STEP
+    midpoint = (orders[index - 1] + orders[index]) // 2
+    return midpoint if midpoint > orders[index - 1] else None
+
+
+def _renumber_pages(pages: Sequence[DocPage], revision: int) -> None:
+    for index, page in enumerate(pages):
+        page.order = index * ORDER_STEP
+        page.revision = revision
 
 
 def _validate_new_parent(page: DocPage, parent_id: UUID | None) -> None:

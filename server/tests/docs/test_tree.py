@@ -1,5 +1,6 @@
 import pytest
 
+from crewfox.docs import tree
 from tests.docs.factories import (
     build_text_content_json,
     create_nested_pages,
@@ -41,6 +42,24 @@ def test_move_inserts_at_the_index(client, space, fetch_child_titles, index, exp
     move_page(client, pages[1], None, index)
 
     assert fetch_child_titles() == list(expected_titles)
+
+
+def test_move_changes_only_the_moved_page(client, space):
+    pages = [create_page(space, title) for title in "ABC"]
+    query = {"spaceId": space.id, "sinceRevision": space.revision}
+
+    move_page(client, pages[2], None, 1)
+
+    assert [item["title"] for item in client.get("/docs", query=query).json["items"]] == ["C"]
+
+
+def test_move_between_consecutive_orders_renumbers(client, monkeypatch, space, fetch_child_titles):
+    monkeypatch.setattr(tree, "ORDER_STEP", 1)
+    pages = [create_page(space, title) for title in "ABC"]
+
+    move_page(client, pages[2], None, 1)
+
+    assert fetch_child_titles() == list("ACB")
 
 
 @pytest.mark.parametrize("parent_index", [0, 1, 2])

@@ -411,7 +411,9 @@ def upgrade() -> None:
         postgresql_ops={"search_title": "gin_trgm_ops"},
         postgresql_with={"gin_pending_list_limit": 256},
     )
-    op.create_index(op.f("ix_doc_pages_space_id"), "doc_pages", ["space_id"], unique=False)
+    op.create_index(
+        op.f("ix_doc_pages_space_id_revision"), "doc_pages", ["space_id", "revision"], unique=False
+    )
     op.create_index(op.f("ix_doc_pages_updated_by"), "doc_pages", ["updated_by"], unique=False)
     op.create_table(
         "field_defs",
@@ -1143,7 +1145,7 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_field_defs_project_id"), table_name="field_defs")
     op.drop_table("field_defs")
     op.drop_index(op.f("ix_doc_pages_updated_by"), table_name="doc_pages")
-    op.drop_index(op.f("ix_doc_pages_space_id"), table_name="doc_pages")
+    op.drop_index(op.f("ix_doc_pages_space_id_revision"), table_name="doc_pages")
     op.drop_index(
         op.f("ix_doc_pages_search_title"),
         table_name="doc_pages",
