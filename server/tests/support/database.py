@@ -44,6 +44,18 @@ def delete_all_rows():
     db.session.commit()
 
 
+def terminate_other_connections():
+    """Terminate this role's connections to the test database, except the session's own."""
+    db.session.execute(
+        text("""
+            SELECT pg_terminate_backend(pid) FROM pg_stat_activity
+            WHERE datname = current_database() AND usename = session_user
+                AND pid <> pg_backend_pid()
+        """)
+    )
+    db.session.commit()
+
+
 def count_rows(model, *conditions):
     return db.session.scalar(select(func.count()).select_from(model).where(*conditions))
 

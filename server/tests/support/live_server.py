@@ -3,6 +3,7 @@ import os
 import socket
 import subprocess
 import sys
+import time
 from contextlib import contextmanager
 from dataclasses import dataclass
 
@@ -12,6 +13,7 @@ from websockets.sync.client import connect
 from tests.support.api_client import build_authorization_header
 
 TIMEOUT_SECONDS = 60
+POLL_INTERVAL_SECONDS = 0.1
 
 
 @dataclass
@@ -22,6 +24,10 @@ class LiveServer:
     @property
     def url(self):
         return f"http://127.0.0.1:{self.port}"
+
+    @property
+    def socket_url(self):
+        return f"ws://127.0.0.1:{self.port}/socket"
 
     def request(self, method, path, token=None, headers=None, **options):
         headers = build_authorization_header(token) | (headers or {})
@@ -36,12 +42,19 @@ class LiveServer:
 
     def open_socket(self, token, **options):
         return connect(
-            f"ws://127.0.0.1:{self.port}/socket",
+            self.socket_url,
             additional_headers=build_authorization_header(token),
             open_timeout=TIMEOUT_SECONDS,
             proxy=None,
             **options,
         )
+
+
+def wait_until(condition):
+    deadline = time.monotonic() + TIMEOUT_SECONDS
+    while not condition():
+        assert time.monotonic() < deadline, f"The condition was false for {TIMEOUT_SECONDS} s"
+        time.sleep(POLL_INTERVAL_SECONDS)
 
 
 def receive_event(websocket, event_type):
