@@ -30,6 +30,8 @@ access_log_format = "%(t)s %({remote_addr}e)s %(m)s %(U)s %(s)s %(B)s %(M)sms"
 
 
 def post_worker_init(worker: Any) -> None:
+    from crewfox.app import create_app
+    from crewfox.config import Settings
     from crewfox.jobs import start_scheduler
     from crewfox.realtime.connections import connection_registry
     from crewfox.realtime.listener import start_listener
@@ -38,7 +40,9 @@ def post_worker_init(worker: Any) -> None:
     # It warns each second in which the mail job is still running.
     logging.getLogger("apscheduler.scheduler").setLevel(logging.ERROR)
 
-    start_listener(worker.wsgi)
+    # A second app has its own pool. Sharing one, events would wait behind a burst of requests, and
+    # the listener's pool timeout would close every socket, which causes the next burst.
+    start_listener(create_app(Settings(database_pool_size=1)))
     scheduler = start_scheduler(worker.wsgi)
 
     def stop_on_shutdown() -> None:
