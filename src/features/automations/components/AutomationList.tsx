@@ -10,7 +10,7 @@ import { canConfigureProject } from '../../projects/services/canConfigureProject
 import { MAX_AUTOMATION_COUNT } from '../../projects/services/projectLimits';
 import type { ProjectAutomations } from '../hooks/useAutomationsQuery';
 import { AutomationListItem } from './AutomationListItem';
-import { RuleTemplateList } from './RuleTemplateList';
+import { AutomationTemplateList } from './AutomationTemplateList';
 
 interface AutomationListProps {
   context: ProjectAutomations;
@@ -56,7 +56,7 @@ export function AutomationList({
           />
         )}
       </View>
-      {canConfigure && <RuleTemplateList context={context} />}
+      {canConfigure && <AutomationTemplateList context={context} />}
     </>
   );
 }

@@ -9,19 +9,18 @@ import { IconTile } from '../../../components/IconTile';
 import { Toggle } from '../../../components/Toggle';
 import { Touchable } from '../../../components/Touchable';
 import { useToast } from '../../../contexts/ToastContext';
-import { useIsOnline } from '../../../sync';
+import { useIsOnline, useListMutation } from '../../../sync';
 import { spacing, useTheme, type ColorName } from '../../../theme';
 import { canConfigureProject } from '../../projects/services/canConfigureProject';
-import { useAutomationMutation } from '../hooks/useAutomationMutation';
-import { buildRuleDraft } from '../services/ruleDraft';
-import type { RuleContext } from '../services/ruleProperties';
-import { buildSentenceParts } from '../services/ruleSentence';
+import { buildAutomationDraft } from '../services/automationDraft';
+import type { AutomationContext } from '../services/automationProperties';
 import { describeLastError, describeLastRun } from '../services/runStatus';
-import { RuleSentence } from './RuleSentence';
+import { buildSentenceParts } from '../services/sentenceParts';
+import { AutomationSentence } from './AutomationSentence';
 
 interface AutomationListItemProps {
   automation: Automation;
-  context: RuleContext;
+  context: AutomationContext;
   isSelected: boolean;
   onEdit: () => void;
 }
@@ -35,12 +34,12 @@ export function AutomationListItem({
   const { colors } = useTheme();
   const { showErrorToast } = useToast();
   const canEdit = useIsOnline() && canConfigureProject(context.project);
-  const { mutate, isPending, variables } = useAutomationMutation((enabled: boolean) =>
+  const { mutate, isPending, variables } = useListMutation('automations', (enabled: boolean) =>
     updateAutomation({ path: { automationId: automation.id }, body: { enabled } }),
   );
   const isEnabled = isPending ? variables : automation.enabled;
   const { deletedNames } = automation;
-  const parts = buildSentenceParts(buildRuleDraft(automation), { ...context, deletedNames });
+  const parts = buildSentenceParts(buildAutomationDraft(automation), { ...context, deletedNames });
   const errorText = describeLastError(automation);
 
   const summary = (
@@ -51,7 +50,7 @@ export function AutomationListItem({
         size={44}
       />
       <View style={styles.texts}>
-        <RuleSentence parts={parts} />
+        <AutomationSentence parts={parts} />
         <StatusLine
           icon={automation.lastRunAt && !errorText ? 'checkmark-circle' : 'time-outline'}
           color="textMuted"

@@ -5,13 +5,16 @@ import type { LocalQueryResult } from '../../../sync';
 import { useMemberLookup } from '../../members/hooks/useMemberLookup';
 import { useProjectContentQuery } from '../../projects/hooks/useProjectContent';
 import { getAutomationsQueryKey } from '../queryKeys';
-import { buildRuleProperties, type RuleContext } from '../services/ruleProperties';
+import {
+  buildAutomationProperties,
+  type AutomationContext,
+} from '../services/automationProperties';
 
-export interface ProjectAutomations extends RuleContext {
+export interface ProjectAutomations extends AutomationContext {
   automations: Automation[];
 }
 
-/** A project's automations, with everything that their rules refer to. */
+/** A project's automations, with everything that they refer to. */
 export function useAutomationsQuery(
   projectId: string,
 ): LocalQueryResult<ProjectAutomations | null> {
@@ -26,7 +29,7 @@ export function useAutomationsQuery(
     listQuery.data && {
       automations: listQuery.data,
       project: content.project,
-      properties: buildRuleProperties(projectId, content.statuses, content.fields),
+      properties: buildAutomationProperties(projectId, content.statuses, content.fields),
       getMember,
     };
   return {

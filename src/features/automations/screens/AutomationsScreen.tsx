@@ -11,14 +11,18 @@ import { MAX_AUTOMATION_COUNT } from '../../projects/services/projectLimits';
 import { AutomationList } from '../components/AutomationList';
 import { AutomationBuilder } from '../components/builder/AutomationBuilder';
 import { useAutomationsQuery } from '../hooks/useAutomationsQuery';
-import { buildRuleDraft, NEW_RULE_DRAFT, type RuleDraft } from '../services/ruleDraft';
+import {
+  buildAutomationDraft,
+  NEW_AUTOMATION_DRAFT,
+  type AutomationDraft,
+} from '../services/automationDraft';
 
 const BUILDER_WIDTH = 420;
 
 interface BuilderState {
   automation?: Automation;
-  initialDraft: RuleDraft;
-  draft: RuleDraft;
+  initialDraft: AutomationDraft;
+  draft: AutomationDraft;
 }
 
 export function AutomationsScreen({ route }: StaticScreenProps<{ projectId: string }>): ReactNode {
@@ -29,7 +33,7 @@ export function AutomationsScreen({ route }: StaticScreenProps<{ projectId: stri
   const { confirmDiscard, discardDialog } = useDiscardConfirmation(isDirty);
 
   function openBuilder(automation?: Automation) {
-    const draft = automation ? buildRuleDraft(automation) : NEW_RULE_DRAFT;
+    const draft = automation ? buildAutomationDraft(automation) : NEW_AUTOMATION_DRAFT;
     confirmDiscard(() => setBuilder({ automation, initialDraft: draft, draft }));
   }
 

@@ -7,11 +7,11 @@ import type { IconName } from '../../../../components/Icon';
 import { IconTile } from '../../../../components/IconTile';
 import { SelectField } from '../../../../components/SelectField';
 import { TextField } from '../../../../components/TextField';
-import type { RuleDraft, RuleValue } from '../../services/ruleDraft';
-import { findClauseProperty, TASK_CREATOR } from '../../services/ruleProperties';
+import type { AutomationDraft, ClauseValue } from '../../services/automationDraft';
+import { findClauseProperty, TASK_CREATOR } from '../../services/automationProperties';
 import { BuilderStep, type StepProps } from './BuilderStep';
+import { ClauseValueInput } from './ClauseValueInput';
 import { PropertySelect } from './PropertySelect';
-import { RuleValueInput } from './RuleValueInput';
 
 const ACTION_ICONS: Record<ActionType, IconName> = {
   set_status: 'arrow-forward-circle-outline',
@@ -25,10 +25,10 @@ export function ActionStep({
   properties,
   error,
   onChange,
-}: StepProps<RuleDraft['action']>): ReactNode {
+}: StepProps<AutomationDraft['action']>): ReactNode {
   const { t } = useTranslation('automations');
   const property = findClauseProperty(action, properties);
-  const setValue = (value: RuleValue) => onChange({ ...action, value });
+  const setValue = (value: ClauseValue) => onChange({ ...action, value });
   const creatorOption = {
     value: TASK_CREATOR,
     label: t('values.creator'),
@@ -70,7 +70,7 @@ export function ActionStep({
         />
       )}
       {property && (
-        <RuleValueInput
+        <ClauseValueInput
           label={t(`action.values.${action.type}`)}
           property={property}
           prefix={action.type === 'set_field' ? t('builder.to') : undefined}

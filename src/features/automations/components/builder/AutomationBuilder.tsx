@@ -7,23 +7,27 @@ import { AppText } from '../../../../components/AppText';
 import { FormScrollView } from '../../../../components/FormScrollView';
 import { PaneHeader } from '../../../../components/PaneHeader';
 import { SubmitButton } from '../../../../components/SubmitButton';
+import { useListMutation } from '../../../../sync';
 import { spacing } from '../../../../theme';
-import { useAutomationMutation } from '../../hooks/useAutomationMutation';
-import { parseRuleDraft, type Rule, type RuleDraft } from '../../services/ruleDraft';
-import type { RuleContext } from '../../services/ruleProperties';
-import { buildSentenceParts } from '../../services/ruleSentence';
+import {
+  parseAutomationDraft,
+  type AutomationDefinition,
+  type AutomationDraft,
+} from '../../services/automationDraft';
+import type { AutomationContext } from '../../services/automationProperties';
 import { isDisabledByFailures } from '../../services/runStatus';
+import { buildSentenceParts } from '../../services/sentenceParts';
 import { ActionStep } from './ActionStep';
 import { ConditionStep } from './ConditionStep';
 import { DeleteAutomationButton } from './DeleteAutomationButton';
 import { TriggerStep } from './TriggerStep';
 
 interface AutomationBuilderProps {
-  context: RuleContext;
+  context: AutomationContext;
   /** Without one, saving creates an automation. */
   automation?: Automation;
-  draft: RuleDraft;
-  onChange: (draft: RuleDraft) => void;
+  draft: AutomationDraft;
+  onChange: (draft: AutomationDraft) => void;
   onCancel: () => void;
   /** Called after the automation is saved or deleted. */
   onComplete: () => void;
@@ -39,27 +43,29 @@ export function AutomationBuilder({
 }: AutomationBuilderProps): ReactNode {
   const { t } = useTranslation('automations');
   const [isSubmitted, setIsSubmitted] = useState(false);
-  const { mutate, isPending, error } = useAutomationMutation((rule: Rule) =>
-    automation
-      ? updateAutomation({
-          path: { automationId: automation.id },
-          // A repaired rule runs again, whereas one that a user disabled stays disabled.
-          body: isDisabledByFailures(automation) ? { ...rule, enabled: true } : rule,
-        })
-      : createAutomation({ body: { ...rule, projectId: context.project.id } }),
+  const { mutate, isPending, error } = useListMutation(
+    'automations',
+    (definition: AutomationDefinition) =>
+      automation
+        ? updateAutomation({
+            path: { automationId: automation.id },
+            // A repaired automation runs again, whereas one that a user disabled stays disabled.
+            body: isDisabledByFailures(automation) ? { ...definition, enabled: true } : definition,
+          })
+        : createAutomation({ body: { ...definition, projectId: context.project.id } }),
   );
-  const parsedDraft = parseRuleDraft(draft, context.properties);
+  const parsedDraft = parseAutomationDraft(draft, context.properties);
 
-  function saveRule() {
+  function saveAutomation() {
     setIsSubmitted(true);
-    if (parsedDraft.rule) mutate(parsedDraft.rule, { onSuccess: onComplete });
+    if (parsedDraft.definition) mutate(parsedDraft.definition, { onSuccess: onComplete });
   }
 
-  const getStepProps = <Key extends keyof RuleDraft>(key: Key) => ({
+  const getStepProps = <Key extends keyof AutomationDraft>(key: Key) => ({
     clause: draft[key],
     properties: context.properties,
     error: isSubmitted ? parsedDraft.errors[key] : undefined,
-    onChange: (clause: RuleDraft[Key]) => onChange({ ...draft, [key]: clause }),
+    onChange: (clause: AutomationDraft[Key]) => onChange({ ...draft, [key]: clause }),
   });
 
   return (
@@ -88,7 +94,7 @@ export function AutomationBuilder({
           size="regular"
           isLoading={isPending}
           error={error}
-          onPress={saveRule}
+          onPress={saveAutomation}
         />
       </View>
     </>

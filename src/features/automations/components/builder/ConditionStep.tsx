@@ -5,18 +5,22 @@ import { StyleSheet, View } from 'react-native';
 import { IconButton } from '../../../../components/IconButton';
 import { SelectField } from '../../../../components/SelectField';
 import { spacing } from '../../../../theme';
-import type { RuleDraft } from '../../services/ruleDraft';
-import { findClauseProperty, getOperatorLabel, listOperators } from '../../services/ruleProperties';
+import type { AutomationDraft } from '../../services/automationDraft';
+import {
+  findClauseProperty,
+  getOperatorLabel,
+  listOperators,
+} from '../../services/automationProperties';
 import { BuilderStep, type StepProps } from './BuilderStep';
+import { ClauseValueInput } from './ClauseValueInput';
 import { PropertySelect } from './PropertySelect';
-import { RuleValueInput } from './RuleValueInput';
 
 export function ConditionStep({
   clause: condition,
   properties,
   error,
   onChange,
-}: StepProps<RuleDraft['condition']>): ReactNode {
+}: StepProps<AutomationDraft['condition']>): ReactNode {
   const { t } = useTranslation('automations');
   const property = condition && findClauseProperty(condition, properties);
 
@@ -61,7 +65,7 @@ export function ConditionStep({
           />
         )}
         {property && condition.op !== 'empty' && (
-          <RuleValueInput
+          <ClauseValueInput
             label={t('condition.value')}
             property={property}
             value={condition.value}

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { deleteAutomation } from '../../../../api/generated';
 import { ConfirmDialog } from '../../../../components/ConfirmDialog';
 import { IconButton } from '../../../../components/IconButton';
-import { useAutomationMutation } from '../../hooks/useAutomationMutation';
+import { useListMutation } from '../../../../sync';
 
 interface DeleteAutomationButtonProps {
   automationId: string;
@@ -17,7 +17,9 @@ export function DeleteAutomationButton({
 }: DeleteAutomationButtonProps): ReactNode {
   const { t } = useTranslation('automations');
   const [isConfirming, setIsConfirming] = useState(false);
-  const { mutateAsync } = useAutomationMutation(() => deleteAutomation({ path: { automationId } }));
+  const { mutateAsync } = useListMutation('automations', () =>
+    deleteAutomation({ path: { automationId } }),
+  );
 
   return (
     <>

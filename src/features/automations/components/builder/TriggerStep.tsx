@@ -5,11 +5,11 @@ import type { TriggerType } from '../../../../api/generated';
 import { TriggerTypeSchema } from '../../../../api/generated/schemas.gen';
 import type { IconName } from '../../../../components/Icon';
 import { SelectField } from '../../../../components/SelectField';
-import type { RuleDraft } from '../../services/ruleDraft';
-import { findClauseProperty } from '../../services/ruleProperties';
+import type { AutomationDraft } from '../../services/automationDraft';
+import { findClauseProperty } from '../../services/automationProperties';
 import { BuilderStep, type StepProps } from './BuilderStep';
+import { ClauseValueInput } from './ClauseValueInput';
 import { PropertySelect } from './PropertySelect';
-import { RuleValueInput } from './RuleValueInput';
 
 const TRIGGER_ICONS: Record<TriggerType, IconName> = {
   status_changed: 'swap-horizontal',
@@ -23,7 +23,7 @@ export function TriggerStep({
   properties,
   error,
   onChange,
-}: StepProps<RuleDraft['trigger']>): ReactNode {
+}: StepProps<AutomationDraft['trigger']>): ReactNode {
   const { t } = useTranslation('automations');
   const property = findClauseProperty(trigger, properties);
 
@@ -51,7 +51,7 @@ export function TriggerStep({
         />
       )}
       {property && (
-        <RuleValueInput
+        <ClauseValueInput
           label={t('trigger.value')}
           property={property}
           prefix={t('builder.to')}

@@ -1,16 +1,16 @@
 import { buildField, buildProject, PROJECT_ID, STATUSES } from '../../../testing/builders';
-import { NEW_RULE_DRAFT, parseRuleDraft } from '../services/ruleDraft';
-import { buildRuleProperties, listOperators } from '../services/ruleProperties';
-import { buildSentenceParts } from '../services/ruleSentence';
+import { NEW_AUTOMATION_DRAFT, parseAutomationDraft } from '../services/automationDraft';
+import { buildAutomationProperties, listOperators } from '../services/automationProperties';
+import { buildSentenceParts } from '../services/sentenceParts';
 
-const properties = buildRuleProperties(PROJECT_ID, STATUSES, [
+const properties = buildAutomationProperties(PROJECT_ID, STATUSES, [
   buildField({ id: 'estimate' }),
   buildField({ id: 'approved', name: 'Approved', type: 'checkbox' }),
 ]);
 
 function describeDraft(clauses) {
   return buildSentenceParts(
-    { ...NEW_RULE_DRAFT, ...clauses },
+    { ...NEW_AUTOMATION_DRAFT, ...clauses },
     {
       project: buildProject(),
       properties,
@@ -21,7 +21,7 @@ function describeDraft(clauses) {
 }
 
 function parseDraft(clauses) {
-  return parseRuleDraft({ ...NEW_RULE_DRAFT, ...clauses }, properties);
+  return parseAutomationDraft({ ...NEW_AUTOMATION_DRAFT, ...clauses }, properties);
 }
 
 describe('buildSentenceParts', () => {
@@ -59,15 +59,17 @@ describe('buildSentenceParts', () => {
   });
 });
 
-describe('parseRuleDraft', () => {
+describe('parseAutomationDraft', () => {
   it('converts a typed number', () => {
-    const { rule } = parseDraft({ condition: { fieldId: 'estimate', op: 'gt', value: ' 2,5' } });
-    expect(rule.condition.value).toBe(2.5);
+    const { definition } = parseDraft({
+      condition: { fieldId: 'estimate', op: 'gt', value: ' 2,5' },
+    });
+    expect(definition.condition.value).toBe(2.5);
   });
 
   it('accepts an unchecked checkbox as a value', () => {
     const action = { type: 'set_field', fieldId: 'approved', value: false };
-    expect(parseDraft({ action }).rule.action).toEqual(action);
+    expect(parseDraft({ action }).definition.action).toEqual(action);
   });
 
   it.each([
@@ -77,8 +79,8 @@ describe('parseRuleDraft', () => {
     ['action', { type: 'set_status', fieldId: null, value: 'review' }, /was deleted/],
     ['action', { type: 'post_to_chat', fieldId: null, value: ' ' }, /can’t be empty/],
   ])('reports the invalid %s %j', (clauseName, clause, expectedError) => {
-    const { rule, errors } = parseDraft({ [clauseName]: clause });
-    expect(rule).toBeUndefined();
+    const { definition, errors } = parseDraft({ [clauseName]: clause });
+    expect(definition).toBeUndefined();
     expect(errors[clauseName]).toMatch(expectedError);
   });
 });

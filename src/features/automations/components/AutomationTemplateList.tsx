@@ -8,27 +8,27 @@ import { Button } from '../../../components/Button';
 import { IconTile } from '../../../components/IconTile';
 import { ListSection } from '../../../components/ListSection';
 import { useToast } from '../../../contexts/ToastContext';
+import { useListMutation } from '../../../sync';
 import { spacing } from '../../../theme';
-import { useAutomationMutation } from '../hooks/useAutomationMutation';
 import type { ProjectAutomations } from '../hooks/useAutomationsQuery';
-import { buildRuleDraft, type Rule } from '../services/ruleDraft';
-import type { RuleContext } from '../services/ruleProperties';
-import { buildSentenceParts } from '../services/ruleSentence';
-import { buildRuleTemplates, type RuleTemplate } from '../services/ruleTemplates';
-import { RuleSentence } from './RuleSentence';
+import { buildAutomationDraft, type AutomationDefinition } from '../services/automationDraft';
+import type { AutomationContext } from '../services/automationProperties';
+import { buildAutomationTemplates, type AutomationTemplate } from '../services/automationTemplates';
+import { buildSentenceParts } from '../services/sentenceParts';
+import { AutomationSentence } from './AutomationSentence';
 
-/** Offers the unused templates, until the project has a rule that is not one of them. */
-export function RuleTemplateList({ context }: { context: ProjectAutomations }): ReactNode {
+/** Offers the unused templates, until the project has an automation that is not one of them. */
+export function AutomationTemplateList({ context }: { context: ProjectAutomations }): ReactNode {
   const { t } = useTranslation('automations');
-  const rules: Rule[] = context.automations.map((automation) =>
+  const definitions: AutomationDefinition[] = context.automations.map((automation) =>
     pick(automation, ['trigger', 'condition', 'action']),
   );
-  const templates = buildRuleTemplates(context.project);
+  const templates = buildAutomationTemplates(context.project);
   const unusedTemplates = templates.filter(
-    (template) => !rules.some((rule) => isEqual(rule, template.rule)),
+    (template) => !definitions.some((definition) => isEqual(definition, template.definition)),
   );
-  const hasCustomRule = rules.length > templates.length - unusedTemplates.length;
-  if (hasCustomRule || unusedTemplates.length === 0) return null;
+  const hasCustomAutomation = definitions.length > templates.length - unusedTemplates.length;
+  if (hasCustomAutomation || unusedTemplates.length === 0) return null;
 
   return (
     <ListSection title={t('templates.title')}>
@@ -39,19 +39,23 @@ export function RuleTemplateList({ context }: { context: ProjectAutomations }): 
   );
 }
 
-function TemplateRow({ icon, rule, context }: RuleTemplate & { context: RuleContext }) {
+function TemplateRow({
+  icon,
+  definition,
+  context,
+}: AutomationTemplate & { context: AutomationContext }) {
   const { t } = useTranslation('automations');
   const { showErrorToast } = useToast();
-  const { mutate, isPending } = useAutomationMutation(() =>
-    createAutomation({ body: { ...rule, projectId: context.project.id } }),
+  const { mutate, isPending } = useListMutation('automations', () =>
+    createAutomation({ body: { ...definition, projectId: context.project.id } }),
   );
-  const parts = buildSentenceParts(buildRuleDraft(rule), context);
+  const parts = buildSentenceParts(buildAutomationDraft(definition), context);
 
   return (
     <View style={styles.row}>
       <IconTile icon={icon} />
       <View style={styles.sentence}>
-        <RuleSentence parts={parts} />
+        <AutomationSentence parts={parts} />
       </View>
       <Button
         variant="tinted"

@@ -24,13 +24,13 @@ const IMPLIED_PROPERTY_IDS: Partial<Record<TriggerType | ActionType, string>> = 
 
 const t = i18n.getFixedT(null, 'automations');
 
-export interface RuleContext {
+export interface AutomationContext {
   project: Project;
   properties: TaskProperty[];
   getMember: (userId: string) => { displayName: string };
 }
 
-export function buildRuleProperties(
+export function buildAutomationProperties(
   projectId: string,
   statuses: Status[],
   fields: FieldDef[],

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { AppText } from '../../../components/AppText';
 
 /** `parts` is a result of `buildSentenceParts`. */
-export function RuleSentence({ parts }: { parts: readonly string[] }): ReactNode {
+export function AutomationSentence({ parts }: { parts: readonly string[] }): ReactNode {
   return (
     <AppText numberOfLines={5}>
       {parts.map((text, index) =>

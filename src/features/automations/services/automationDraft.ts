@@ -9,20 +9,20 @@ import { i18n } from '../../../i18n';
 import { getLengthError } from '../../../utils/validation';
 import { formatPropertyInput, parsePropertyInput } from '../../tasks/services/propertyText';
 import type { TaskProperty } from '../../tasks/services/taskProperties';
-import { findClauseProperty, TASK_CREATOR } from './ruleProperties';
+import { findClauseProperty, TASK_CREATOR } from './automationProperties';
 
-export type Rule = Pick<Automation, 'trigger' | 'condition' | 'action'>;
+export type AutomationDefinition = Pick<Automation, 'trigger' | 'condition' | 'action'>;
 
-export type RuleValue = AutomationCondition['value'];
+export type ClauseValue = AutomationCondition['value'];
 
 export interface ClauseDraft {
   fieldId: string | null;
   /** While a number is being edited, this is the typed text. */
-  value: RuleValue;
+  value: ClauseValue;
 }
 
-/** A rule that may be incomplete. */
-export interface RuleDraft {
+/** An automation that may be incomplete. */
+export interface AutomationDraft {
   trigger: ClauseDraft & { type: TriggerType };
   condition: AutomationCondition | null;
   action: ClauseDraft & { type: ActionType };
@@ -30,16 +30,16 @@ export interface RuleDraft {
 
 interface ParsedDraft {
   /** Undefined when there is an error. */
-  rule?: Rule;
-  errors: Partial<Record<keyof Rule, string>>;
+  definition?: AutomationDefinition;
+  errors: Partial<Record<keyof AutomationDefinition, string>>;
 }
 
 interface ParsedValue {
-  value: RuleValue;
+  value: ClauseValue;
   error?: string;
 }
 
-export const NEW_RULE_DRAFT: RuleDraft = {
+export const NEW_AUTOMATION_DRAFT: AutomationDraft = {
   trigger: { type: 'status_changed', fieldId: null, value: null },
   condition: null,
   action: { type: 'assign', fieldId: null, value: TASK_CREATOR },
@@ -50,12 +50,19 @@ const NO_VALUE: ParsedValue = { value: null };
 
 const t = i18n.getFixedT(null, 'automations');
 
-export function buildRuleDraft({ trigger, condition, action }: Rule): RuleDraft {
+export function buildAutomationDraft({
+  trigger,
+  condition,
+  action,
+}: AutomationDefinition): AutomationDraft {
   const { type, fieldId, toValue } = trigger;
   return { trigger: { type, fieldId, value: toValue }, condition, action };
 }
 
-export function parseRuleDraft(draft: RuleDraft, properties: TaskProperty[]): ParsedDraft {
+export function parseAutomationDraft(
+  draft: AutomationDraft,
+  properties: TaskProperty[],
+): ParsedDraft {
   const trigger = ['status_changed', 'field_changed'].includes(draft.trigger.type)
     ? parseClauseValue(draft.trigger, properties)
     : NO_VALUE;
@@ -70,12 +77,12 @@ export function parseRuleDraft(draft: RuleDraft, properties: TaskProperty[]): Pa
 
   const errors = { trigger: trigger.error, condition: condition.error, action: action.error };
   if (action.value === null || Object.values(errors).some(Boolean)) return { errors };
-  const rule = {
+  const definition = {
     trigger: { type: draft.trigger.type, fieldId: draft.trigger.fieldId, toValue: trigger.value },
     condition: draft.condition && { ...draft.condition, value: condition.value },
     action: { ...draft.action, value: action.value },
   };
-  return { rule, errors };
+  return { definition, errors };
 }
 
 function parseClauseValue(clause: ClauseDraft, properties: TaskProperty[]): ParsedValue {
@@ -91,11 +98,11 @@ function parseClauseValue(clause: ClauseDraft, properties: TaskProperty[]): Pars
   const result = parsePropertyInput(property, text);
   // Only assignees are a list, and they are not typed.
   return result.error === undefined
-    ? { value: result.value as RuleValue }
+    ? { value: result.value as ClauseValue }
     : { value: null, error: result.error };
 }
 
-function isDeletedChoice({ type, statuses, options }: TaskProperty, value: RuleValue): boolean {
+function isDeletedChoice({ type, statuses, options }: TaskProperty, value: ClauseValue): boolean {
   if (typeof value !== 'string') return false;
   if (type === 'status') return !statuses.some(({ id }) => id === value);
   return type === 'select' && !options.includes(value);

@@ -9,25 +9,25 @@ import { NUMBER_KEYBOARD_TYPE } from '../../../tasks/components/properties/Prope
 import { usePropertyOptions } from '../../../tasks/hooks/usePropertyOptions';
 import { formatPropertyInput } from '../../../tasks/services/propertyText';
 import type { TaskProperty } from '../../../tasks/services/taskProperties';
-import type { RuleValue } from '../../services/ruleDraft';
+import type { ClauseValue } from '../../services/automationDraft';
 import { DateInput } from './DateInput';
 
 const NO_VALUE_OPTION = '';
 
-interface RuleValueInputProps {
+interface ClauseValueInputProps {
   label: string;
   property: TaskProperty;
-  value: RuleValue;
+  value: ClauseValue;
   /** Names the state without a value, and makes it selectable. */
   noValueLabel?: string;
   prefix?: string;
   /** Listed before the property's own choices. */
   extraOptions?: Option[];
-  onChange: (value: RuleValue) => void;
+  onChange: (value: ClauseValue) => void;
   style?: StyleProp<ViewStyle>;
 }
 
-export function RuleValueInput({
+export function ClauseValueInput({
   label,
   property,
   value,
@@ -36,7 +36,7 @@ export function RuleValueInput({
   extraOptions = [],
   onChange,
   style,
-}: RuleValueInputProps): ReactNode {
+}: ClauseValueInputProps): ReactNode {
   const { t } = useTranslation('automations');
   const propertyOptions = usePropertyOptions(property);
   const text = formatPropertyInput(value);

@@ -2,13 +2,13 @@ import type { AutomationCondition } from '../../../api/generated';
 import { i18n } from '../../../i18n';
 import { formatShortDate } from '../../../utils/dates';
 import { formatPropertyValue } from '../../tasks/services/propertyText';
-import type { ClauseDraft, RuleDraft } from './ruleDraft';
+import type { ClauseDraft, AutomationDraft } from './automationDraft';
 import {
   findClauseProperty,
   getOperatorLabel,
   TASK_CREATOR,
-  type RuleContext,
-} from './ruleProperties';
+  type AutomationContext,
+} from './automationProperties';
 
 /** Surrounds emphasized text. The server rejects this character, so no name contains it. */
 const EMPHASIS_DELIMITER = '\u0000';
@@ -16,13 +16,13 @@ const UUID_PATTERN = /^[\da-f]{8}(-[\da-f]{4}){3}-[\da-f]{12}$/;
 
 const t = i18n.getFixedT(null, 'automations');
 
-interface SentenceContext extends RuleContext {
+interface SentenceContext extends AutomationContext {
   /** The names of deleted statuses and fields, by id. */
   deletedNames?: Record<string, string>;
 }
 
 /** Returns the parts of the sentence that describes `draft`. Those at odd indexes are emphasized. */
-export function buildSentenceParts(draft: RuleDraft, context: SentenceContext): string[] {
+export function buildSentenceParts(draft: AutomationDraft, context: SentenceContext): string[] {
   const trigger = describeTrigger(draft.trigger, context);
   const action = describeAction(draft.action, context);
   const sentence = draft.condition
@@ -35,7 +35,7 @@ export function buildSentenceParts(draft: RuleDraft, context: SentenceContext): 
   return sentence.split(EMPHASIS_DELIMITER);
 }
 
-function describeTrigger(trigger: RuleDraft['trigger'], context: SentenceContext): string {
+function describeTrigger(trigger: AutomationDraft['trigger'], context: SentenceContext): string {
   if (trigger.type === 'task_created' || trigger.type === 'due_date_passed') {
     return emphasizeText(t(`sentence.${trigger.type}`));
   }
@@ -63,7 +63,7 @@ function describeCondition(condition: AutomationCondition, context: SentenceCont
   return `${field} ${operator} ${emphasizeText(formatClauseValue(condition, context))}`;
 }
 
-function describeAction(action: RuleDraft['action'], context: SentenceContext): string {
+function describeAction(action: AutomationDraft['action'], context: SentenceContext): string {
   return t(`sentence.${action.type}`, {
     field: emphasizeText(getFieldName(action, context)),
     value: emphasizeText(formatClauseValue(action, context)),
@@ -91,7 +91,7 @@ function formatClauseValue(clause: ClauseDraft, context: SentenceContext): strin
   }
   if (property.type === 'assignees' && value === TASK_CREATOR) return t('sentence.creator');
   if (property.type === 'priority' && value === 'none') return t('values.noPriority');
-  // A rule's date is fixed, so a relative name such as "Tomorrow" would mislead.
+  // An automation's date is fixed, so a relative name such as "Tomorrow" would mislead.
   if (property.type === 'date') return formatShortDate(text);
   if (property.type === 'number' && typeof value === 'string') return text;
   const formattedValue = formatPropertyValue(property, value, context.getMember);

@@ -1,17 +1,17 @@
 import type { Project } from '../../../api/generated';
 import type { IconName } from '../../../components/Icon';
 import { i18n } from '../../../i18n';
-import type { Rule } from './ruleDraft';
-import { TASK_CREATOR } from './ruleProperties';
+import type { AutomationDefinition } from './automationDraft';
+import { TASK_CREATOR } from './automationProperties';
 
 const t = i18n.getFixedT(null, 'automations');
 
-export interface RuleTemplate {
+export interface AutomationTemplate {
   icon: IconName;
-  rule: Rule;
+  definition: AutomationDefinition;
 }
 
-export function buildRuleTemplates(project: Project): RuleTemplate[] {
+export function buildAutomationTemplates(project: Project): AutomationTemplate[] {
   const completedStatusId = project.statuses.at(-1)?.id ?? null;
   const onCompleted = {
     type: 'status_changed',
@@ -46,8 +46,8 @@ export function buildRuleTemplates(project: Project): RuleTemplate[] {
 
 function buildTemplate(
   icon: IconName,
-  trigger: Rule['trigger'],
-  action: Rule['action'],
-): RuleTemplate {
-  return { icon, rule: { trigger, condition: null, action } };
+  trigger: AutomationDefinition['trigger'],
+  action: AutomationDefinition['action'],
+): AutomationTemplate {
+  return { icon, definition: { trigger, condition: null, action } };
 }
