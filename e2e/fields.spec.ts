@@ -40,3 +40,20 @@ test('a renamed option keeps its tasks', async ({ team, openDevice }) => {
 
   await expect(page.getByRole('button', { name: 'Format: Paper' })).toBeAttached();
 });
+
+test('a moved option keeps its new position', async ({ team, openDevice }) => {
+  const { api } = team.owner;
+  const projectId = (await createProject(team)).id;
+  await api.post('/fields', { projectId, name: 'Size', type: 'select', options: ['M', 'S'] });
+  const page = await openDevice(team.owner, { path: `projects/${projectId}` });
+
+  await page.getByRole('button', { name: 'Fields' }).click();
+  await selectRowMenuItem(page, 'Size', 'Edit');
+  await page.getByRole('button', { name: 'Move or remove option 2' }).click();
+  await page.getByRole('menuitem', { name: 'Move up' }).click();
+  await page.getByRole('button', { name: 'Save' }).click();
+
+  await expect
+    .poll(() => api.get('/fields', { projectId }))
+    .toMatchObject({ items: [{ options: ['S', 'M'] }] });
+});

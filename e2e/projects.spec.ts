@@ -40,6 +40,22 @@ test('an open project follows changes to its privacy and members', async ({ team
   await expect(memberPage.getByRole('group', { name: 'To do', exact: true })).toBeVisible();
 });
 
+test('edited settings keep a colleague’s change to another value', async ({ team, openDevice }) => {
+  const { api } = team.owner;
+  const path = `projects/${(await createProject(team)).id}`;
+  const page = await openDevice(team.owner, { path });
+  await selectProjectMenuItem(page, 'Project settings');
+  await page.getByRole('textbox', { name: 'Description' }).fill('Spring release');
+
+  await api.patch(`/${path}`, { name: 'Relaunch' });
+  await expect(page.getByRole('textbox', { name: 'Name' })).toHaveValue('Relaunch');
+  await page.getByRole('button', { name: 'Save changes' }).click();
+
+  await expect
+    .poll(() => api.get(`/${path}`))
+    .toMatchObject({ name: 'Relaunch', description: 'Spring release' });
+});
+
 test('an archived project is listed under Archived', async ({ team, openDevice }) => {
   const page = await openDevice(team.owner, { path: `projects/${(await createProject(team)).id}` });
 

@@ -19,14 +19,7 @@ interface SidePaneProps {
  * The last child of a row, such as Screen's `pane`. It docks when the layout is expanded and slides
  * over the row otherwise; `children` keep their state across that change.
  */
-export function SidePane({
-  isVisible = true,
-  ...props
-}: SidePaneProps & { isVisible?: boolean }): ReactNode {
-  return isVisible ? <SidePaneFrame {...props} /> : null;
-}
-
-function SidePaneFrame({ width = 352, onClose, children }: SidePaneProps): ReactNode {
+export function SidePane({ width = 352, onClose, children }: SidePaneProps): ReactNode {
   const { colors, shadows } = useTheme();
   const { isCompact, isExpanded } = useLayout();
   const offset = useSharedValue(isExpanded ? 0 : FLOATING_WIDTH);
