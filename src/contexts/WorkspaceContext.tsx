@@ -1,9 +1,10 @@
-import type { UseQueryResult } from '@tanstack/react-query';
-import { createContext, type ReactNode, useMemo } from 'react';
+import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { createContext, type ReactNode, use, useMemo } from 'react';
 
-import type { Workspace } from '../api/generated';
+import type { Member, Workspace } from '../api/generated';
 import { type ListItems, type PersistedListName, useListQuery } from '../sync';
 import { useSelectedWorkspaceId } from '../sync/hooks/useSelectedWorkspaceId';
+import { getListQueryOptions } from '../sync/lists/listQueries';
 import { useRequiredContext } from '../utils/useRequiredContext';
 
 interface WorkspaceSelection {
@@ -12,7 +13,10 @@ interface WorkspaceSelection {
   selectWorkspace: (workspaceId: string | null) => void;
 }
 
+type MemberIndex = ReadonlyMap<string, Member>;
+
 const WorkspaceContext = createContext<WorkspaceSelection | null>(null);
+const MemberIndexContext = createContext<MemberIndex | undefined>(undefined);
 
 /** Requires a signed-in session. */
 export function WorkspaceProvider({ children }: { children: ReactNode }): ReactNode {
@@ -23,7 +27,27 @@ export function WorkspaceProvider({ children }: { children: ReactNode }): ReactN
     () => ({ workspace, selectWorkspace: (id) => setWorkspaceId(id ?? '') }),
     [workspace, setWorkspaceId],
   );
-  return <WorkspaceContext value={selection}>{children}</WorkspaceContext>;
+  // Most list rows show a member, so they share this subscription. The sync client fetches the list.
+  const { data: memberIndex } = useQuery({
+    ...getListQueryOptions('members', workspaceId),
+    enabled: false,
+    select: buildMemberIndex,
+  });
+
+  return (
+    <WorkspaceContext value={selection}>
+      <MemberIndexContext value={memberIndex}>{children}</MemberIndexContext>
+    </WorkspaceContext>
+  );
+}
+
+function buildMemberIndex(members: Member[]): MemberIndex {
+  return new Map(members.map((member) => [member.userId, member]));
+}
+
+/** Returns the workspace's members by user id, or undefined until the list has loaded. */
+export function useMemberIndex(): MemberIndex | undefined {
+  return use(MemberIndexContext);
 }
 
 export function useWorkspaceSelection(): WorkspaceSelection {

@@ -14,7 +14,12 @@ export { usePageScopes } from './hooks/usePageScopes';
 export { useDraft, useIsStorageFull, usePreference } from './hooks/usePersistedValue';
 export type { LocalQueryResult } from './hooks/useScopeQuery';
 export { useSendSocketEvent, useSocketEvent } from './hooks/useSocket';
-export { type LocalTaskScope, useScopedTask, useTaskScope } from './hooks/useTaskScope';
+export {
+  type LocalTaskScope,
+  useProjectSchema,
+  useScopedTask,
+  useTaskScope,
+} from './hooks/useTaskScope';
 export type { ListItems, ListName, PersistedListName } from './lists/listQueries';
 export {
   getLocalFiles,

@@ -45,6 +45,11 @@ export function useTaskScope(projectId: string): LocalQueryResult<LocalTaskScope
   return { ...query, data };
 }
 
+/** A project's statuses and fields, without the cost of replaying the outbox over its tasks. */
+export function useProjectSchema(projectId: string): ProjectSchema | undefined {
+  return useServerTasks(projectId).data;
+}
+
 /** One task of a project. It replays only that task's entries, so a list row can afford it. */
 export function useScopedTask(projectId: string, taskId: string): LocalQueryResult<ScopedTask> {
   const { data: state, ...query } = useServerTasks(projectId);

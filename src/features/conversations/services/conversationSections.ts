@@ -1,4 +1,4 @@
-import { orderBy } from 'es-toolkit';
+import { groupBy, orderBy } from 'es-toolkit';
 
 import type { Conversation, ConversationKind } from '../../../api/generated';
 import { getBadgeCount } from './unread';
@@ -18,9 +18,8 @@ function isListed(conversation: Conversation): boolean {
 }
 
 /** Channels keep the server's alphabetical order after #general. The others sort by recency. */
-function getSortKey({ kind, name, lastMessageAt }: Conversation): number {
-  if (kind === 'channel') return Number(name === DEFAULT_CHANNEL_NAME);
-  return lastMessageAt ? Date.parse(lastMessageAt) : 0;
+function getSortKey({ kind, name, lastMessageAt }: Conversation): boolean | string {
+  return kind === 'channel' ? name === DEFAULT_CHANNEL_NAME : (lastMessageAt ?? '');
 }
 
 export function buildConversationSections(
@@ -28,9 +27,9 @@ export function buildConversationSections(
   canUseChannels: boolean,
 ): ConversationSection[] {
   const kinds: ConversationKind[] = canUseChannels ? ['channel', 'project', 'direct'] : ['project'];
-  const sortedConversations = orderBy(conversations.filter(isListed), [getSortKey], ['desc']);
+  const conversationsByKind = groupBy(conversations.filter(isListed), ({ kind }) => kind);
   return kinds.map((kind) => ({
     key: kind,
-    data: sortedConversations.filter((conversation) => conversation.kind === kind),
+    data: orderBy(conversationsByKind[kind] ?? [], [getSortKey], ['desc']),
   }));
 }

@@ -44,6 +44,8 @@ export function MemberSections({
       stickySectionHeadersEnabled={false}
       keyboardShouldPersistTaps="handled"
       initialNumToRender={20}
+      // The default keeps 21 viewports of rows mounted.
+      windowSize={5}
       refreshControl={refreshControl}
       contentContainerStyle={[styles.content, { paddingHorizontal: gutter }]}
       renderSectionHeader={({ section }) => (

@@ -1,15 +1,15 @@
 import { getLocales } from 'expo-localization';
 
-function getDecimalSeparator(): string {
-  return getLocales()[0].decimalSeparator === ',' ? ',' : '.';
-}
+// Read once, because each call of `getLocales` blocks on the native side.
+const [DEVICE_LOCALE] = getLocales();
+const DECIMAL_SEPARATOR = DEVICE_LOCALE.decimalSeparator === ',' ? ',' : '.';
 
 /** Formats a number for an input, so that `parseNumber` reads the same number back. */
 export function formatNumberInput(value: number): string {
-  return String(value).replace('.', getDecimalSeparator());
+  return String(value).replace('.', DECIMAL_SEPARATOR);
 }
 
-const numberFormat = new Intl.NumberFormat(getLocales()[0].languageTag, {
+const numberFormat = new Intl.NumberFormat(DEVICE_LOCALE.languageTag, {
   maximumSignificantDigits: 15,
 });
 
@@ -21,7 +21,7 @@ export function formatNumber(value: number): string {
  * Reads a number as people type it, or returns null. The separator that is not the locale's
  * decimal separator groups thousands where it can ("1,500"), and is a decimal point otherwise ("1,5").
  */
-export function parseNumber(text: string, decimalSeparator = getDecimalSeparator()): number | null {
+export function parseNumber(text: string, decimalSeparator = DECIMAL_SEPARATOR): number | null {
   const groupSeparator = decimalSeparator === ',' ? '.' : ',';
   const groupedInteger = new RegExp(
     `^[+-]?[1-9]\\d{0,2}([${groupSeparator}]\\d{3})+(?=[${decimalSeparator}]|$)`,

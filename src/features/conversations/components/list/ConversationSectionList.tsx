@@ -74,6 +74,8 @@ export function ConversationSectionList({
       sections={sections}
       extraData={selectedId}
       initialNumToRender={INITIAL_ROW_COUNT}
+      // The default keeps 21 viewports of rows mounted.
+      windowSize={5}
       stickySectionHeadersEnabled={false}
       keyboardShouldPersistTaps="handled"
       refreshControl={refreshControl}

@@ -5,7 +5,7 @@ import { Button } from '../../../../components/Button';
 import { IconButton } from '../../../../components/IconButton';
 import { Popover } from '../../../../components/Popover';
 import { usePopover } from '../../../../components/usePopover';
-import { useTaskScope } from '../../../../sync';
+import { useProjectSchema } from '../../../../sync';
 import { useTaskFilter } from '../../hooks/useTaskFilter';
 import { countActiveCriteria } from '../../services/taskFilter';
 import { buildViewProperties } from '../../services/viewProperties';
@@ -23,7 +23,7 @@ export function FilterControl({ projectId, isLabelHidden }: FilterControlProps):
   const { t } = useTranslation('views');
   const { anchorRef, isVisible, open, close } = usePopover();
   const { filter } = useTaskFilter(projectId);
-  const { statuses = [], fields = [] } = useTaskScope(projectId).data ?? {};
+  const { statuses = [], fields = [] } = useProjectSchema(projectId) ?? {};
   const properties = buildViewProperties(projectId, statuses, fields);
   const activeCount = countActiveCriteria(filter, properties);
   const isActive = activeCount > 0;
