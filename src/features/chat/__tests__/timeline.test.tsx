@@ -1,4 +1,5 @@
 import { act, screen } from '@testing-library/react-native';
+import { StyleSheet } from 'react-native';
 
 import { buildMessage, CONVERSATION_ID, setAppState } from '../../../testing';
 import { pressButton } from '../../../testing/userSteps';
@@ -47,6 +48,18 @@ describe('opening position', () => {
     await renderConversation({ messages: LONG_HISTORY, props: { messageId: LONG_HISTORY[99].id } });
 
     expect(await screen.findAllByText(/^Message (99|100|101)$/)).toHaveLength(3);
+  });
+
+  it('removes the highlight of a linked message after a few seconds', async () => {
+    installFakeTimers();
+    const message = buildMessage();
+    await renderConversation({ messages: [message], props: { messageId: message.id } });
+    const getRow = () => screen.getByLabelText(/^Actions for the message/).parent;
+    const { backgroundColor } = StyleSheet.flatten(getRow().props.style);
+
+    await advanceTimers(4000);
+
+    expect(getRow()).not.toHaveStyle({ backgroundColor });
   });
 
   it('opens the thread of a linked reply', async () => {

@@ -46,6 +46,17 @@ describe('alerts', () => {
     ]);
   });
 
+  it('shows a message without its formatting marks and app link addresses', async () => {
+    const { store, runRefresh, showNotification } = await runFirstRefresh();
+    store.notifications = [
+      buildNotification({ text: '**See** crewfox://workspaces/a/projects/b' }),
+    ];
+
+    await runRefresh();
+
+    expect(showNotification.mock.calls.flat()).toMatchObject([{ body: 'See [project link]' }]);
+  });
+
   it('only badges what was unread at sign-in', async () => {
     const store = { notifications: [buildNotification(), buildNotification()] };
 

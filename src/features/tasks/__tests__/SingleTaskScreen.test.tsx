@@ -1,4 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { Linking } from 'react-native';
 
 import {
   buildConversation,
@@ -170,4 +171,14 @@ it('is read-only in an archived project', async () => {
   );
 
   expect(screen.getByLabelText('Title')).toHaveProp('readOnly', true);
+});
+
+it('opens a link that the description contains', async () => {
+  const openUrl = jest.spyOn(Linking, 'openURL').mockResolvedValue(true);
+  await renderTask();
+  await fillAndBlurField('Description', 'The mock-up is at https://example.com/launch.');
+
+  await pressControl('link', 'https://example.com/launch');
+
+  expect(openUrl).toHaveBeenCalledWith('https://example.com/launch');
 });

@@ -15,7 +15,13 @@ export function DescriptionLinks({ description }: { description: string }): Reac
   const links = useMemo(() => uniqBy(listLinks(description), (link) => link.url), [description]);
 
   return links.map(({ text, url }) => (
-    <Touchable key={url} role="link" onPress={() => openLink(url)} style={styles.link}>
+    <Touchable
+      key={url}
+      role="link"
+      aria-label={text}
+      onPress={() => openLink(url)}
+      style={styles.link}
+    >
       <Icon name="link-outline" size={18} color="accentText" />
       <AppText variant="callout" color="accentText" numberOfLines={1} style={styles.text}>
         {text}
