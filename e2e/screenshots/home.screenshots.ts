@@ -14,6 +14,10 @@ test('home', async ({ maya, openDevice }) => {
   await page.getByRole('button', { name: 'Close' }).click();
   await page.getByRole('button', { name: 'See all: My tasks' }).click();
   await captureScreenshots(page, 'home-my-tasks');
+
+  await page.getByRole('button', { name: /^Pricing page/ }).click();
+  await expect(page.getByText('One last read tomorrow')).toBeVisible();
+  await captureScreenshots(page, 'home-task');
 });
 
 test('empty home', async ({ team, openDevice }) => {

@@ -20,6 +20,20 @@ for (const sizes of SIZE_GROUPS) {
     await captureScreenshots(page, 'task-assignees', sizes);
   });
 
+  test(`task attachment, ${size}`, async ({ team: { owner, workspaceId }, openDevice }) => {
+    const { id: projectId } = await owner.api.post('/projects', { workspaceId, name: 'Launch' });
+    const { handle } = await owner.api.uploadFile(workspaceId, 'Rates.csv', Buffer.from('day,400'));
+    const id = randomUUID();
+    await owner.api.post('/tasks', { id, projectId, title: 'Book the photographer' });
+    await owner.api.patch(`/tasks/${id}`, { addedAttachmentHandles: [handle] });
+    const page = await openDevice(owner, { size, path: `projects/${projectId}/tasks/${id}` });
+    await expect(page.getByText('Rates.csv')).toBeVisible();
+    await captureScreenshots(page, 'task-attachment', sizes);
+
+    await page.getByRole('button', { name: 'Remove Rates.csv' }).click();
+    await captureScreenshots(page, 'task-attachment-remove', sizes);
+  });
+
   test(`deleted tasks and unsaved changes, ${size}`, async ({ team, openDevice }) => {
     const { owner, workspaceId } = team;
     const { id: projectId } = await owner.api.post('/projects', { workspaceId, name: 'Launch' });

@@ -48,6 +48,7 @@ export function Chip({
           weight="semibold"
           color={foreground}
           numberOfLines={1}
+          maxFontSizeMultiplier={1.5}
           style={styles.label}
         >
           {label}

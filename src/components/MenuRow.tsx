@@ -23,6 +23,7 @@ interface MenuRowProps extends Pick<TouchableProps, 'role' | 'aria-checked' | 'o
 }
 
 export function MenuRow({ item, isSelected = false, ...touchableProps }: MenuRowProps): ReactNode {
+  const isCheckbox = touchableProps.role === 'checkbox';
   return (
     <Touchable
       role="menuitem"
@@ -42,7 +43,8 @@ export function MenuRow({ item, isSelected = false, ...touchableProps }: MenuRow
         )}
         {item.description ? <AppText variant="secondary">{item.description}</AppText> : null}
       </View>
-      {isSelected && <Icon name="checkmark" color="accentText" />}
+      {isSelected && <Icon name={isCheckbox ? 'checkbox' : 'checkmark'} color="accentText" />}
+      {!isSelected && isCheckbox && <Icon name="square-outline" color="textMuted" />}
     </Touchable>
   );
 }

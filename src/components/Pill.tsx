@@ -17,7 +17,12 @@ export function Pill({ label, tone = 'gray', icon, style }: PillProps): ReactNod
   return (
     <View style={[styles.pill, { backgroundColor: tint }, style]}>
       {icon && <Icon name={icon} size={12} style={{ color }} />}
-      <AppText variant="caption" numberOfLines={1} style={[styles.label, { color }]}>
+      <AppText
+        variant="caption"
+        numberOfLines={1}
+        maxFontSizeMultiplier={1.5}
+        style={[styles.label, { color }]}
+      >
         {label}
       </AppText>
     </View>

@@ -46,5 +46,5 @@ export function TabButton({
 
 const styles = StyleSheet.create({
   button: { alignItems: 'center', justifyContent: 'center', gap: 2, minHeight: 63 },
-  badge: { position: 'absolute', top: spacing.xs, left: '50%', marginLeft: 5 },
+  badge: { position: 'absolute', top: spacing.xs, left: '50%', marginLeft: 2 },
 });

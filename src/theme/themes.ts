@@ -7,8 +7,11 @@ export type Tone = 'gray' | 'blue' | 'yellow' | 'green' | 'red' | 'orange' | 'pu
 export interface Theme {
   isDark: boolean;
   colors: Colors;
+  /** For pages and tables, which in the light theme are white with gray insets. */
+  contentColors: Colors;
   /** A text `color`, the translucent `tint` that goes behind it, and the `hue` of a dot. */
   tones: Record<Tone, { color: string; tint: string; hue: string }>;
+  backdropOpacity: number;
   /** `boxShadow` values. */
   shadows: { raised: string; overlay: string };
 }
@@ -44,13 +47,21 @@ function createTones(textColors: Record<Tone, string>, tintOpacity: number): The
 export const darkTheme: Theme = {
   isDark: true,
   colors: darkColors,
+  contentColors: darkColors,
   tones: createTones(HUES, 0.15),
+  backdropOpacity: 0.6,
   shadows: { raised: '0 6px 16px #00000073', overlay: '0 16px 48px #0000008C' },
 };
 
 export const lightTheme: Theme = {
   isDark: false,
   colors: lightColors,
+  contentColors: {
+    ...lightColors,
+    background: lightColors.surface,
+    surface: lightColors.background,
+  },
   tones: createTones(LIGHT_TONE_COLORS, 0.24),
+  backdropOpacity: 0.35,
   shadows: { raised: '0 6px 16px #19191933', overlay: '0 16px 48px #1919192E' },
 };

@@ -3,7 +3,6 @@ from typing import Any
 from uuid import uuid4
 
 from crewfox_dev.seed.context import START_TIME, SeedContext, SeedUser, backdate_requests
-from crewfox_dev.seed.sample_files import draw_document
 from crewfox_dev.seed.task_samples import TASKS_BY_PROJECT_NAME, SampleTask
 
 
@@ -14,13 +13,6 @@ def seed_tasks(context: SeedContext) -> None:
             change_set = context.maya.get("/tasks", projectId=project_id)
             for sample in samples:
                 context.task_ids_by_title[sample.title] = _create_task(context, change_set, sample)
-        _attach_document(context, "Pricing page, final layout", "Pricing plans")
-
-
-def _attach_document(context: SeedContext, task_title: str, name: str) -> None:
-    upload = context.jonas.upload_file(context.workspace_id, f"{name}.pdf", draw_document(name))
-    task_id = context.task_ids_by_title[task_title]
-    context.jonas.patch(f"/tasks/{task_id}", {"addedAttachmentHandles": [upload["handle"]]})
 
 
 def _create_task(context: SeedContext, change_set: dict[str, Any], sample: SampleTask) -> str:

@@ -34,12 +34,12 @@ export function OverlayLayer({
   children,
   onClose,
   transition = 'fade',
-  backdropOpacity = 0.6,
+  backdropOpacity,
   isVisible,
   isTopmost,
   onHidden,
 }: OverlayLayerProps): ReactNode {
-  const { colors } = useTheme();
+  const theme = useTheme();
   const windowSize = useWindowDimensions();
   const transitionDuration = transition === 'slide' ? durations.normal : durations.fast;
   const duration = useReducedMotion() ? REDUCED_MOTION_DURATION_MS : transitionDuration;
@@ -63,10 +63,10 @@ export function OverlayLayer({
             aria-hidden
             tabIndex={-1}
             onPress={onClose}
-            style={[styles.fill, { backgroundColor: colors.backdrop }]}
+            style={[styles.fill, { backgroundColor: theme.colors.backdrop }]}
           />
         }
-        backdropOpacity={backdropOpacity}
+        backdropOpacity={backdropOpacity ?? theme.backdropOpacity}
         animationInTiming={duration}
         animationOutTiming={duration}
         backdropTransitionInTiming={duration}

@@ -7,8 +7,7 @@ import type { DocSpace } from '../../../api/generated';
 import { EmptyView } from '../../../components/EmptyView';
 import { QueryView } from '../../../components/QueryView';
 import { SplitLayout } from '../../../components/SplitLayout';
-import { useLayout } from '../../../theme';
-import { usePageColors } from '../hooks/usePageColors';
+import { useLayout, useTheme } from '../../../theme';
 import { usePageNavigation } from '../hooks/usePageNavigation';
 import { useSpaceTrees, type SpaceTreeResult } from '../hooks/useSpaceTrees';
 import type { PageParams } from '../services/pageTree';
@@ -31,7 +30,7 @@ function findFirstPage(spaceTrees: SpaceTreeResult[]): PageParams | undefined {
 /** The tree of all spaces, beside the selected page when the window is wide enough. */
 export function DocsBrowser({ spaces, requestedPage, onCreateSpace }: DocsBrowserProps): ReactNode {
   const navigation = useNavigation();
-  const colors = usePageColors();
+  const colors = useTheme().contentColors;
   const { isCompact } = useLayout();
   const spaceTrees = useSpaceTrees(spaces);
   const [firstSpaceTree] = spaceTrees;

@@ -19,6 +19,8 @@ import { StatusPicker } from '../../../tasks/components/StatusPicker';
 import { StatusPill } from '../../../tasks/components/StatusPill';
 import { useTaskActions } from '../../../tasks/hooks/useTaskActions';
 
+const VERTICAL_PADDING = 10;
+
 /** A message holds only the task's ids; its data comes from the projects that the user can read. */
 export function TaskReference({ projectId, taskId }: TaskReferenceIds): ReactNode {
   const { t } = useTranslation('chat');
@@ -99,23 +101,26 @@ const styles = StyleSheet.create({
   card: { padding: 0, gap: 0 },
   // The title's target extends under the details, so a press anywhere else opens the task.
   title: {
-    paddingTop: 10,
+    paddingTop: VERTICAL_PADDING,
     paddingHorizontal: spacing.md,
     paddingBottom: sizes.touchTarget - spacing.xs,
     marginBottom: -sizes.touchTarget,
   },
   details: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
-    columnGap: spacing.sm,
+    gap: spacing.sm,
     paddingHorizontal: spacing.md,
+    paddingVertical: VERTICAL_PADDING,
     pointerEvents: 'box-none',
   },
   status: {
     justifyContent: 'center',
     minWidth: sizes.touchTarget,
-    flexShrink: 1,
+    maxWidth: '100%',
     minHeight: sizes.touchTarget,
+    marginVertical: -VERTICAL_PADDING,
   },
   assignees: { marginLeft: 'auto', pointerEvents: 'none' },
   placeholder: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, padding: spacing.md },

@@ -45,8 +45,7 @@ export function ConversationMemberList({
     return (
       canManage && (
         <IconButton
-          icon="person-remove-outline"
-          size={18}
+          icon="remove-circle-outline"
           color="textMuted"
           label={t('details.removeMember', { name: displayName })}
           onPress={() => setRemovedUserId(userId)}

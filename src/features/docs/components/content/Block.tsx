@@ -2,8 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../../../components/AppText';
-import { radius } from '../../../../theme';
-import { usePageColors } from '../../hooks/usePageColors';
+import { radius, useTheme } from '../../../../theme';
 import {
   getItemText,
   type BlockNode,
@@ -23,7 +22,7 @@ interface BlockProps {
 }
 
 export function Block({ node, path, isCompleted = false }: BlockProps): ReactNode {
-  const colors = usePageColors();
+  const colors = useTheme().contentColors;
 
   switch (node.type) {
     case 'paragraph':

@@ -7,11 +7,10 @@ import { AppText } from '../../../../components/AppText';
 import { PendingMark } from '../../../../components/PendingMark';
 import { useRefreshControl } from '../../../../components/useRefreshControl';
 import type { PendingState } from '../../../../sync';
-import { sizes, spacing } from '../../../../theme';
+import { sizes, spacing, useTheme } from '../../../../theme';
 import { formatRelativeTime } from '../../../../utils/dates';
 import { MemberAvatar } from '../../../members/components/MemberAvatar';
 import { useMemberLookup } from '../../../members/hooks/useMemberLookup';
-import { usePageColors } from '../../hooks/usePageColors';
 import { parseBlocks } from '../../services/pageDocument';
 import { pageMetrics } from '../../services/pageMetrics';
 import { Block } from './Block';
@@ -37,7 +36,7 @@ export function PageContent({
   spaceId,
   onCheckItem,
 }: PageContentProps): ReactNode {
-  const colors = usePageColors();
+  const colors = useTheme().contentColors;
   const refreshControl = useRefreshControl(onRefresh);
   const blocks = parseBlocks(page.contentJson);
   const isBlank = blocks.every((node) => node.type === 'paragraph' && !node.content?.length);

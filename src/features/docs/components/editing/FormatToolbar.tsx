@@ -3,9 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { IconButton } from '../../../../components/IconButton';
-import { spacing } from '../../../../theme';
+import { spacing, useTheme } from '../../../../theme';
 import { FORMAT_NAMES, type EditorCommand, type ToolbarState } from '../../editor/editorProtocol';
-import { usePageColors } from '../../hooks/usePageColors';
 import { FormatButton } from './FormatButton';
 import { ImageButton } from './ImageButton';
 import { LinkDialog } from './LinkDialog';
@@ -17,7 +16,7 @@ interface FormatToolbarProps {
 
 export function FormatToolbar({ state, onCommand }: FormatToolbarProps): ReactNode {
   const { t } = useTranslation('docs');
-  const colors = usePageColors();
+  const colors = useTheme().contentColors;
   const [isEditingLink, setIsEditingLink] = useState(false);
 
   return (

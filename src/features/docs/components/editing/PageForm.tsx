@@ -12,12 +12,11 @@ import { IconButton } from '../../../../components/IconButton';
 import { InlineError } from '../../../../components/InlineError';
 import { Screen } from '../../../../components/Screen';
 import { useIsStorageFull } from '../../../../sync';
-import { spacing } from '../../../../theme';
+import { spacing, useTheme } from '../../../../theme';
 import { countCodePoints } from '../../../../utils/text';
 import { useReadImageDataUrl } from '../../../attachments/hooks/useReadImageDataUrl';
 import type { EditorHandle, ToolbarState } from '../../editor/editorProtocol';
 import RichTextEditor from '../../editor/RichTextEditor';
-import { usePageColors } from '../../hooks/usePageColors';
 import { usePageDraft, usePageDraftCollection } from '../../hooks/usePageDrafts';
 import { usePageNavigation } from '../../hooks/usePageNavigation';
 import { useSaveDraft } from '../../hooks/useSaveDraft';
@@ -47,7 +46,7 @@ interface PageFormProps extends SpaceTree {
 /** Every change is stored as a draft at once, so leaving the screen never needs a confirmation. */
 export function PageForm({ space, tree, defaultDraft }: PageFormProps): ReactNode {
   const { t } = useTranslation('docs');
-  const colors = usePageColors();
+  const colors = useTheme().contentColors;
   const { fontScale } = useWindowDimensions();
   const navigation = useNavigation();
   const { openPage } = usePageNavigation();

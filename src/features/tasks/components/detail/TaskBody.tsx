@@ -13,12 +13,13 @@ import { TaskContent } from './TaskContent';
 interface TaskBodyProps {
   projectId: string;
   taskId: string;
+  isSideBySide?: boolean;
   /** The way back from "No access". */
   onBack?: () => void;
 }
 
 /** Loads a task and shows it, or the reason that it cannot be shown. */
-export function TaskBody({ projectId, taskId, onBack }: TaskBodyProps): ReactNode {
+export function TaskBody({ projectId, taskId, isSideBySide, onBack }: TaskBodyProps): ReactNode {
   const projectQuery = useProjectQuery(projectId);
   const taskQuery = useScopedTask(projectId, taskId);
   useMarkAssignmentRead(taskId);
@@ -30,6 +31,7 @@ export function TaskBody({ projectId, taskId, onBack }: TaskBodyProps): ReactNod
             task ? (
               <TaskContent
                 key={task.id}
+                isSideBySide={isSideBySide}
                 project={project}
                 task={task}
                 properties={buildTaskProperties(projectId, statuses, fields)}

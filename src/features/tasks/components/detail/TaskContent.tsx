@@ -4,82 +4,74 @@ import { Keyboard, StyleSheet, View } from 'react-native';
 import { KeyboardAwareScrollView, useKeyboardState } from 'react-native-keyboard-controller';
 
 import { AppText } from '../../../../components/AppText';
+import { Divider } from '../../../../components/Divider';
 import { IconButton } from '../../../../components/IconButton';
-import { SegmentedControl } from '../../../../components/SegmentedControl';
-import { spacing } from '../../../../theme';
-import { ThreadView } from '../../../chat/components/ThreadView';
-import { ActivityList } from './ActivityList';
+import { spacing, useTheme } from '../../../../theme';
 import { TaskFields, type TaskFieldsProps } from './TaskFields';
+import { TaskTabs } from './TaskTabs';
 
-type TabName = 'discussion' | 'activity';
+interface TaskContentProps extends TaskFieldsProps {
+  /** Puts the tabs beside the fields, so that both always have the full height. */
+  isSideBySide?: boolean;
+}
 
 /** The fields above the Discussion and Activity tabs. Whichever is typed in gets the full height. */
-export function TaskContent(fieldsProps: TaskFieldsProps): ReactNode {
+export function TaskContent({ isSideBySide = false, ...fieldsProps }: TaskContentProps): ReactNode {
   const { project, task } = fieldsProps;
   const { t } = useTranslation('tasks');
-  const [tabName, setTabName] = useState<TabName>('discussion');
+  const { colors } = useTheme();
+  const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
   const [isTabExpanded, setIsTabExpanded] = useState(false);
-  const isEditingFields = useKeyboardState((state) => state.isVisible) && !isTabExpanded;
-  const discussionLabel =
-    task.replyCount > 0
-      ? t('detail.discussionWithCount', { count: task.replyCount })
-      : t('detail.discussion');
+  const areFieldsHidden = !isSideBySide && isTabExpanded;
+  const areTabsHidden = !isSideBySide && !isTabExpanded && isKeyboardVisible;
 
   function toggleExpansion(): void {
     Keyboard.dismiss();
     setIsTabExpanded(!isTabExpanded);
   }
 
+  const expansionButton = (
+    <IconButton
+      icon={isTabExpanded ? 'chevron-down' : 'chevron-up'}
+      label={t(isTabExpanded ? 'detail.collapse' : 'detail.expand')}
+      onPress={toggleExpansion}
+    />
+  );
+
   return (
-    <View style={styles.fill}>
-      {isTabExpanded ? (
+    <View style={[styles.fill, isSideBySide && styles.columns]}>
+      {areFieldsHidden ? (
         <AppText variant="section" numberOfLines={1} style={styles.collapsedTitle}>
           {task.title}
         </AppText>
       ) : (
-        <View style={isEditingFields ? styles.fill : styles.sharedFields}>
+        <View style={isSideBySide || areTabsHidden ? styles.fill : styles.sharedFields}>
           {/* Follows the caret, since a description can be taller than the pane. */}
           <KeyboardAwareScrollView
             bottomOffset={spacing.xxxl}
             keyboardShouldPersistTaps="handled"
             keyboardDismissMode="interactive"
+            contentContainerStyle={isSideBySide && styles.fieldsColumn}
           >
             <TaskFields {...fieldsProps} />
           </KeyboardAwareScrollView>
+          {!isSideBySide && <Divider />}
         </View>
       )}
       <View
-        aria-hidden={isEditingFields}
+        aria-hidden={areTabsHidden}
         collapsable={false}
-        style={isEditingFields ? styles.hidden : styles.fill}
+        style={[
+          areTabsHidden ? styles.hidden : styles.fill,
+          isSideBySide && [styles.tabsColumn, { borderColor: colors.divider }],
+        ]}
       >
-        <View style={styles.tabBar}>
-          <SegmentedControl
-            label={t('detail.tabs')}
-            options={[
-              { value: 'discussion', label: discussionLabel },
-              { value: 'activity', label: t('detail.activity') },
-            ]}
-            value={tabName}
-            onChange={setTabName}
-            style={styles.fill}
-          />
-          <IconButton
-            icon={isTabExpanded ? 'chevron-down' : 'chevron-up'}
-            label={t(isTabExpanded ? 'detail.collapse' : 'detail.expand')}
-            onPress={toggleExpansion}
-          />
-        </View>
-        {tabName === 'discussion' ? (
-          <ThreadView
-            isRootHidden
-            conversationId={project.conversationId}
-            parentId={task.id}
-            onComposerFocusChange={(isFocused) => isFocused && setIsTabExpanded(true)}
-          />
-        ) : (
-          <ActivityList task={task} />
-        )}
+        <TaskTabs
+          task={task}
+          conversationId={project.conversationId}
+          accessory={!isSideBySide && expansionButton}
+          onComposerFocusChange={(isFocused) => isFocused && setIsTabExpanded(true)}
+        />
       </View>
     </View>
   );
@@ -87,16 +79,12 @@ export function TaskContent(fieldsProps: TaskFieldsProps): ReactNode {
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
+  columns: { flexDirection: 'row' },
+  fieldsColumn: { padding: spacing.sm },
+  tabsColumn: { borderLeftWidth: 1 },
   // iOS reports the keyboard before the composer's focus. In between, `display: 'none'` would
   // remove the composer's native view, and close the keyboard.
   hidden: { height: 0, overflow: 'hidden' },
   sharedFields: { maxHeight: '62%' },
   collapsedTitle: { paddingHorizontal: spacing.lg, paddingTop: spacing.md },
-  tabBar: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.xs,
-    padding: spacing.sm,
-    paddingLeft: spacing.lg,
-  },
 });

@@ -90,5 +90,5 @@ const styles = StyleSheet.create({
     columnGap: spacing.sm,
     rowGap: spacing.xs,
   },
-  cornerMark: { position: 'absolute', top: 5, right: 5 },
+  cornerMark: { position: 'absolute', top: 7, right: 7 },
 });

@@ -24,7 +24,7 @@ export function TableRowFrame({
   style,
   ...viewProps
 }: TableRowFrameProps): ReactNode {
-  const { colors } = useTheme();
+  const colors = useTheme().contentColors;
   const backgroundStyle = { backgroundColor: colors[backgroundColor] };
   const skippedWidth = visibleColumns[0]?.offset ?? 0;
 

@@ -40,7 +40,7 @@ export function TableView(props: TableViewProps): ReactNode {
 }
 
 function Table({ tasks, selectedTaskId, width, onRefresh, onAddTask }: TableViewProps) {
-  const { colors } = useTheme();
+  const colors = useTheme().contentColors;
   const { gutter } = useLayout();
   const { projectId, statuses, properties, getMember } = useProjectView();
   const refreshControl = useRefreshControl(onRefresh);
@@ -71,7 +71,16 @@ function Table({ tasks, selectedTaskId, width, onRefresh, onAddTask }: TableView
   );
 
   return (
-    <View style={[styles.frame, { marginHorizontal: gutter, borderColor: colors.divider }]}>
+    <View
+      style={[
+        styles.frame,
+        {
+          marginHorizontal: gutter,
+          backgroundColor: colors.background,
+          borderColor: colors.divider,
+        },
+      ]}
+    >
       <Animated.ScrollView
         horizontal
         bounces={false}
