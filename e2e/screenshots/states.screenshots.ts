@@ -8,6 +8,7 @@ import {
   performSteps,
   SCREEN_SCENES,
   waitForContent,
+  waitForStartup,
 } from '../support/scenes';
 import { captureScreenshots, expect, SIZE_GROUPS, test } from '../support/screenshots';
 
@@ -39,6 +40,7 @@ for (const sizes of SIZE_GROUPS) {
       const path = (await getSeededLinkPaths(jonas))[scene.link];
       const page = await openDevice(jonas, { size, path, addRoutes });
       await performSteps(page, scene);
+      await waitForStartup(page);
       await expect(getSkeletons(page).first()).toBeVisible();
       await captureScreenshots(page, `loading-${scene.name}`, sizes);
 

@@ -112,8 +112,13 @@ export function getSkeletons(page: Page): Locator {
   return page.getByRole('progressbar', { name: 'Loading' });
 }
 
-export async function waitForContent(page: Page): Promise<void> {
+/** The start-up screen has no buttons. */
+export async function waitForStartup(page: Page): Promise<void> {
   await expect(page.getByRole('button').first()).toBeVisible();
+}
+
+export async function waitForContent(page: Page): Promise<void> {
+  await waitForStartup(page);
   await expect(getSkeletons(page)).toHaveCount(0);
 }
 

@@ -7,6 +7,9 @@ import { Button, type ButtonProps } from './Button';
 import { Illustration, type IllustrationName } from './illustrations/Illustration';
 import { OfflineNotice } from './OfflineNotice';
 
+/** Small fits a pane or a card, and textOnly a sidebar or part of a pane. */
+export type EmptyViewSize = 'regular' | 'small' | 'textOnly';
+
 interface EmptyViewProps {
   illustration?: IllustrationName;
   /** Displayed in place of the illustration. */
@@ -15,8 +18,7 @@ interface EmptyViewProps {
   hint?: string;
   action?: ButtonProps;
   secondaryAction?: ButtonProps;
-  /** Small fits a pane or a card. */
-  size?: 'regular' | 'small';
+  size?: EmptyViewSize;
 }
 
 export function EmptyView({
@@ -28,7 +30,7 @@ export function EmptyView({
   secondaryAction,
   size = 'regular',
 }: EmptyViewProps): ReactNode {
-  const isSmall = size === 'small';
+  const isSmall = size !== 'regular';
   const buttonSize = isSmall ? 'regular' : 'large';
   return (
     <ScrollView
@@ -36,7 +38,8 @@ export function EmptyView({
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.container}
     >
-      {graphic ?? <Illustration name={illustration} height={isSmall ? 108 : 168} />}
+      {size !== 'textOnly' &&
+        (graphic ?? <Illustration name={illustration} height={isSmall ? 108 : 168} />)}
       <View style={styles.texts}>
         <AppText role="heading" variant={isSmall ? 'section' : 'heading'} align="center">
           {title}

@@ -3,13 +3,15 @@ import { useTranslation } from 'react-i18next';
 
 import { getErrorText } from '../i18n';
 import { useAnnouncement } from '../utils/useAnnouncement';
-import { EmptyView } from './EmptyView';
+import { EmptyView, type EmptyViewSize } from './EmptyView';
 
 export function ErrorView({
   error,
+  size,
   onRetry,
 }: {
   error: unknown;
+  size?: EmptyViewSize;
   onRetry: () => unknown;
 }): ReactNode {
   const { t } = useTranslation();
@@ -17,8 +19,9 @@ export function ErrorView({
   useAnnouncement(errorText);
   return (
     <EmptyView
+      size={size}
       illustration="error"
-      title={t('errorView.title')}
+      title={t('errorView.loadFailed')}
       hint={errorText}
       action={{ label: t('retry'), onPress: onRetry }}
     />

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { ApiError } from '../api/ApiError';
 import { useIsOnline } from '../sync';
-import { EmptyView } from './EmptyView';
+import { EmptyView, type EmptyViewSize } from './EmptyView';
 import { ErrorView } from './ErrorView';
 import { NoAccessView } from './NoAccessView';
 import { Skeleton } from './Skeleton';
@@ -14,6 +14,8 @@ interface QueryViewProps<Data> {
   /** A `data` of null means that the resource is not among those the user may read. */
   query: { data?: Data | null; error: unknown; refetch: () => unknown };
   skeleton?: ReactNode;
+  /** The size of the offline and error states. */
+  size?: EmptyViewSize;
   /** The way back from "No access". It defaults to leaving the screen. */
   onBack?: () => void;
   children: (data: Data) => ReactNode;
@@ -23,6 +25,7 @@ interface QueryViewProps<Data> {
 export function QueryView<Data>({
   query,
   skeleton,
+  size,
   onBack,
   children,
 }: QueryViewProps<Data>): ReactNode {
@@ -37,12 +40,13 @@ export function QueryView<Data>({
   if (!isOnline) {
     return (
       <EmptyView
+        size={size}
         illustration="offline"
         title={t('connection.offlineTitle')}
         hint={t('connection.notCached')}
       />
     );
   }
-  if (error) return <ErrorView error={error} onRetry={() => query.refetch()} />;
+  if (error) return <ErrorView error={error} size={size} onRetry={() => query.refetch()} />;
   return skeleton ?? <Skeleton />;
 }

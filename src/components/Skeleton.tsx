@@ -1,7 +1,7 @@
 import { range } from 'es-toolkit';
 import { useEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import Animated, {
   useAnimatedStyle,
   useSharedValue,
@@ -9,46 +9,81 @@ import Animated, {
   withTiming,
 } from 'react-native-reanimated';
 
-import { radius, spacing, useTheme } from '../theme';
+import { radius, sizes, spacing, useLayout, useTheme } from '../theme';
 
 const PULSE_DURATION_MS = 800;
 
+const ITEM_COMPONENTS = { rows: RowItem, cards: CardItem, grid: GridItem, text: ParagraphItem };
+
 interface SkeletonProps {
-  variant?: 'rows' | 'cards';
+  variant?: keyof typeof ITEM_COMPONENTS;
   count?: number;
+  style?: StyleProp<ViewStyle>;
 }
 
-export function Skeleton({ variant = 'rows', count = 5 }: SkeletonProps): ReactNode {
+export function Skeleton({ variant = 'rows', count = 5, style }: SkeletonProps): ReactNode {
   const { t } = useTranslation();
-  const fill = { backgroundColor: useTheme().colors.fill };
   const opacity = useSharedValue(0.8);
   const pulseStyle = useAnimatedStyle(() => ({ opacity: opacity.get() }));
   useEffect(
     () => opacity.set(withRepeat(withTiming(0.4, { duration: PULSE_DURATION_MS }), -1, true)),
     [opacity],
   );
+  const Item = ITEM_COMPONENTS[variant];
 
   return (
     <Animated.View
       accessible
       role="progressbar"
       aria-label={t('loading')}
-      style={[styles.container, pulseStyle]}
+      style={[styles.container, pulseStyle, style]}
     >
-      {range(count).map((index) =>
-        variant === 'cards' ? (
-          <View key={index} style={[styles.card, fill]} />
-        ) : (
-          <View key={index} style={styles.row}>
-            <View style={[styles.circle, fill]} />
-            <View style={styles.lines}>
-              <View style={[styles.line, fill, { width: index % 2 === 0 ? '45%' : '30%' }]} />
-              <View style={[styles.line, fill, { width: index % 2 === 0 ? '70%' : '85%' }]} />
-            </View>
-          </View>
-        ),
-      )}
+      {range(count).map((index) => (
+        <Item key={index} isEven={index % 2 === 0} />
+      ))}
     </Animated.View>
+  );
+}
+
+function Shape({ style }: { style: StyleProp<ViewStyle> }) {
+  return <View style={[{ backgroundColor: useTheme().colors.fill }, style]} />;
+}
+
+function RowItem({ isEven }: { isEven: boolean }) {
+  return (
+    <View style={styles.row}>
+      <Shape style={styles.circle} />
+      <View style={styles.lines}>
+        <Shape style={[styles.line, { width: isEven ? '45%' : '30%' }]} />
+        <Shape style={[styles.line, { width: isEven ? '70%' : '85%' }]} />
+      </View>
+    </View>
+  );
+}
+
+function CardItem() {
+  return <Shape style={styles.card} />;
+}
+
+function GridItem() {
+  const { gridColumnCount } = useLayout();
+  return (
+    <View style={styles.gridRow}>
+      {range(gridColumnCount).map((index) => (
+        <Shape key={index} style={[styles.card, styles.gridCell]} />
+      ))}
+    </View>
+  );
+}
+
+function ParagraphItem({ isEven }: { isEven: boolean }) {
+  return (
+    <View style={styles.paragraph}>
+      <Shape style={[styles.heading, { width: isEven ? '50%' : '35%' }]} />
+      <Shape style={styles.line} />
+      <Shape style={styles.line} />
+      <Shape style={[styles.line, { width: isEven ? '60%' : '80%' }]} />
+    </View>
   );
 }
 
@@ -60,9 +95,13 @@ const styles = StyleSheet.create({
     padding: spacing.lg,
     overflow: 'hidden',
   },
-  card: { height: 104, borderRadius: radius.card },
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   circle: { width: 40, height: 40, borderRadius: radius.full },
-  lines: { flex: 1, gap: spacing.sm },
+  lines: { flex: 1, gap: spacing.sm, maxWidth: sizes.formWidth },
   line: { height: 12, borderRadius: radius.full },
+  card: { height: 104, borderRadius: radius.card },
+  gridRow: { flexDirection: 'row', gap: spacing.lg },
+  gridCell: { flex: 1 },
+  paragraph: { alignSelf: 'center', gap: spacing.md, width: '100%', maxWidth: sizes.pageWidth },
+  heading: { height: 24, marginTop: spacing.xl, borderRadius: radius.control },
 });

@@ -13,15 +13,20 @@ interface Layout {
   isShort: boolean;
   /** The horizontal padding of a screen's content. */
   gutter: number;
+  /** The number of cards in a row of a grid. */
+  gridColumnCount: number;
 }
 
 export function useLayout(): Layout {
   const { width, height } = useWindowDimensions();
   const isCompact = width < MEDIUM_MIN_WIDTH;
+  const isExpanded = width >= EXPANDED_MIN_WIDTH;
+  const tabletColumnCount = isExpanded ? 3 : 2;
   return {
     isCompact,
-    isExpanded: width >= EXPANDED_MIN_WIDTH,
+    isExpanded,
     isShort: height < REGULAR_MIN_HEIGHT,
     gutter: isCompact ? spacing.lg : spacing.xl,
+    gridColumnCount: isCompact ? 1 : tabletColumnCount,
   };
 }

@@ -6,7 +6,7 @@ import { brandColors, useTheme } from '../../theme';
 const CLOSED_EYE_PATHS = {
   happy: 'M18.5 33q3.5-5 7 0M38.5 33q3.5-5 7 0',
   asleep: 'M18.5 31q3.5 4 7 0M38.5 31q3.5 4 7 0',
-  dizzy: 'M19.5 29l5 5m0-5-5 5M39.5 29l5 5m0-5-5 5',
+  wincing: 'M19.5 29l5 3-5 3M44.5 29l-5 3 5 3',
 };
 
 export type FoxExpression = 'neutral' | keyof typeof CLOSED_EYE_PATHS;

@@ -187,7 +187,7 @@ export const scenes = {
     ],
   },
   error: {
-    expression: 'dizzy',
+    expression: 'wincing',
     shapes: [
       fillPath('M180 72l42 76h-84z', 'yellow'),
       strokePath('M180 72l42 76h-84z', 'yellow', 12),

@@ -72,7 +72,11 @@ export const common = {
     sending: 'Sending',
     failed: 'Not sent',
   },
-  errorView: { title: 'Something went wrong', crash: 'Your changes are safe on this device.' },
+  errorView: {
+    loadFailed: 'Couldn’t load this',
+    title: 'Something went wrong',
+    crash: 'Your changes are safe on this device.',
+  },
   noAccessView: {
     title: 'No access',
     hint: 'This is private, or it no longer exists. Ask an admin if you need it.',

@@ -45,7 +45,7 @@ export const tasks = {
     expand: 'Hide task details',
     collapse: 'Show task details',
   },
-  activity: { automation: 'Automation', offline: 'Activity will load when you’re back online.' },
+  activity: { automation: 'Automation' },
   recentlyDeleted: {
     title: 'Recently deleted',
     hint: 'Deleted tasks can be restored for 30 days.',

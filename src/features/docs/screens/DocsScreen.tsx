@@ -9,6 +9,7 @@ import { useWorkspaceList } from '../../../contexts/WorkspaceContext';
 import { DocsBrowser } from '../components/DocsBrowser';
 import { SpaceDialog } from '../components/sidebar/SpaceDialog';
 import type { PageParams } from '../services/pageTree';
+import { PageSkeleton } from '../components/PageSkeleton';
 
 type DocsScreenProps = StaticScreenProps<Partial<PageParams> | undefined>;
 
@@ -21,7 +22,7 @@ export function DocsScreen({ route }: DocsScreenProps): ReactNode {
 
   return (
     <Screen>
-      <QueryView query={query}>
+      <QueryView query={query} skeleton={<PageSkeleton hasSidebar />}>
         {(spaces) =>
           spaces.length > 0 ? (
             <DocsBrowser

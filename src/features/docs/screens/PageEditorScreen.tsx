@@ -11,6 +11,7 @@ import { usePageDraftCollection } from '../hooks/usePageDrafts';
 import { useSpaceTree, type SpaceTree } from '../hooks/useSpaceTree';
 import { EMPTY_CONTENT_JSON } from '../services/pageDocument';
 import type { PageParams } from '../services/pageTree';
+import { PageSkeleton } from '../components/PageSkeleton';
 
 type PageEditorScreenProps = StaticScreenProps<PageParams & { parentId?: string; isNew?: boolean }>;
 
@@ -49,7 +50,9 @@ function UnloadedEditor({ query }: Pick<ComponentProps<typeof QueryView>, 'query
   const { t } = useTranslation('docs');
   return (
     <Screen title={t('edit')}>
-      <QueryView query={query}>{() => null}</QueryView>
+      <QueryView query={query} skeleton={<PageSkeleton />}>
+        {() => null}
+      </QueryView>
     </Screen>
   );
 }

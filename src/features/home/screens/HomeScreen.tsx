@@ -15,6 +15,7 @@ import { useActiveProjects } from '../../projects/hooks/useActiveProjects';
 import { useProjectProgressRefresh } from '../../projects/hooks/useProjectProgressRefresh';
 import { CreateButton, type CreateDialogName } from '../components/CreateButton';
 import { Dashboard } from '../components/Dashboard';
+import { Greeting } from '../components/Greeting';
 import { HomeEmptyView } from '../components/HomeEmptyView';
 import { NewMyTaskDialog } from '../components/NewMyTaskDialog';
 
@@ -38,7 +39,15 @@ export function HomeScreen(): ReactNode {
         refreshControl={refreshControl}
         contentContainerStyle={[styles.content, { padding: gutter }]}
       >
-        <QueryView query={projectsQuery} skeleton={<Skeleton variant="cards" />}>
+        <QueryView
+          query={projectsQuery}
+          skeleton={
+            <>
+              <Greeting />
+              <Skeleton variant="grid" count={3} style={styles.skeleton} />
+            </>
+          }
+        >
           {() =>
             projects.length > 0 ? (
               <Dashboard projects={projects} onCreateTask={() => setDialogName('task')} />
@@ -60,4 +69,5 @@ export function HomeScreen(): ReactNode {
 
 const styles = StyleSheet.create({
   content: { flexGrow: 1 },
+  skeleton: { paddingHorizontal: 0 },
 });

@@ -15,14 +15,13 @@ interface ProjectGridProps {
 }
 
 export function ProjectGrid({ projects, onRefresh }: ProjectGridProps): ReactNode {
-  const { isCompact, isExpanded, gutter } = useLayout();
+  const { gridColumnCount, gutter } = useLayout();
   const refreshControl = useRefreshControl(onRefresh);
-  const tabletColumnCount = isExpanded ? 3 : 2;
 
   return (
     <FlashList
       data={projects}
-      numColumns={isCompact ? 1 : tabletColumnCount}
+      numColumns={gridColumnCount}
       keyExtractor={(project) => project.id}
       renderItem={({ item }) => (
         <View style={styles.cell}>

@@ -18,7 +18,7 @@ import { filterProjects, type ProjectFilter } from '../services/filterProjects';
 
 export function ProjectListScreen(): ReactNode {
   const { t } = useTranslation('projects');
-  const { isCompact } = useLayout();
+  const { isCompact, gutter } = useLayout();
   const userId = useUser().id;
   const { canCreateProjects } = useWorkspace().permissions;
   const query = useWorkspaceList('projects');
@@ -42,7 +42,12 @@ export function ProjectListScreen(): ReactNode {
   return (
     <Screen title={t('title')} actions={!isCompact && toolbar}>
       {isCompact && toolbar}
-      <QueryView query={query} skeleton={<Skeleton variant="cards" />}>
+      <QueryView
+        query={query}
+        skeleton={
+          <Skeleton variant="grid" count={3} style={{ paddingTop: 0, paddingHorizontal: gutter }} />
+        }
+      >
         {(allProjects) => {
           const projects = filterProjects(allProjects, { filter, searchQuery, userId });
           return projects.length > 0 ? (

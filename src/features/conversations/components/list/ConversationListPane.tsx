@@ -86,7 +86,7 @@ export function ConversationListPane({
           {hasFilterText ? t('noMatches', { query: filterText }) : t('noUnread')}
         </AppText>
       )}
-      <QueryView query={query}>
+      <QueryView query={query} size={isCompact ? 'regular' : 'textOnly'}>
         {() => (
           <ConversationSectionList
             sections={sections}

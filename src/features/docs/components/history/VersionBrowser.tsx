@@ -8,6 +8,7 @@ import { useLayout } from '../../../../theme';
 import { usePageVersions } from '../../hooks/usePageVersions';
 import { VersionList } from './VersionList';
 import { VersionPreview } from './VersionPreview';
+import { PageSkeleton } from '../PageSkeleton';
 
 interface VersionBrowserProps {
   page: LocalPage;
@@ -32,7 +33,7 @@ export function VersionBrowser({
   if (isCompact && selectedVersion !== null) return preview;
 
   return (
-    <QueryView query={query}>
+    <QueryView query={query} skeleton={<PageSkeleton hasSidebar />}>
       {(versions) => (
         <SplitLayout
           list={

@@ -12,6 +12,7 @@ import { spacing, useLayout, useTheme } from '../../../../theme';
 import { usePageVersion } from '../../hooks/usePageVersions';
 import { useSavePage } from '../../hooks/useSavePage';
 import { PageContent } from '../content/PageContent';
+import { PageSkeleton } from '../PageSkeleton';
 
 interface VersionPreviewProps {
   page: LocalPage;
@@ -34,7 +35,7 @@ export function VersionPreview({ page, version, onRestored }: VersionPreviewProp
   }
 
   return (
-    <QueryView query={query}>
+    <QueryView query={query} skeleton={<PageSkeleton />}>
       {(pageVersion) => (
         <>
           <PageContent page={pageVersion} spaceId={page.spaceId} />

@@ -11,6 +11,7 @@ import type { PageParams } from '../../services/pageTree';
 import { PageContent } from '../content/PageContent';
 import { ChildPageList } from './ChildPageList';
 import { DraftNotice } from './DraftNotice';
+import { PageSkeleton } from '../PageSkeleton';
 
 interface PageBodyProps extends PageParams {
   /** Leaves a page that does not exist or cannot be read. */
@@ -21,7 +22,7 @@ export function PageBody(props: PageBodyProps): ReactNode {
   const { spaceId, pageId, onLeave } = props;
   const query = useSpaceTree(spaceId);
   return (
-    <QueryView query={query} onBack={onLeave}>
+    <QueryView query={query} skeleton={<PageSkeleton />} onBack={onLeave}>
       {({ tree }) =>
         tree.getPage(pageId) ? (
           <LoadedPage key={pageId} {...props} childPages={tree.getChildren(pageId)} />
@@ -46,7 +47,7 @@ function LoadedPage({
   return (
     <>
       <DraftNotice pageId={pageId} />
-      <QueryView query={query} onBack={onLeave}>
+      <QueryView query={query} skeleton={<PageSkeleton />} onBack={onLeave}>
         {(page) => (
           <PageContent
             page={page}
