@@ -1,5 +1,11 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import {
+  StyleSheet,
+  useWindowDimensions,
+  View,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
 
 import { radius, sizes, spacing, useTheme } from '../theme';
 import { AppText } from './AppText';
@@ -25,6 +31,8 @@ export function SegmentedControl<Value extends string>({
 }: SegmentedControlProps<Value>): ReactNode {
   const { colors } = useTheme();
   const backgroundColor = useControlFillColor();
+  // Large text takes its extra width from the padding before it truncates.
+  const paddingHorizontal = spacing.md / useWindowDimensions().fontScale;
   return (
     <View role="radiogroup" aria-label={label} style={[styles.track, { backgroundColor }, style]}>
       {options.map((option) => {
@@ -40,7 +48,11 @@ export function SegmentedControl<Value extends string>({
             style={styles.target}
           >
             <View
-              style={[styles.segment, isSelected && { backgroundColor: colors.selectedSegment }]}
+              style={[
+                styles.segment,
+                { paddingHorizontal },
+                isSelected && { backgroundColor: colors.selectedSegment },
+              ]}
             >
               {option.icon && <Icon name={option.icon} size={16} color={color} />}
               <AppText
@@ -48,7 +60,6 @@ export function SegmentedControl<Value extends string>({
                 weight="semibold"
                 color={color}
                 numberOfLines={1}
-                adjustsFontSizeToFit
                 maxFontSizeMultiplier={1.4}
                 style={styles.label}
               >
@@ -77,7 +88,6 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     gap: 6,
-    paddingHorizontal: spacing.md,
     borderRadius: radius.control - 1,
   },
   label: { flexShrink: 1 },

@@ -18,6 +18,7 @@ export const projects = {
   views: { kanban: 'Kanban', table: 'Table', list: 'List', people: 'People' },
   readOnly: {
     archived: 'This project is archived. Restore it to make changes.',
+    offline: 'You can change this when you’re back online.',
     notManager: 'Only the project’s creator and admins can change this.',
   },
   list: {

@@ -61,6 +61,6 @@ describe('statuses', () => {
     await openStatuses();
     await setOnline(false);
     expect(screen.queryByRole('button', { name: /^Options for/ })).toBeNull();
-    expect(screen.getByText(/This needs a connection/)).toBeOnTheScreen();
+    expect(screen.getByText(/when you’re back online/)).toBeOnTheScreen();
   });
 });

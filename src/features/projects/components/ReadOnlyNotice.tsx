@@ -5,20 +5,23 @@ import { StyleSheet, View } from 'react-native';
 import type { Project } from '../../../api/generated';
 import { AppText } from '../../../components/AppText';
 import { Icon } from '../../../components/Icon';
-import { OfflineNotice } from '../../../components/OfflineNotice';
+import { useIsOnline } from '../../../sync';
 import { spacing } from '../../../theme';
 import { canConfigureProject } from '../services/canConfigureProject';
 
 /** Says why a project cannot be configured. Renders nothing when it can. */
 export function ReadOnlyNotice({ project }: { project: Project }): ReactNode {
   const { t } = useTranslation('projects');
-  if (canConfigureProject(project)) return <OfflineNotice />;
+  const isOnline = useIsOnline();
+  const canConfigure = canConfigureProject(project);
+  if (canConfigure && isOnline) return null;
+  const denialReason = project.permissions.canManage ? 'archived' : 'notManager';
 
   return (
     <View style={styles.notice}>
       <Icon name="information-circle-outline" size={18} color="textMuted" />
       <AppText variant="callout" color="textMuted" style={styles.text}>
-        {t(project.permissions.canManage ? 'readOnly.archived' : 'readOnly.notManager')}
+        {t(canConfigure ? 'readOnly.offline' : `readOnly.${denialReason}`)}
       </AppText>
     </View>
   );

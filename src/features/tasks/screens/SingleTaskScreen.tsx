@@ -6,7 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { Screen } from '../../../components/Screen';
 import { SurfaceContext } from '../../../components/SurfaceContext';
 import { useScopedTask } from '../../../sync';
-import { radius, useLayout, useTheme } from '../../../theme';
+import { radius, spacing, useLayout, useTheme } from '../../../theme';
 import { useProjectQuery } from '../../projects/hooks/useProjectQuery';
 import { TaskBody } from '../components/detail/TaskBody';
 import { TaskHeaderActions } from '../components/detail/TaskHeaderActions';
@@ -23,7 +23,7 @@ export function SingleTaskScreen({
   const task = useScopedTask(projectId, taskId).data?.task;
   const cardStyle = [
     styles.card,
-    { margin: gutter, backgroundColor: colors.surface, borderColor: colors.divider },
+    { marginHorizontal: gutter, backgroundColor: colors.surface, borderColor: colors.divider },
   ];
 
   return (
@@ -42,5 +42,5 @@ export function SingleTaskScreen({
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  card: { marginTop: 0, borderRadius: radius.card, borderWidth: 1, overflow: 'hidden' },
+  card: { marginBottom: spacing.xl, borderRadius: radius.card, borderWidth: 1, overflow: 'hidden' },
 });
