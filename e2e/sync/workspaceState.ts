@@ -1,6 +1,6 @@
 import { pick, sortBy } from 'es-toolkit';
 
-import { listQueryKey } from '../../src/sync/queryKeys';
+import { getListQueryKey } from '../../src/sync/queryKeys';
 import { createTeam } from '../support/users';
 import type { SyncDevice } from './SyncDevice';
 
@@ -40,8 +40,8 @@ export async function readDeviceState(
     messages: await replica.messages.getReplica(conversationId).loadState(),
     pages,
     pageContents: await Promise.all(pages.items.map(readPageContent)),
-    myTasks: queryClient.getQueryData(listQueryKey('myTasks', workspaceId)),
-    conversations: queryClient.getQueryData(listQueryKey('conversations', workspaceId)),
+    myTasks: queryClient.getQueryData(getListQueryKey('myTasks', workspaceId)),
+    conversations: queryClient.getQueryData(getListQueryKey('conversations', workspaceId)),
   });
 }
 

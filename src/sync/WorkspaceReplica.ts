@@ -1,7 +1,7 @@
 import type { PageChangeSet, Workspace } from '../api/generated';
 import { getListQueryOptions, type ListItems, type PersistedListName } from './lists/listQueries';
 import { ListReplica } from './lists/ListReplica';
-import { pageContentQueryKey, scopeQueryKey } from './queryKeys';
+import { getPageContentQueryKey, getScopeQueryKey } from './queryKeys';
 import { messageScope } from './scopes/messageScope';
 import {
   type PageContentChangeSet,
@@ -84,7 +84,7 @@ export class WorkspaceReplica {
         workspaceId,
         // Under the space's own prefix, so that purging the space removes its content too.
         storageKeyPrefix: `${this.storageKeyPrefix}pages/${spaceId}/contents/`,
-        getQueryKey: (pageId) => pageContentQueryKey(workspaceId, spaceId, pageId),
+        getQueryKey: (pageId) => getPageContentQueryKey(workspaceId, spaceId, pageId),
       });
     this.pageContentsBySpaceId.set(spaceId, pageContents);
     return pageContents;
@@ -123,7 +123,7 @@ export class WorkspaceReplica {
     return new ScopeCollection(this.environment, definition, {
       workspaceId,
       storageKeyPrefix: `${this.storageKeyPrefix}${name}/`,
-      getQueryKey: (scopeId) => scopeQueryKey(workspaceId, scopeId),
+      getQueryKey: (scopeId) => getScopeQueryKey(workspaceId, scopeId),
     });
   }
 

@@ -9,7 +9,7 @@ export {
 } from './hooks/useMessageScope';
 export { useMyTasks } from './hooks/useMyTasks';
 export { useOutbox, useOutboxEntries, useUploadProgress } from './hooks/useOutbox';
-export { type LocalPageScope, usePageContent, usePageScope } from './hooks/usePageScope';
+export { usePageContent, usePageScope } from './hooks/usePageScope';
 export { usePageScopes } from './hooks/usePageScopes';
 export { useDraft, useIsStorageFull, usePreference } from './hooks/usePersistedValue';
 export type { LocalQueryResult } from './hooks/useScopeQuery';
@@ -20,7 +20,7 @@ export {
   useScopedTask,
   useTaskScope,
 } from './hooks/useTaskScope';
-export type { ListItems, ListName, PersistedListName } from './lists/listQueries';
+export type { ListItems, PersistedListName } from './lists/listQueries';
 export {
   getLocalFiles,
   type Mutation,
@@ -31,4 +31,4 @@ export { type LocalMessage, UNSENT_SEQUENCE } from './pending/pendingMessages';
 export type { LocalPage, LocalPageContent } from './pending/pendingPages';
 export type { PendingState } from './pending/PendingRows';
 export type { LocalTask } from './pending/pendingTasks';
-export { listQueryKey, messageQueryKey } from './queryKeys';
+export { getMessageQueryKey } from './queryKeys';

@@ -2,7 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 
 import { createQueryClient } from '../api/createQueryClient';
 import { setCredentials, setServerUrl } from '../api/httpClient';
-import { scopeQueryKey } from '../sync/queryKeys';
+import { getScopeQueryKey } from '../sync/queryKeys';
 import { SyncClient } from '../sync/SyncClient';
 import { buildConversation, buildProject, USER_ID, WORKSPACE_ID } from './builders';
 import { createFakeBackend, SERVER_URL } from './createFakeBackend';
@@ -45,7 +45,7 @@ export async function startSyncClient(rows = {}) {
       client,
       queryClient,
       getWorkspace: () => client.account.getWorkspaceReplica(WORKSPACE_ID),
-      getScope: (scopeId) => queryClient.getQueryData(scopeQueryKey(WORKSPACE_ID, scopeId)),
+      getScope: (scopeId) => queryClient.getQueryData(getScopeQueryKey(WORKSPACE_ID, scopeId)),
       enqueue: (mutation) => client.outbox.enqueueMutation(WORKSPACE_ID, mutation),
       /** Ends the client as a killed process would, and starts one from what is in storage. */
       async killAndRestart() {

@@ -10,7 +10,7 @@ import {
   SPACE_ID,
 } from '../../testing/builders';
 import { advanceTime, startSyncClient } from '../../testing/startSyncClient';
-import { messageQueryKey } from '../queryKeys';
+import { getMessageQueryKey } from '../queryKeys';
 
 const getTitles = (scope) => scope.items.map(({ title }) => title);
 
@@ -147,7 +147,7 @@ describe('a reaction to a message older than the cached ones', () => {
 
   it('updates the history page that holds that message', async () => {
     const { socket, queryClient } = await startSyncClient({ messages: [latestMessage] });
-    const historyKey = messageQueryKey(CONVERSATION_ID, 'history');
+    const historyKey = getMessageQueryKey(CONVERSATION_ID, 'history');
     queryClient.setQueryData(historyKey, { pages: [{ items: [oldMessage] }], pageParams: [2] });
 
     socket.emitMessage(changedMessage, 'reaction');

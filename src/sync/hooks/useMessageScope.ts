@@ -8,7 +8,7 @@ import {
   UNSENT_SEQUENCE,
 } from '../pending/pendingMessages';
 import { isEntryUnapplied } from '../pending/PendingRows';
-import { scopeQueryKey } from '../queryKeys';
+import { getScopeQueryKey } from '../queryKeys';
 import type { MessageScopeState } from '../scopes/messageScope';
 import { useOutboxEntries } from './useOutbox';
 import { type LocalQueryResult, useScopeQuery } from './useScopeQuery';
@@ -22,7 +22,7 @@ export interface LocalMessageScope {
 
 function useServerMessages(conversationId: string): LocalQueryResult<MessageScopeState> {
   return useScopeQuery(
-    (workspaceId) => scopeQueryKey(workspaceId, conversationId),
+    (workspaceId) => getScopeQueryKey(workspaceId, conversationId),
     (workspace) => workspace.messages.getReplica(conversationId),
   );
 }

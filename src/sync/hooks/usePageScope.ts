@@ -6,7 +6,7 @@ import {
   type LocalPageContent,
 } from '../pending/pendingPages';
 import { isEntryUnapplied } from '../pending/PendingRows';
-import { pageContentQueryKey, scopeQueryKey } from '../queryKeys';
+import { getPageContentQueryKey, getScopeQueryKey } from '../queryKeys';
 import { useOutboxEntries } from './useOutbox';
 import { type LocalQueryResult, useScopeQuery } from './useScopeQuery';
 
@@ -17,7 +17,7 @@ export interface LocalPageScope {
 
 export function usePageScope(spaceId: string): LocalQueryResult<LocalPageScope> {
   const { data: state, ...query } = useScopeQuery(
-    (workspaceId) => scopeQueryKey(workspaceId, spaceId),
+    (workspaceId) => getScopeQueryKey(workspaceId, spaceId),
     (workspace) => workspace.pages.getReplica(spaceId),
   );
   const entries = useOutboxEntries((entry) => isEntryUnapplied(entry, spaceId, state?.revision));
@@ -41,7 +41,7 @@ export function usePageContent(
     error,
     refetch,
   } = useScopeQuery(
-    (workspaceId) => pageContentQueryKey(workspaceId, spaceId, pageId),
+    (workspaceId) => getPageContentQueryKey(workspaceId, spaceId, pageId),
     (workspace) => workspace.getPageContents(spaceId).getReplica(pageId),
     isOnServer,
   );

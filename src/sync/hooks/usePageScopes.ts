@@ -3,7 +3,7 @@ import { noop, zip } from 'es-toolkit';
 
 import { applyPendingPageMutations } from '../pending/pendingPages';
 import { isEntryUnapplied } from '../pending/PendingRows';
-import { scopeQueryKey } from '../queryKeys';
+import { getScopeQueryKey } from '../queryKeys';
 import { useSyncClient } from './SyncContext';
 import { useOutboxEntries } from './useOutbox';
 import type { LocalPageScope } from './usePageScope';
@@ -20,7 +20,7 @@ export function usePageScopes(spaceIds: string[]): LocalQueryResult<LocalPageSco
 
   const queries = useQueries({
     queries: spaceIds.map((spaceId) => ({
-      queryKey: scopeQueryKey(workspaceId, spaceId),
+      queryKey: getScopeQueryKey(workspaceId, spaceId),
       queryFn: () => getReplica(spaceId).openState(),
     })),
   });

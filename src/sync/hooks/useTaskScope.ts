@@ -3,7 +3,7 @@ import { useMemo } from 'react';
 import type { FieldDef, Status } from '../../api/generated';
 import { isEntryUnapplied } from '../pending/PendingRows';
 import { applyPendingTaskMutations, type LocalTask } from '../pending/pendingTasks';
-import { scopeQueryKey } from '../queryKeys';
+import { getScopeQueryKey } from '../queryKeys';
 import type { TaskScopeState } from '../scopes/taskScope';
 import { useOutboxEntries } from './useOutbox';
 import { type LocalQueryResult, useScopeQuery } from './useScopeQuery';
@@ -27,7 +27,7 @@ export interface ScopedTask extends ProjectSchema {
 
 function useServerTasks(projectId: string): LocalQueryResult<TaskScopeState> {
   return useScopeQuery(
-    (workspaceId) => scopeQueryKey(workspaceId, projectId),
+    (workspaceId) => getScopeQueryKey(workspaceId, projectId),
     (workspace) => workspace.tasks.getReplica(projectId),
   );
 }

@@ -1,7 +1,7 @@
 import type { QueryClient } from '@tanstack/react-query';
 
 import type { Conversation, Message } from '../../api/generated';
-import { listQueryKey } from '../queryKeys';
+import { getListQueryKey } from '../queryKeys';
 import { updateQueryData } from '../updateQueryData';
 
 /** Changes one row of the conversation list without refetching the list. */
@@ -13,7 +13,7 @@ export function updateListedConversation(
 ): void {
   updateQueryData<Conversation[]>(
     queryClient,
-    listQueryKey('conversations', workspaceId),
+    getListQueryKey('conversations', workspaceId),
     (conversations) =>
       conversations.map((conversation) =>
         conversation.id === conversationId ? { ...conversation, ...changes } : conversation,

@@ -11,7 +11,7 @@ import {
   listWorkspaces,
   type ServerEvent,
 } from '../../api/generated';
-import { listQueryKey } from '../queryKeys';
+import { getListQueryKey } from '../queryKeys';
 
 const STALE_TIME_MS = 60_000;
 
@@ -46,7 +46,7 @@ export function getListQueryOptions<Name extends PersistedListName>(
   workspaceId?: string,
 ): UseQueryOptions<ListItems<Name>> {
   return queryOptions({
-    queryKey: listQueryKey(listName, workspaceId),
+    queryKey: getListQueryKey(listName, workspaceId),
     queryFn: async ({ signal }): Promise<ListItems<Name>> => {
       const query = { workspaceId: workspaceId ?? '' };
       const response = await LIST_FETCHERS[listName]({ query, signal });

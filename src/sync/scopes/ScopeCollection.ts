@@ -1,7 +1,7 @@
 import type { QueryKey } from '@tanstack/react-query';
 import { limitAsync } from 'es-toolkit';
 
-import { messageQueryKey } from '../queryKeys';
+import { getMessageQueryKey } from '../queryKeys';
 import type { SyncEnvironment } from '../SyncEnvironment';
 import type { ChangeSet, ScopeDefinition, ScopeState } from './ScopeDefinition';
 import { ScopeReplica } from './ScopeReplica';
@@ -93,7 +93,7 @@ export class ScopeCollection<
       this.replicas.get(scopeId)?.stop();
       this.replicas.delete(scopeId);
       void queryClient.resetQueries({ queryKey: getQueryKey(scopeId) });
-      void queryClient.resetQueries({ queryKey: messageQueryKey(scopeId) });
+      void queryClient.resetQueries({ queryKey: getMessageQueryKey(scopeId) });
     }
     await Promise.all([removal, ...[...unlistedIds].map((id) => fileStore.deleteScopeFiles(id))]);
   }

@@ -2,7 +2,7 @@ import type { InfiniteData } from '@tanstack/react-query';
 
 import { listMessages, type Message, type MessageChangeSet } from '../../api/generated';
 import { getLastMessageSummary, updateListedConversation } from '../lists/conversationList';
-import { messageQueryKey } from '../queryKeys';
+import { getMessageQueryKey } from '../queryKeys';
 import { updateQueryData } from '../updateQueryData';
 import { mergeRows } from './mergeRows';
 import type { ScopeDefinition } from './ScopeDefinition';
@@ -66,9 +66,9 @@ export const messageScope: ScopeDefinition<MessageScopeState, MessageChangeSet> 
   updateRelatedQueries(queryClient, workspaceId, state, { scopeId, items, isSnapshot }) {
     updateListedConversation(queryClient, workspaceId, scopeId, getLastMessageSummary(state.items));
     if (isSnapshot) {
-      void queryClient.resetQueries({ queryKey: messageQueryKey(scopeId) });
+      void queryClient.resetQueries({ queryKey: getMessageQueryKey(scopeId) });
     } else {
-      updateQueryData<MessageQueryData>(queryClient, messageQueryKey(scopeId), (data) =>
+      updateQueryData<MessageQueryData>(queryClient, getMessageQueryKey(scopeId), (data) =>
         replaceMessages(data, items),
       );
     }

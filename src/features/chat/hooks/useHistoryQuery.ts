@@ -5,7 +5,7 @@ import {
 } from '@tanstack/react-query';
 
 import { listMessageHistory, type MessagePage } from '../../../api/generated';
-import { messageQueryKey } from '../../../sync';
+import { getMessageQueryKey } from '../../../sync';
 
 export type HistoryCursor = { before: number } | { after: number } | { around: number };
 
@@ -26,7 +26,7 @@ export function useHistoryQuery(
   initialCursor: HistoryCursor | null,
 ): UseInfiniteQueryResult<InfiniteData<MessagePage>> {
   return useInfiniteQuery({
-    queryKey: messageQueryKey(conversationId, 'history', parentId, initialCursor),
+    queryKey: getMessageQueryKey(conversationId, 'history', parentId, initialCursor),
     queryFn: async ({ pageParam, signal }) => {
       const query = { conversationId, parentId: parentId ?? undefined, ...pageParam };
       return (await listMessageHistory({ query, signal })).data;

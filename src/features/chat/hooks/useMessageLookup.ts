@@ -2,7 +2,7 @@ import { skipToken, useQuery } from '@tanstack/react-query';
 
 import { getMessage } from '../../../api/generated';
 import {
-  messageQueryKey,
+  getMessageQueryKey,
   usePendingMessageChanges,
   type LocalMessage,
   type LocalMessageScope,
@@ -16,7 +16,7 @@ export function useMessageLookup(
 ): { message: LocalMessage | undefined; isLoading: boolean } {
   const scopedMessage = scope.messages.find((message) => message.id === messageId);
   const { data, isLoading, isFetched } = useQuery({
-    queryKey: messageQueryKey(conversationId, 'message', messageId),
+    queryKey: getMessageQueryKey(conversationId, 'message', messageId),
     queryFn:
       messageId && !scopedMessage && scope.hasOlder
         ? async () => (await getMessage({ path: { messageId } })).data

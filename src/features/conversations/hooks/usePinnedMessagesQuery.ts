@@ -3,7 +3,7 @@ import { orderBy, uniqBy } from 'es-toolkit';
 
 import { listPinnedMessages, type Message } from '../../../api/generated';
 import {
-  messageQueryKey,
+  getMessageQueryKey,
   useIsOnline,
   useMessageScope,
   usePendingMessageChanges,
@@ -18,7 +18,7 @@ export function usePinnedMessagesQuery(conversationId: string): LocalQueryResult
   const isOnline = useIsOnline();
   const { data: scope } = useMessageScope(conversationId);
   const query = useQuery({
-    queryKey: messageQueryKey(conversationId, 'pins'),
+    queryKey: getMessageQueryKey(conversationId, 'pins'),
     queryFn: async ({ signal }) =>
       (await listPinnedMessages({ query: { conversationId }, signal })).data,
   });
