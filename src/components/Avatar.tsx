@@ -4,9 +4,12 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { getAuthorizedSource } from '../api/httpClient';
-import { avatarColors, radius } from '../theme';
+import { avatarColors, radius, useTheme } from '../theme';
 import { getInitials } from '../utils/text';
 import { AppText } from './AppText';
+import { Icon } from './Icon';
+
+const DEFAULT_SIZE = 34;
 
 interface AvatarProps {
   name: string;
@@ -21,7 +24,12 @@ function getAvatarColor(name: string): string | undefined {
   return avatarColors[hash % avatarColors.length];
 }
 
-export function Avatar({ name, avatarUrl, size = 34, shape = 'circle' }: AvatarProps): ReactNode {
+export function Avatar({
+  name,
+  avatarUrl,
+  size = DEFAULT_SIZE,
+  shape = 'circle',
+}: AvatarProps): ReactNode {
   const borderRadius = shape === 'circle' ? radius.full : radius.control;
   return (
     <View
@@ -46,6 +54,22 @@ export function Avatar({ name, avatarUrl, size = 34, shape = 'circle' }: AvatarP
           style={StyleSheet.absoluteFill}
         />
       ) : null}
+    </View>
+  );
+}
+
+/** Represents a user whose name is no longer known. */
+export function AnonymousAvatar({ size = DEFAULT_SIZE }: Pick<AvatarProps, 'size'>): ReactNode {
+  const { colors } = useTheme();
+  return (
+    <View
+      aria-hidden
+      style={[
+        styles.avatar,
+        { width: size, height: size, borderRadius: radius.full, backgroundColor: colors.border },
+      ]}
+    >
+      <Icon name="person" size={size / 2} color="textMuted" />
     </View>
   );
 }

@@ -3,13 +3,13 @@ import { StyleSheet, View } from 'react-native';
 
 import { radius, spacing, useTheme } from '../theme';
 import { AppText } from './AppText';
-import { Avatar } from './Avatar';
+import { AnonymousAvatar, Avatar } from './Avatar';
 import { useSurfaceColor } from './SurfaceContext';
 
 const RING_WIDTH = 2;
 
 interface AvatarStackProps {
-  users: readonly { displayName: string; avatarUrl?: string | null }[];
+  users: readonly { displayName: string; avatarUrl?: string | null; isFormer?: boolean }[];
   size?: number;
   maxCount?: number;
 }
@@ -32,7 +32,11 @@ export function AvatarStack({ users, size = 26, maxCount = 3 }: AvatarStackProps
     >
       {visibleUsers.map((user, index) => (
         <View key={index} style={ringStyle}>
-          <Avatar name={user.displayName} avatarUrl={user.avatarUrl} size={size} />
+          {user.isFormer ? (
+            <AnonymousAvatar size={size} />
+          ) : (
+            <Avatar name={user.displayName} avatarUrl={user.avatarUrl} size={size} />
+          )}
         </View>
       ))}
       {overflowCount > 0 && (

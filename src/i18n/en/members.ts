@@ -23,7 +23,7 @@ export const members = {
   removal: {
     action: 'Remove from workspace',
     title: 'Remove {{name}}?',
-    message: 'They lose access to {{workspace}} at once. Their messages stay.',
+    message: 'They lose access to {{workspace}} at once. Their messages stay, as “Former member”.',
     counting: 'Counting their open tasks…',
     openTasks_zero: 'They have no open tasks.',
     openTasks_one: '{{count}} open task will lose them as an assignee.',

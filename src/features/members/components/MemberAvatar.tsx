@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 
-import { Avatar } from '../../../components/Avatar';
+import { AnonymousAvatar, Avatar } from '../../../components/Avatar';
 import { useMemberLookup } from '../hooks/useMemberLookup';
 
 export function MemberAvatar({
@@ -11,6 +11,7 @@ export function MemberAvatar({
   size?: number;
 }): ReactNode {
   const getMember = useMemberLookup();
-  const { displayName, avatarUrl } = getMember(userId);
+  const { displayName, avatarUrl, isFormer } = getMember(userId);
+  if (isFormer) return <AnonymousAvatar size={size} />;
   return <Avatar name={displayName} avatarUrl={avatarUrl} size={size} />;
 }

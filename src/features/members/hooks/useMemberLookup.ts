@@ -4,7 +4,9 @@ import { useTranslation } from 'react-i18next';
 import type { Member } from '../../../api/generated';
 import { useMemberIndex } from '../../../contexts/WorkspaceContext';
 
-export type MemberIdentity = Pick<Member, 'userId' | 'displayName' | 'avatarUrl'>;
+export type MemberIdentity = Pick<Member, 'userId' | 'displayName' | 'avatarUrl'> & {
+  isFormer?: boolean;
+};
 
 /** Returns `getMember`. A `userId` that is null or not in the workspace reads "Former member". */
 export function useMemberLookup(): (userId: string | null | undefined) => MemberIdentity {
@@ -20,6 +22,7 @@ export function useMemberLookup(): (userId: string | null | undefined) => Member
         memberIndex.get(userId) ?? {
           userId,
           displayName: t('formerMember'),
+          isFormer: true,
           avatarUrl: null,
         }
       );
