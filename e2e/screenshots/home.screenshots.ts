@@ -1,4 +1,4 @@
-import { captureScreenshots, expect, test } from '../support/screenshots';
+import { captureScreenshots, expect, signInSeededUser, test } from '../support/screenshots';
 
 test('home', async ({ maya, openDevice }) => {
   const page = await openDevice(maya);
@@ -28,4 +28,13 @@ test('empty home', async ({ team, openDevice }) => {
   await team.owner.api.post('/projects', { workspaceId: team.workspaceId, name: 'Launch' });
   await expect(page.getByText('No open tasks')).toBeVisible();
   await captureScreenshots(page, 'home-first-project');
+
+  await page.getByRole('button', { name: 'See all: My tasks' }).click();
+  await captureScreenshots(page, 'home-my-tasks-empty');
+});
+
+test('a guest’s home', async ({ openDevice }) => {
+  const page = await openDevice(await signInSeededUser('elena'));
+  await expect(page.getByRole('heading', { name: 'Recent projects' })).toBeVisible();
+  await captureScreenshots(page, 'home-guest');
 });

@@ -31,6 +31,15 @@ function createRequestInterceptor(requestPath: RegExp) {
   return { addRoutes, failRequests };
 }
 
+async function captureLoadingAndError(page, name, failRequests, sizes?) {
+  await expect(getSkeletons(page).first()).toBeVisible();
+  await captureScreenshots(page, `loading-${name}`, sizes);
+
+  failRequests();
+  await expect(page.getByRole('button', { name: 'Retry' }).first()).toBeVisible();
+  await captureScreenshots(page, `error-${name}`, sizes);
+}
+
 for (const sizes of SIZE_GROUPS) {
   const [size] = sizes;
 
@@ -41,12 +50,7 @@ for (const sizes of SIZE_GROUPS) {
       const page = await openDevice(jonas, { size, path, addRoutes });
       await performSteps(page, scene);
       await waitForStartup(page);
-      await expect(getSkeletons(page).first()).toBeVisible();
-      await captureScreenshots(page, `loading-${scene.name}`, sizes);
-
-      failRequests();
-      await expect(page.getByRole('button', { name: 'Retry' }).first()).toBeVisible();
-      await captureScreenshots(page, `error-${scene.name}`, sizes);
+      await captureLoadingAndError(page, scene.name, failRequests, sizes);
 
       await setOffline(page, true);
       await captureScreenshots(page, `uncached-${scene.name}`, sizes);
@@ -72,3 +76,11 @@ for (const sizes of SIZE_GROUPS) {
     });
   }
 }
+
+test('search without its data', async ({ jonas, openDevice }) => {
+  const { addRoutes, failRequests } = createRequestInterceptor(/^\/search$/);
+  const page = await openDevice(jonas, { addRoutes });
+  await page.getByRole('button', { name: 'Search tasks' }).click();
+  await page.getByRole('searchbox').fill('launch');
+  await captureLoadingAndError(page, 'search', failRequests);
+});

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
 import { setOffline } from '../support';
+import { selectProjectMenuItem } from '../support/projects';
 import { getSeededLinkPaths } from '../support/scenes';
 import { captureScreenshots, expect, SIZE_GROUPS, test } from '../support/screenshots';
 
@@ -59,3 +60,11 @@ for (const sizes of SIZE_GROUPS) {
     await captureScreenshots(page, 'unsaved-changes', sizes);
   });
 }
+
+test('no deleted tasks', async ({ team: { owner, workspaceId }, openDevice }) => {
+  const project = await owner.api.post('/projects', { workspaceId, name: 'Launch' });
+  const page = await openDevice(owner, { path: `projects/${project.id}` });
+  await selectProjectMenuItem(page, 'Recently deleted');
+  await expect(page.getByText('Nothing deleted')).toBeVisible();
+  await captureScreenshots(page, 'recently-deleted-empty');
+});

@@ -77,6 +77,7 @@ export const SCREEN_SCENES: Scene[] = [
   },
   { name: 'chat', steps: [['tab', 'Chat']], requestPath: /^\/conversations$/ },
   { name: 'channel', link: 'channel', requestPath: /^\/messages/ },
+  { name: 'thread', link: 'channel', steps: [['button', /\d replies/]] },
   { name: 'channel-details', link: 'channel', steps: [['button', 'Conversation details']] },
   {
     name: 'channel-browser',
@@ -87,6 +88,7 @@ export const SCREEN_SCENES: Scene[] = [
   },
   { name: 'docs', steps: [['tab', 'Docs']], requestPath: /^\/doc-spaces$/ },
   { name: 'page', link: 'page', requestPath: /^\/docs\// },
+  { name: 'page-editor', link: 'page', steps: [['button', /^Edit$/]] },
   {
     name: 'page-history',
     link: 'page',
@@ -97,6 +99,14 @@ export const SCREEN_SCENES: Scene[] = [
     name: 'notifications',
     steps: [['button', /^Notifications/]],
     requestPath: /^\/notifications$/,
+  },
+  {
+    name: 'notification-settings',
+    steps: [
+      ['button', /^Notifications/],
+      ['button', 'Notification settings'],
+    ],
+    requestPath: /^\/notifications\/settings$/,
   },
   { name: 'members', steps: buildWorkspaceMenuSteps('Members'), requestPath: /^\/members$/ },
   { name: 'workspace-settings', steps: buildWorkspaceMenuSteps('Workspace settings') },
