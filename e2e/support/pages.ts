@@ -10,7 +10,7 @@ export const buildNode = (type: string, content: object[], attrs?: object) => ({
   content,
 });
 
-const buildParagraph = (text: string) => buildNode('paragraph', [buildText(text)]);
+export const buildParagraph = (text: string) => buildNode('paragraph', [buildText(text)]);
 
 export const buildTaskItem = (text: string, checked = false) =>
   buildNode('taskItem', [buildParagraph(text)], { checked });
@@ -40,7 +40,7 @@ export const SAMPLE_BLOCKS = [
   buildParagraph('Last paragraph'),
 ];
 
-function serializeBlocks(blocks: object[]): string {
+export function serializeBlocks(blocks: object[]): string {
   return JSON.stringify({ type: 'doc', content: blocks });
 }
 
