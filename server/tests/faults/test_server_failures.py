@@ -7,9 +7,9 @@ import resource
 import signal
 from concurrent.futures import ThreadPoolExecutor
 from contextlib import ExitStack, closing, suppress
+from http.client import HTTPConnection
 from threading import Semaphore
 
-import httpx
 import pytest
 from websockets.asyncio.client import connect
 
@@ -103,20 +103,24 @@ def test_writes_survive_terminated_database_connections(writing_clients, assert_
     assert_scopes_consistent()
 
 
+async def fetch_json(server, path, headers):
+    # With 1,000 httpx clients, this process would be too slow to send within the server's timeout.
+    with closing(HTTPConnection("127.0.0.1", server.port)) as connection:
+        connection.request("GET", path, headers=headers)
+        response = await asyncio.to_thread(connection.getresponse)
+        check_status(response.status)
+        return json.load(response)
+
+
 async def receive_first_task(server, token, project_id, synced_clients):
     """Like the app, reconnect with jitter and fetch the scope each time the socket opens."""
     headers = build_authorization_header(token)
-    # Certificates are unused on loopback, and loading them for each client would take seconds.
-    http_options = {"headers": headers, "timeout": None, "trust_env": False, "verify": False}
     socket_options = {"additional_headers": headers, "ping_interval": None, "proxy": None}
     while True:
         with suppress(*TRANSIENT_ERRORS):
             async with connect(server.socket_url, open_timeout=None, **socket_options) as websocket:
-                async with httpx.AsyncClient(**http_options) as http_client:
-                    response = await http_client.get(f"{server.url}/tasks?projectId={project_id}")
-                check_status(response.status_code)
+                change_set = await fetch_json(server, f"/tasks?projectId={project_id}", headers)
                 synced_clients.add(asyncio.current_task())
-                change_set = response.json()
                 while not change_set["items"]:
                     change_set = json.loads(await websocket.recv()).get("changeSet", change_set)
                 return change_set["items"][0]["title"]
