@@ -7,6 +7,7 @@ import {
   COLLEAGUE_ID,
   CONVERSATION_ID,
   setOnline,
+  USER_ID,
 } from '../../../testing';
 import { pressButton, pressControl } from '../../../testing/userSteps';
 import { advanceTimers, installFakeTimers, renderConversation, typeMessage } from './renderChat';
@@ -223,6 +224,13 @@ describe('notices', () => {
     await renderConversation({ conversation: { hasGuests: true } });
 
     expect(screen.getByText('Guests can read this')).toBeOnTheScreen();
+  });
+
+  it('says when nobody else remains in a direct conversation', async () => {
+    const memberIds = [USER_ID, 'removed-user'];
+    await renderConversation({ conversation: { kind: 'direct', isPrivate: true, memberIds } });
+
+    expect(screen.getByText(/Everyone else has left/)).toBeOnTheScreen();
   });
 
   it('replaces the composer in an archived project', async () => {

@@ -7,6 +7,7 @@ import { AppText } from '../../../../components/AppText';
 import { Icon } from '../../../../components/Icon';
 import type { LocalMessage } from '../../../../sync';
 import { spacing, useTheme } from '../../../../theme';
+import { useRecipients } from '../../hooks/useRecipients';
 import { Composer } from './Composer';
 import { EditComposer } from './EditComposer';
 import { TypingIndicator } from './TypingIndicator';
@@ -27,6 +28,8 @@ export function ChatFooter({
   const { t } = useTranslation('chat');
   const { colors } = useTheme();
   const { conversation, parentId, onFocusChange } = composerProps;
+  const recipients = useRecipients(conversation);
+  const isLastParticipant = conversation.kind === 'direct' && recipients.length === 1;
 
   if (!conversation.permissions.canPost) {
     return (
@@ -41,11 +44,11 @@ export function ChatFooter({
   return (
     <View style={styles.footer}>
       <TypingIndicator conversationId={conversation.id} parentId={parentId} />
-      {conversation.hasGuests && (
+      {(conversation.hasGuests || isLastParticipant) && (
         <View style={styles.notice}>
           <Icon name="eye-outline" size={15} color="warning" />
           <AppText variant="secondary" color="warning" style={styles.noticeText}>
-            {t('composer.guestNotice')}
+            {t(isLastParticipant ? 'composer.lastParticipantNotice' : 'composer.guestNotice')}
           </AppText>
         </View>
       )}
