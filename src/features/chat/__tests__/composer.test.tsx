@@ -9,8 +9,9 @@ import {
   setOnline,
   USER_ID,
 } from '../../../testing';
+import { advanceTimers, installFakeTimers } from '../../../testing/timers';
 import { pressButton, pressControl } from '../../../testing/userSteps';
-import { advanceTimers, installFakeTimers, renderConversation, typeMessage } from './renderChat';
+import { renderConversation, typeMessage } from './renderChat';
 
 const FILE = buildLocalFile({ name: 'Brief.pdf' });
 const TYPING_EVENT = {

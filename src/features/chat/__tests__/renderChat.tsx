@@ -57,12 +57,3 @@ export async function selectMenuItem(message, name) {
 export function typeMessage(text, label = 'Message Launch') {
   return fireEvent.changeText(screen.getByLabelText(label), text);
 }
-
-/** Leaves real the functions through which React's `act` settles. */
-export function installFakeTimers() {
-  jest.useFakeTimers({ doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate'] });
-}
-
-export function advanceTimers(durationMs) {
-  return act(() => jest.advanceTimersByTimeAsync(durationMs));
-}

@@ -2,12 +2,11 @@ import { act, screen } from '@testing-library/react-native';
 import { StyleSheet } from 'react-native';
 
 import { buildMessage, CONVERSATION_ID, setAppState } from '../../../testing';
+import { advanceTimers, installFakeTimers } from '../../../testing/timers';
 import { pressButton } from '../../../testing/userSteps';
 import { ThreadView } from '../components/ThreadView';
 import * as textParser from '../services/parseMessageText';
 import {
-  advanceTimers,
-  installFakeTimers,
   buildNumberedMessages,
   buildUnreadState,
   renderChat,
@@ -17,7 +16,7 @@ import {
 
 const LONG_HISTORY = buildNumberedMessages(600);
 
-afterEach(() => jest.useRealTimers());
+beforeEach(installFakeTimers);
 
 describe('opening position', () => {
   it('opens at the latest message when nothing is unread', async () => {
@@ -51,7 +50,6 @@ describe('opening position', () => {
   });
 
   it('removes the highlight of a linked message after a few seconds', async () => {
-    installFakeTimers();
     const message = buildMessage();
     await renderConversation({ messages: [message], props: { messageId: message.id } });
     const getRow = () => screen.getByLabelText(/^Actions for the message/).parent;
@@ -107,7 +105,6 @@ describe('a history that opened far back', () => {
 
 describe('read state', () => {
   async function renderUnread(messages, props = {}) {
-    installFakeTimers();
     const backend = await renderConversation({
       messages,
       props,
@@ -207,6 +204,7 @@ it('attributes an automation’s message to the automation', async () => {
 
 it('renders only the new row when a message arrives', async () => {
   const { socket } = await renderConversation({ messages: buildNumberedMessages(5) });
+  await screen.findByText('Message 1');
   const parseSpy = jest.spyOn(textParser, 'parseMessageText');
 
   await act(() => socket.emitMessage(buildMessage({ sequence: 6, text: 'Incoming' })));

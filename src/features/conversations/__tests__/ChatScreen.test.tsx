@@ -10,6 +10,7 @@ import {
   renderApp,
 } from '../../../testing';
 import { buildChannel, buildDirectConversation } from '../../../testing/conversationBuilders';
+import { installFakeTimers } from '../../../testing/timers';
 import {
   fillField,
   mockBackButton,
@@ -39,6 +40,8 @@ const store = {
   ],
   messages: [root, reply],
 };
+
+beforeEach(installFakeTimers);
 
 describe('on a phone', () => {
   it('previews the last message with its sender', async () => {

@@ -1,6 +1,7 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { setOnline, SPACE_ID } from '../../../../testing';
+import { installFakeTimers } from '../../../../testing/timers';
 import { pressButton } from '../../../../testing/userSteps';
 import { renderDocs, SAVE_ROUTE, welcomePage } from './docsFixtures';
 import { runCommand } from './FakeRichTextEditor';
@@ -17,6 +18,8 @@ async function renderEditedPage(title = 'My title') {
   await typeTitle(title);
   return app;
 }
+
+beforeEach(installFakeTimers);
 
 describe('saving', () => {
   it('sends the version that was edited, not one that arrived since', async () => {
