@@ -11,15 +11,34 @@ const UNTRANSPILED_PACKAGES = [
   'emoji-regex',
 ];
 
-module.exports = {
-  preset: 'jest-expo/ios',
+const sharedOptions = {
   resolver: 'react-native-worklets/jest/resolver.js',
   roots: ['<rootDir>/src'],
-  testMatch: ['**/__tests__/*.test.ts?(x)'],
-  setupFiles: ['react-native-gesture-handler/jestSetup'],
+  setupFiles: [
+    'react-native-gesture-handler/jestSetup',
+    '<rootDir>/src/testing/removeMissingBuiltIns.ts',
+  ],
   setupFilesAfterEnv: ['<rootDir>/src/testing/setup.ts'],
   transform: { '\\.mjs$': 'babel-jest' },
   transformIgnorePatterns: [`node_modules/(?!${UNTRANSPILED_PACKAGES.join('|')})`],
+};
+
+module.exports = {
+  projects: [
+    {
+      ...sharedOptions,
+      displayName: 'ios',
+      preset: 'jest-expo/ios',
+      testMatch: ['**/__tests__/*.test.ts?(x)'],
+    },
+    {
+      ...sharedOptions,
+      displayName: 'android',
+      preset: 'jest-expo/android',
+      testMatch: ['**/device/__tests__/*.test.ts?(x)', '**/allScreens.test.tsx'],
+      testPathIgnorePatterns: ['IosDatePicker'],
+    },
+  ],
   // The first render of a file transforms React Native's lazily required modules.
   testTimeout: 60_000,
 };

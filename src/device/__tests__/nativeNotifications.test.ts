@@ -10,6 +10,9 @@ jest.mock('expo', () => ({ ...jest.requireActual('expo'), isRunningInExpoGo: () 
 jest.mock('expo-background-task');
 jest.mock('expo-notifications');
 jest.mock('expo-task-manager');
+// jest-expo lacks these Android modules, which the automatic mock loads.
+jest.mock('expo-notifications/build/NotificationChannelManager', () => ({}));
+jest.mock('expo-notifications/build/NotificationChannelGroupManager', () => ({}));
 
 const NOTIFICATION = { id: 'id-1', title: 'Priya', body: 'Hello', url: 'crewfox://link' };
 const RESPONSE = { notification: { request: { content: { data: { url: NOTIFICATION.url } } } } };
