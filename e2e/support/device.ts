@@ -30,7 +30,8 @@ export interface DeviceOptions extends StorageOptions {
 
 function servePreviewFile(route: Route): Promise<void> {
   const { pathname } = new URL(route.request().url());
-  const fileName = route.request().isNavigationRequest() ? 'index.html' : decodeURI(pathname);
+  const isIndexRequest = pathname === '/' || route.request().isNavigationRequest();
+  const fileName = isIndexRequest ? 'index.html' : decodeURI(pathname);
   const filePath = path.join(PREVIEW_DIRECTORY, fileName);
   return route.fulfill(existsSync(filePath) ? { path: filePath } : { status: 404 });
 }
