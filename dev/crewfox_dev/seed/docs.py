@@ -102,7 +102,9 @@ def _seed_logo_page(context: SeedContext, space: SeedSpace) -> None:
     space.create_page(
         "Logo and colours",
         build_paragraph(
-            "Warm above, deep below. Always give the sun ", build_text("room to breathe", "italic"), "."
+            "Warm above, deep below. Always give the sun ",
+            build_text("room to breathe", "italic"),
+            ".",
         ),
         {"type": "image", "attrs": {"src": upload["url"], "alt": upload["name"], **details}},
         build_heading("Palette"),
