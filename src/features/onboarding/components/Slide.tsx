@@ -22,7 +22,7 @@ export function Slide({ name, width, isCurrent }: SlideProps): ReactNode {
   const title = t(`slides.${name}.title`);
   useAnnouncement(isCurrent ? title : null);
   return (
-    <View aria-hidden={!isCurrent} style={{ width }}>
+    <View aria-hidden={!isCurrent} style={[styles.slide, { width }]}>
       <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
         <Illustration name={name} height={clamp(Math.min(width * 0.64, height * 0.38), 320)} />
         <AppText role="heading" variant="title" align="center">
@@ -37,6 +37,7 @@ export function Slide({ name, width, isCurrent }: SlideProps): ReactNode {
 }
 
 const styles = StyleSheet.create({
+  slide: { flexGrow: 1 },
   content: {
     flexGrow: 1,
     alignItems: 'center',
