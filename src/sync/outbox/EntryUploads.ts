@@ -1,7 +1,7 @@
 import { omit } from 'es-toolkit';
 import { createStore } from 'zustand';
 
-import { uploadFile } from '../../api/uploadFile';
+import { uploadFile } from '../../device/uploadFile';
 import type { DeviceServices, LocalFile } from '../../device/DeviceServices';
 import type { OutboxEntry } from './Mutation';
 

@@ -1,5 +1,5 @@
 import type { Attachment } from '../../../api/generated';
-import { uploadFile } from '../../../api/uploadFile';
+import { uploadFile } from '../../../device/uploadFile';
 import type { LocalFile, TransferOptions } from '../../../device/DeviceServices';
 import { useDeviceServices } from '../../../device/DeviceServicesContext';
 

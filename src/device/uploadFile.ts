@@ -1,9 +1,9 @@
 import { attempt } from 'es-toolkit';
 
-import type { DeviceServices, LocalFile } from '../device/DeviceServices';
-import { ApiError } from './ApiError';
-import type { Attachment } from './generated';
-import { buildServerUrl, getAccessToken } from './httpClient';
+import { ApiError } from '../api/ApiError';
+import type { Attachment } from '../api/generated';
+import { buildServerUrl, getAccessToken } from '../api/httpClient';
+import type { DeviceServices, LocalFile } from './DeviceServices';
 
 interface UploadOptions {
   /** Omitted for an avatar, which belongs to the account. */
