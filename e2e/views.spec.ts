@@ -188,7 +188,7 @@ test('an offline edit and message survive a restart and then sync', async ({
   await expect(banner).toBeHidden();
   await expect(page.getByLabel('Sending')).toHaveCount(0);
   await expect(getCard(memberPage, 'Write final copy')).toBeVisible();
-  await expect(memberPage.getByText('Renamed it on the train')).toBeVisible();
+  await expect(memberPage.getByTestId('message-list')).toContainText('Renamed it on the train');
 });
 
 test('a message dropped on a column becomes a task there', async ({ team, openDevice }) => {
