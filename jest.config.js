@@ -39,6 +39,8 @@ module.exports = {
       testPathIgnorePatterns: ['IosDatePicker'],
     },
   ],
+  // By default a two-core machine gets one worker.
+  maxWorkers: 2,
   // The first render of a file transforms React Native's lazily required modules.
   testTimeout: 60_000,
 };
