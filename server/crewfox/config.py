@@ -53,13 +53,16 @@ def build_flask_config(settings: Settings) -> dict[str, object]:
             "pool_size": settings.database_pool_size,
             "max_overflow": 0,
             "pool_pre_ping": True,
+            # The most recently used connection has the most prepared statements and cached plans.
+            "pool_use_lifo": True,
             # Parameters hold message text and token hashes, which must stay out of logs.
             "hide_parameters": True,
             # Several times faster than the standard library for the short values of a row.
             "json_deserializer": from_json,
             "connect_args": {
                 # JIT compilation pays off only for queries that run for seconds.
-                "options": "-c jit=off",
+                # psycopg loads a timestamp fastest when it needs no time zone conversion.
+                "options": "-c jit=off -c timezone=UTC",
             },
         },
     }
