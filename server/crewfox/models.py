@@ -5,7 +5,7 @@ from enum import StrEnum
 from typing import Annotated
 from uuid import UUID, uuid4
 
-from sqlalchemy import Computed, DateTime, Enum, Index, MetaData, Text
+from sqlalchemy import BindParameter, Computed, DateTime, Enum, Index, MetaData, Text
 from sqlalchemy.orm import DeclarativeBase, MappedColumn, mapped_column, registry
 
 from crewfox.clock import get_current_time
@@ -20,6 +20,8 @@ NAMING_CONVENTION = {
 
 UuidPrimaryKey = Annotated[UUID, mapped_column(primary_key=True, default=uuid4)]
 Timestamp = Annotated[datetime, mapped_column(default=get_current_time)]
+# An id, or its placeholder in a statement that is built once.
+UuidOrParameter = UUID | BindParameter[UUID]
 
 
 class Base(DeclarativeBase):

@@ -9,8 +9,8 @@ from crewfox.extensions import db
 Row = dict[str, Any]
 
 
-def load_rows(statement: Executable) -> list[Row]:
+def load_rows(statement: Executable, **parameters: object) -> list[Row]:
     """Return dicts by column name, which load and validate faster than entities or mappings."""
-    result = db.session.execute(statement)
+    result = db.session.execute(statement, parameters)
     column_names = list(map(str, result.keys()))
     return [dict(zip(column_names, row, strict=True)) for row in result.all()]

@@ -7,7 +7,7 @@ from crewfox.docs.permissions import load_page
 from crewfox.errors import ForbiddenError, NotFoundError
 from crewfox.extensions import db
 from crewfox.messages.permissions import load_readable_message
-from crewfox.projects.permissions import load_readable_project, select_project_id
+from crewfox.projects.permissions import ProjectResource, load_readable_project
 from crewfox.tasks.models import Task
 from crewfox.workspaces.models import Membership
 
@@ -21,7 +21,7 @@ def load_readable_attachment(user_id: UUID, attachment_id: UUID) -> Attachment:
     if attachment.message_id:
         load_readable_message(user_id, attachment.message_id)
     elif attachment.task_id:
-        load_readable_project(user_id, select_project_id(Task, attachment.task_id))
+        load_readable_project(user_id, ProjectResource(Task, attachment.task_id))
     elif attachment.page_id:
         load_page(user_id, attachment.page_id, include_deleted=True)
     elif attachment.avatar_user_id:

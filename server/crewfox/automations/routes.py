@@ -14,9 +14,9 @@ from crewfox.automations.schemas import (
 )
 from crewfox.caller import get_current_user_id
 from crewfox.projects.permissions import (
+    ProjectResource,
     load_manageable_project,
     load_readable_project,
-    select_project_id,
 )
 from crewfox.projects.schemas import ProjectQuery
 
@@ -43,7 +43,7 @@ def create_automation(json: AutomationCreate) -> AutomationSchema:
 @operation()
 def update_automation(automation_id: UUID, json: AutomationPatch) -> AutomationSchema:
     """Change, enable or disable an automation. Changing or enabling it clears its error."""
-    project_id = select_project_id(Automation, automation_id)
+    project_id = ProjectResource(Automation, automation_id)
     project = load_manageable_project(get_current_user_id(), project_id)
     return AutomationSchema.model_validate(service.update_automation(project, automation_id, json))
 
@@ -52,6 +52,6 @@ def update_automation(automation_id: UUID, json: AutomationPatch) -> AutomationS
 @operation()
 def delete_automation(automation_id: UUID) -> None:
     """Delete an automation."""
-    project_id = select_project_id(Automation, automation_id)
+    project_id = ProjectResource(Automation, automation_id)
     project = load_manageable_project(get_current_user_id(), project_id)
     service.delete_automation(project, automation_id)

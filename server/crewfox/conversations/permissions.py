@@ -21,6 +21,7 @@ from sqlalchemy import (
 from crewfox.conversations.models import ChannelMember, Conversation, ConversationKind
 from crewfox.errors import ConflictError, ForbiddenError, NotFoundError
 from crewfox.extensions import db
+from crewfox.models import UuidOrParameter
 from crewfox.projects.models import Project
 from crewfox.projects.permissions import IS_PROJECT_MEMBER, PROJECT_READ_CONDITION
 from crewfox.workspaces.models import ADMIN_ROLES, Membership, Role
@@ -97,7 +98,7 @@ class ConversationAccess:
     can_manage: bool
 
 
-def select_readable_conversation_ids(user_id: UUID) -> Select[UUID]:
+def select_readable_conversation_ids(user_id: UuidOrParameter) -> Select[UUID]:
     return (
         select(Conversation.id)
         .select_from(READER_JOIN)

@@ -1,6 +1,6 @@
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, case, exists, func, select, true
+from sqlalchemy import bindparam, case, exists, func, select, true
 from sqlalchemy.orm import aliased
 
 from crewfox.conversations.models import (
@@ -86,16 +86,23 @@ _SELECT_CONVERSATIONS = (
         _LAST_MESSAGE,
     )
     .select_from(READER_STATE_JOIN.outerjoin(_LAST_MESSAGE, true()))
+    .where(Membership.user_id == bindparam("user_id"))
     .order_by("name", Conversation.id)
 )
+_SELECT_BY_WORKSPACE = _SELECT_CONVERSATIONS.where(
+    Conversation.workspace_id == bindparam("workspace_id")
+)
+_SELECT_BY_ID = _SELECT_CONVERSATIONS.where(Conversation.id == bindparam("conversation_id"))
 
 
 def list_conversations(user_id: UUID, workspace_id: UUID) -> list[ConversationSchema]:
-    return _load_conversations(user_id, Conversation.workspace_id == workspace_id)
+    rows = load_rows(_SELECT_BY_WORKSPACE, user_id=user_id, workspace_id=workspace_id)
+    return [_build_schema(row) for row in rows]
 
 
 def get_conversation(user_id: UUID, conversation_id: UUID) -> ConversationSchema:
-    return _load_conversations(user_id, Conversation.id == conversation_id)[0]
+    (row,) = load_rows(_SELECT_BY_ID, user_id=user_id, conversation_id=conversation_id)
+    return _build_schema(row)
 
 
 def list_restricted_channels(user_id: UUID, workspace_id: UUID) -> list[RestrictedChannel]:
@@ -109,11 +116,6 @@ def list_restricted_channels(user_id: UUID, workspace_id: UUID) -> list[Restrict
         .order_by(Conversation.name)
     )
     return [RestrictedChannel.model_validate(channel) for channel in channels]
-
-
-def _load_conversations(user_id: UUID, condition: ColumnElement[bool]) -> list[ConversationSchema]:
-    statement = _SELECT_CONVERSATIONS.where(Membership.user_id == user_id, condition)
-    return [_build_schema(row) for row in load_rows(statement)]
 
 
 def _build_schema(row: Row) -> ConversationSchema:

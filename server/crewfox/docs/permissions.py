@@ -8,13 +8,14 @@ from sqlalchemy import Select, select
 from crewfox.docs.models import DocPage, DocSpace
 from crewfox.errors import ForbiddenError, NotFoundError
 from crewfox.extensions import db
+from crewfox.models import UuidOrParameter
 from crewfox.workspaces.models import ADMIN_ROLES, Membership, Role
 from crewfox.workspaces.permissions import build_role_condition, list_member_ids, load_membership
 
 MINIMUM_ROLE = Role.MEMBER
 
 
-def select_readable_space_ids(user_id: UUID) -> Select[UUID]:
+def select_readable_space_ids(user_id: UuidOrParameter) -> Select[UUID]:
     return (
         select(DocSpace.id)
         .join(Membership, Membership.workspace_id == DocSpace.workspace_id)

@@ -9,9 +9,9 @@ from crewfox.fields import service
 from crewfox.fields.models import FieldDef
 from crewfox.fields.schemas import FieldCreate, FieldDefList, FieldPatch
 from crewfox.projects.permissions import (
+    ProjectResource,
     load_manageable_project,
     load_readable_project,
-    select_project_id,
 )
 from crewfox.projects.schemas import ProjectQuery
 from crewfox.schemas import MutationResult
@@ -40,7 +40,7 @@ def create_field(json: FieldCreate) -> MutationResult:
 @operation()
 def update_field(field_id: UUID, json: FieldPatch) -> MutationResult:
     """Change a field's name or options, or move it to the zero-based index `order`."""
-    project = load_manageable_project(get_current_user_id(), select_project_id(FieldDef, field_id))
+    project = load_manageable_project(get_current_user_id(), ProjectResource(FieldDef, field_id))
     service.update_field(project, field_id, json)
     return MutationResult(revision=project.revision)
 
@@ -49,6 +49,6 @@ def update_field(field_id: UUID, json: FieldPatch) -> MutationResult:
 @operation()
 def delete_field(field_id: UUID) -> MutationResult:
     """Delete a field and its value in every task."""
-    project = load_manageable_project(get_current_user_id(), select_project_id(FieldDef, field_id))
+    project = load_manageable_project(get_current_user_id(), ProjectResource(FieldDef, field_id))
     service.delete_field(project, field_id)
     return MutationResult(revision=project.revision)

@@ -3,7 +3,11 @@ from sqlalchemy import func, select
 from crewfox.auth.models import User
 from crewfox.extensions import db
 from crewfox.members.schemas import MemberSchema
-from crewfox.members.visibility import build_visibility_condition, build_visible_email
+from crewfox.members.visibility import (
+    build_viewer_parameters,
+    build_visibility_condition,
+    build_visible_email,
+)
 from crewfox.projects.models import Project
 from crewfox.rows import load_rows
 from crewfox.tasks.models import Task
@@ -11,19 +15,20 @@ from crewfox.workspaces.models import Membership
 
 
 def list_members(viewer: Membership) -> list[MemberSchema]:
-    rows = load_rows(
+    statement = (
         select(
             Membership.user_id,
             Membership.role,
             Membership.joined_at,
             User.display_name,
             User.avatar_url,
-            build_visible_email(viewer),
+            build_visible_email(viewer.role),
         )
         .join(User)
-        .where(build_visibility_condition(viewer))
+        .where(build_visibility_condition(viewer.role))
         .order_by(User.search_text, User.id)
     )
+    rows = load_rows(statement, **build_viewer_parameters(viewer))
     return [MemberSchema.model_validate(row) for row in rows]
 
 

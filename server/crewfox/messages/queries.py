@@ -1,7 +1,7 @@
-from collections.abc import Sequence
+from functools import cache
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, select
+from sqlalchemy import Executable, bindparam, select
 
 from crewfox.attachments.models import OwnerKind
 from crewfox.attachments.service import load_attachments
@@ -13,7 +13,7 @@ from crewfox.messages.schemas import (
     MessagePage,
     MessageSchema,
 )
-from crewfox.rows import Row, load_rows
+from crewfox.rows import load_rows
 
 SNAPSHOT_SIZE = 200
 PAGE_SIZE = 50
@@ -22,30 +22,40 @@ _SELECT_MESSAGES = select(
     *(column for column in Message.__table__.columns if column.name in MessageSchema.model_fields),
     Message.has_attachments,
 )
+_SELECT_BY_ID = _SELECT_MESSAGES.where(Message.id == bindparam("message_id"))
+_SELECT_BY_CONVERSATION = _SELECT_MESSAGES.where(
+    Message.conversation_id == bindparam("conversation_id")
+)
+_SELECT_ASCENDING = _SELECT_BY_CONVERSATION.order_by(Message.sequence)
+_SELECT_DESCENDING = _SELECT_BY_CONVERSATION.order_by(Message.sequence.desc())
+_SELECT_PINNED = _SELECT_DESCENDING.where(Message.pinned_at.is_not(None))
+_SELECT_AFTER_REVISION = _SELECT_ASCENDING.where(Message.revision > bindparam("revision"))
+_SELECT_AFTER_SEQUENCE = _SELECT_ASCENDING.where(Message.sequence > bindparam("sequence"))
+_SELECT_UP_TO_SEQUENCE = _SELECT_DESCENDING.where(Message.sequence <= bindparam("sequence"))
 
 
 def get_message(message_id: UUID) -> MessageSchema:
-    return _load_messages(Message.id == message_id)[0]
+    return _load_messages(_SELECT_BY_ID, message_id=message_id)[0]
 
 
 def list_pinned_messages(conversation_id: UUID) -> list[MessageSchema]:
-    return _load_messages(
-        Message.conversation_id == conversation_id,
-        Message.pinned_at.is_not(None),
-        is_descending=True,
-    )
+    return _load_messages(_SELECT_PINNED, conversation_id=conversation_id)
 
 
 def load_change_set(conversation: Conversation, since_revision: int) -> MessageChangeSet:
     """Return the changes after `since_revision`, or a snapshot if the client is too stale."""
     change_count = conversation.revision - since_revision
     is_snapshot = since_revision == 0 or not 0 <= change_count <= SNAPSHOT_SIZE
-    items = _load_messages(
-        Message.conversation_id == conversation.id,
-        Message.sequence > conversation.last_sequence - SNAPSHOT_SIZE
-        if is_snapshot
-        else Message.revision > since_revision,
-    )
+    if is_snapshot:
+        items = _load_messages(
+            _SELECT_AFTER_SEQUENCE,
+            conversation_id=conversation.id,
+            sequence=conversation.last_sequence - SNAPSHOT_SIZE,
+        )
+    else:
+        items = _load_messages(
+            _SELECT_AFTER_REVISION, conversation_id=conversation.id, revision=since_revision
+        )
     return MessageChangeSet(
         scope_id=conversation.id,
         since_revision=since_revision,
@@ -59,12 +69,15 @@ def load_history_page(conversation: Conversation, query: MessageHistoryQuery) ->
     """Return top-level messages, or one thread's replies, in ascending `sequence`."""
     boundary, older_limit = _resolve_cursor(query, conversation.last_sequence)
     newer_limit = PAGE_SIZE - older_limit
-    conditions = (Message.conversation_id == conversation.id, Message.parent_id == query.parent_id)
+    select_older, select_newer = _build_page_statements(is_thread=query.parent_id is not None)
+    parameters = {
+        "conversation_id": conversation.id,
+        "parent_id": query.parent_id,
+        "sequence": boundary,
+    }
     # The extra row on each side tells whether more follow.
-    older = _load_messages(
-        *conditions, Message.sequence <= boundary, is_descending=True, limit=older_limit + 1
-    )
-    newer = _load_messages(*conditions, Message.sequence > boundary, limit=newer_limit + 1)
+    older = _load_messages(select_older, **parameters, limit=older_limit + 1)
+    newer = _load_messages(select_newer, **parameters, limit=newer_limit + 1)
     return MessagePage(
         items=[*reversed(older[:older_limit]), *newer[:newer_limit]],
         has_older=len(older) > older_limit,
@@ -83,15 +96,17 @@ def _resolve_cursor(query: MessageHistoryQuery, last_sequence: int) -> tuple[int
     return last_sequence, PAGE_SIZE
 
 
-def _load_messages(
-    *conditions: ColumnElement[bool], is_descending: bool = False, limit: int | None = None
-) -> list[MessageSchema]:
-    order = Message.sequence.desc() if is_descending else Message.sequence.asc()
-    statement = _SELECT_MESSAGES.where(*conditions).order_by(order).limit(limit)
-    return _build_schemas(load_rows(statement))
+@cache
+def _build_page_statements(*, is_thread: bool) -> list[Executable]:
+    parent_condition = Message.parent_id == (bindparam("parent_id") if is_thread else None)
+    return [
+        statement.where(parent_condition).limit(bindparam("limit"))
+        for statement in (_SELECT_UP_TO_SEQUENCE, _SELECT_AFTER_SEQUENCE)
+    ]
 
 
-def _build_schemas(rows: Sequence[Row]) -> list[MessageSchema]:
+def _load_messages(statement: Executable, **parameters: object) -> list[MessageSchema]:
+    rows = load_rows(statement, **parameters)
     owner_ids = [row["id"] for row in rows if row["has_attachments"]]
     attachments = load_attachments(OwnerKind.MESSAGE, owner_ids)
     return [

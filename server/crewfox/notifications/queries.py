@@ -9,7 +9,7 @@ from crewfox.auth.models import User
 from crewfox.conversations.models import Conversation
 from crewfox.conversations.permissions import READER_JOIN
 from crewfox.extensions import db
-from crewfox.members.visibility import build_visibility_condition
+from crewfox.members.visibility import build_viewer_parameters, build_visibility_condition
 from crewfox.mentions import build_excerpt, find_mentioned_user_ids, replace_mentions
 from crewfox.messages.models import Message
 from crewfox.notifications.models import Notification, NotificationKind
@@ -87,7 +87,8 @@ def _load_display_names(viewer: Membership, rows: Sequence[Row]) -> dict[UUID, s
     members = db.session.execute(
         select(Membership.user_id, User.display_name)
         .join(User)
-        .where(build_visibility_condition(viewer), User.id.in_(user_ids))
+        .where(build_visibility_condition(viewer.role), User.id.in_(user_ids)),
+        build_viewer_parameters(viewer),
     )
     return {member.user_id: member.display_name for member in members}
 

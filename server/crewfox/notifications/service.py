@@ -1,7 +1,8 @@
 from collections.abc import Collection, Mapping
+from functools import cache
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, delete, select, update
+from sqlalchemy import ARRAY, ColumnElement, Select, Uuid, any_, bindparam, delete, select, update
 from sqlalchemy.dialects.postgresql import insert
 
 from crewfox.conversations.models import Conversation, ConversationUserState
@@ -12,6 +13,8 @@ from crewfox.realtime.publishing import notify_list_changed
 from crewfox.workspaces.models import Membership
 
 KINDS_EXEMPT_FROM_MUTE = (NotificationKind.MENTION, NotificationKind.ASSIGNMENT)
+
+_INSERT_NOTIFICATIONS = insert(Notification).on_conflict_do_nothing()
 
 
 def create_notifications(
@@ -37,7 +40,7 @@ def create_notifications(
         "task_id": task_id,
     }
     db.session.execute(
-        insert(Notification).on_conflict_do_nothing(),
+        _INSERT_NOTIFICATIONS,
         [
             {"user_id": user_id, "kind": kind, **subject}
             for user_id, kind in kinds_by_recipient.items()
@@ -75,16 +78,22 @@ def _filter_recipient_ids(
     conversation: Conversation, kind: NotificationKind, user_ids: Collection[UUID]
 ) -> Collection[UUID]:
     """Return those of `user_ids` who may read `conversation` and accept `kind` from it."""
+    parameters = {"conversation_id": conversation.id, "user_ids": list(user_ids)}
+    return db.session.scalars(_select_recipient_ids(kind), parameters).all()
+
+
+@cache
+def _select_recipient_ids(kind: NotificationKind) -> Select[UUID]:
     statement = (
         select(Membership.user_id)
         .select_from(READER_STATE_JOIN)
         .outerjoin(NotificationSettings, NotificationSettings.user_id == Membership.user_id)
         .where(
-            Conversation.id == conversation.id,
-            Membership.user_id.in_(user_ids),
+            Conversation.id == bindparam("conversation_id"),
+            Membership.user_id == any_(bindparam("user_ids", type_=ARRAY(Uuid))),
             getattr(NotificationSettings, kind).is_not(False),
         )
     )
     if kind not in KINDS_EXEMPT_FROM_MUTE:
         statement = statement.where(ConversationUserState.is_muted.is_not(True))
-    return db.session.scalars(statement).all()
+    return statement

@@ -1,4 +1,6 @@
 from collections.abc import Collection, Sequence
+from functools import cache
+from typing import NamedTuple
 from uuid import UUID
 
 from sqlalchemy import (
@@ -10,19 +12,25 @@ from sqlalchemy import (
     any_,
     bindparam,
     exists,
-    literal,
     or_,
     select,
 )
 
 from crewfox.errors import ConflictError, ForbiddenError, NotFoundError, ValidationFailedError
 from crewfox.extensions import db
-from crewfox.models import Base
+from crewfox.models import Base, UuidOrParameter
 from crewfox.projects.models import Project, ProjectMember
 from crewfox.workspaces.models import ADMIN_ROLES, Membership, Role
 
-# A project's id, or the result of `select_project_id`.
-ProjectId = UUID | ColumnElement[UUID]
+
+class ProjectResource(NamedTuple):
+    """Identifies a project by one of its tasks, statuses, fields or automations."""
+
+    model: type[Base]
+    row_id: UUID
+
+
+ProjectId = UUID | ProjectResource
 
 IS_PROJECT_MEMBER = (
     exists()
@@ -38,12 +46,17 @@ PROJECT_READ_CONDITION = and_(
         IS_PROJECT_MEMBER,
     ),
 )
-_SELECT_PROJECT_AND_ROLE = select(Project, Membership.role).outerjoin(
-    Membership, and_(PROJECT_READ_CONDITION, Membership.user_id == bindparam("user_id"))
+_SELECT_READER_IDS = (
+    select(Membership.user_id)
+    .join(Project, PROJECT_READ_CONDITION)
+    .where(Project.id == bindparam("project_id"))
+)
+_FILTER_READER_IDS = _SELECT_READER_IDS.where(
+    Membership.user_id == any_(bindparam("user_ids", type_=ARRAY(Uuid)))
 )
 
 
-def select_readable_project_ids(user_id: UUID) -> Select[UUID]:
+def select_readable_project_ids(user_id: UuidOrParameter) -> Select[UUID]:
     return (
         select(Project.id)
         .join(Membership, PROJECT_READ_CONDITION)
@@ -51,23 +64,14 @@ def select_readable_project_ids(user_id: UUID) -> Select[UUID]:
     )
 
 
-def select_project_id(model: type[Base], row_id: UUID) -> ProjectId:
-    """Return a subquery for the `project_id` of a task, status, field or automation."""
-    columns = model.__table__.c
-    return select(columns.project_id).where(columns.id == row_id).scalar_subquery()
-
-
 def list_project_reader_ids(project_id: UUID, *conditions: ColumnElement[bool]) -> Sequence[UUID]:
-    return db.session.scalars(
-        select(Membership.user_id)
-        .join(Project, PROJECT_READ_CONDITION)
-        .where(Project.id == project_id, *conditions)
-    ).all()
+    statement = _SELECT_READER_IDS.where(*conditions)
+    return db.session.scalars(statement, {"project_id": project_id}).all()
 
 
 def filter_project_reader_ids(project_id: UUID, user_ids: Collection[UUID]) -> Sequence[UUID]:
-    is_candidate = Membership.user_id == any_(literal(list(user_ids), ARRAY(Uuid)))
-    return list_project_reader_ids(project_id, is_candidate)
+    parameters = {"project_id": project_id, "user_ids": list(user_ids)}
+    return db.session.scalars(_FILTER_READER_IDS, parameters).all()
 
 
 def can_manage_project(project: Project, user_id: UUID, role: Role) -> bool:
@@ -117,9 +121,27 @@ def require_project_readers(project_id: UUID, user_ids: Collection[UUID]) -> Non
         )
 
 
+@cache
+def _select_project_and_role(model: type[Base]) -> Select[Project, Role]:
+    """Select the project that is, or that owns, the row `row_id` of `model`."""
+    project_id: ColumnElement[UUID] = bindparam("row_id")
+    if model is not Project:
+        columns = model.__table__.c
+        project_id = (
+            select(columns.project_id).where(columns.id == bindparam("row_id")).scalar_subquery()
+        )
+    is_reader = and_(PROJECT_READ_CONDITION, Membership.user_id == bindparam("user_id"))
+    return (
+        select(Project, Membership.role)
+        .outerjoin(Membership, is_reader)
+        .where(Project.id == project_id)
+    )
+
+
 def _load_project_and_role(user_id: UUID, project_id: ProjectId) -> tuple[Project, Role]:
+    model, row_id = (Project, project_id) if isinstance(project_id, UUID) else project_id
     row = db.session.execute(
-        _SELECT_PROJECT_AND_ROLE.where(Project.id == project_id), {"user_id": user_id}
+        _select_project_and_role(model), {"user_id": user_id, "row_id": row_id}
     ).one_or_none()
     if row is None:
         raise NotFoundError("The project, or the requested resource in it, does not exist.")

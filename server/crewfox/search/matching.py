@@ -1,18 +1,56 @@
 """Turns a query into SQL conditions over `search_text` columns."""
 
 import re
+from collections.abc import Sequence
+from dataclasses import dataclass
+from uuid import UUID
 
-from sqlalchemy import ColumnElement, SQLColumnExpression, Text, and_, func, select
+from sqlalchemy import (
+    ARRAY,
+    BindParameter,
+    ColumnElement,
+    SQLColumnExpression,
+    Text,
+    Uuid,
+    and_,
+    bindparam,
+    func,
+    select,
+)
 
 from crewfox.extensions import db
 
 # A phrase in double quotes, or a word.
 TERM_PATTERN = re.compile(r'"([^"]+)"|([^\s"]+)')
+LIKE_METACHARACTER_PATTERN = re.compile(r"[\\%_]")
 # Normalization can change a text's length, so a match's offset in the original is approximate.
 # The app finds the match within this many characters, and crops the excerpt around it.
 EXCERPT_RADIUS = 400
 
 TextColumn = SQLColumnExpression[str]
+
+
+@dataclass(frozen=True)
+class TermParameters:
+    """The placeholders of one term. A statement holds no term's text, so that it can be reused."""
+
+    index: int
+    is_mention: bool
+
+    @property
+    def text(self) -> BindParameter[str]:
+        return bindparam(f"term_text_{self.index}", type_=Text)
+
+    @property
+    def like_pattern(self) -> BindParameter[str]:
+        return bindparam(f"term_pattern_{self.index}", type_=Text)
+
+    @property
+    def mentioned_user_ids(self) -> BindParameter[Sequence[UUID]]:
+        return bindparam(f"term_user_ids_{self.index}", type_=ARRAY(Uuid))
+
+
+Terms = Sequence[TermParameters]
 
 
 def parse_terms(query: str) -> list[str]:
@@ -26,17 +64,21 @@ def normalize_text(text: TextColumn | str) -> ColumnElement[str]:
     return func.normalize_search_text(text, type_=Text)
 
 
-def build_match_condition(search_text: TextColumn, terms: list[str]) -> ColumnElement[bool]:
-    """Require each term as a substring, since Chinese and Japanese have no word separators."""
-    return and_(*(search_text.contains(term, autoescape=True) for term in terms))
+def build_like_pattern(text: str) -> str:
+    """Match `text` as a substring, since Chinese and Japanese have no word separators."""
+    return "%" + LIKE_METACHARACTER_PATTERN.sub(r"\\\g<0>", text) + "%"
+
+
+def build_match_condition(search_text: TextColumn, terms: Terms) -> ColumnElement[bool]:
+    return and_(*(search_text.like(term.like_pattern) for term in terms))
 
 
 def build_excerpt(
-    search_text: TextColumn, title: TextColumn, body: TextColumn, terms: list[str]
+    search_text: TextColumn, title: TextColumn, body: TextColumn, terms: Terms
 ) -> ColumnElement[str]:
     """Return the part of `body` around its first match. `search_text` is `title`, then `body`."""
     normalized_body = func.substr(search_text, func.length(title) + 1)
     match_offset = func.least(
-        *(func.nullif(func.strpos(normalized_body, term), 0) for term in terms)
+        *(func.nullif(func.strpos(normalized_body, term.text), 0) for term in terms)
     )
     return func.substr(body, func.greatest(match_offset - EXCERPT_RADIUS, 1), 2 * EXCERPT_RADIUS)

@@ -5,52 +5,77 @@ preceded by one that selects only the first matches of the same order, and fills
 """
 
 from collections.abc import Iterator
+from dataclasses import dataclass
+from functools import lru_cache
 from typing import Any
 
-from sqlalchemy import ColumnElement, Select, and_, func, or_, select
+from sqlalchemy import ColumnElement, Select, and_, bindparam, func, or_, select
 
 from crewfox.attachments.models import Attachment
 from crewfox.auth.models import User
 from crewfox.docs.models import DocPage
-from crewfox.extensions import db
-from crewfox.members.visibility import build_visibility_condition, build_visible_email
+from crewfox.members.visibility import (
+    VIEWER_WORKSPACE_ID,
+    build_visibility_condition,
+    build_visible_email,
+)
 from crewfox.messages.models import Message
 from crewfox.projects.models import Project
-from crewfox.search.matching import TextColumn, build_excerpt, build_match_condition, normalize_text
-from crewfox.search.read_conditions import ReadConditions
+from crewfox.search.matching import (
+    TermParameters,
+    TextColumn,
+    build_excerpt,
+    build_match_condition,
+    normalize_text,
+)
+from crewfox.search.read_conditions import (
+    IS_READABLE_MESSAGE,
+    IS_READABLE_PAGE,
+    IS_READABLE_PROJECT,
+    IS_READABLE_TASK,
+)
 from crewfox.search.schemas import SearchResultType
 from crewfox.tasks.models import Task
-from crewfox.workspaces.models import Membership
+from crewfox.workspaces.models import Membership, Role
 
 RECENT_MESSAGE_COUNT = 5000
+STATEMENT_CACHE_SIZE = 256
 
 # Its columns are named like the fields of `SearchResult`.
 ResultStatement = Select[*tuple[Any, ...]]
 
 
-def select_projects(readable: ReadConditions, terms: list[str]) -> Iterator[ResultStatement]:
-    is_name_match = build_match_condition(normalize_text(Project.name), terms)
+@dataclass(frozen=True)
+class SearchShape:
+    """Everything that the SQL of a search depends on. All other values are parameters."""
+
+    viewer_role: Role
+    terms: tuple[TermParameters, ...]
+
+
+def select_projects(shape: SearchShape) -> Iterator[ResultStatement]:
+    is_name_match = build_match_condition(normalize_text(Project.name), shape.terms)
     yield (
-        _select_titled_rows(Project, Project.name, Project.description, is_name_match, terms)
+        _select_titled_rows(Project, Project.name, Project.description, is_name_match, shape)
         .add_columns(Project.id.label("project_id"))
-        .where(build_match_condition(Project.search_text, terms), readable.project)
+        .where(build_match_condition(Project.search_text, shape.terms), IS_READABLE_PROJECT)
     )
 
 
-def select_tasks(readable: ReadConditions, terms: list[str]) -> Iterator[ResultStatement]:
-    for statement in _select_title_matches_first(Task, Task.description, terms):
-        yield statement.add_columns(Task.project_id, Task.id.label("task_id")).where(readable.task)
+def select_tasks(shape: SearchShape) -> Iterator[ResultStatement]:
+    columns = (Task.project_id, Task.id.label("task_id"))
+    for statement in _select_title_matches_first(Task, Task.description, shape):
+        yield statement.add_columns(*columns).where(IS_READABLE_TASK)
 
 
-def select_pages(readable: ReadConditions, terms: list[str]) -> Iterator[ResultStatement]:
+def select_pages(shape: SearchShape) -> Iterator[ResultStatement]:
     columns = (DocPage.space_id, DocPage.id.label("page_id"))
-    for statement in _select_title_matches_first(DocPage, DocPage.plain_text, terms):
-        yield statement.add_columns(*columns).where(readable.page)
+    for statement in _select_title_matches_first(DocPage, DocPage.plain_text, shape):
+        yield statement.add_columns(*columns).where(IS_READABLE_PAGE)
 
 
-def select_messages(readable: ReadConditions, terms: list[str]) -> Iterator[ResultStatement]:
-    term_conditions = [_build_message_condition(readable.viewer, term) for term in terms]
-    is_match = and_(*term_conditions, readable.message)
+def select_messages(shape: SearchShape) -> Iterator[ResultStatement]:
+    is_match = and_(*map(_build_message_condition, shape.terms), IS_READABLE_MESSAGE)
     messages = select(
         Message.id,
         # Uncropped, because the app must parse its mentions and formatting first.
@@ -65,7 +90,7 @@ def select_messages(readable: ReadConditions, terms: list[str]) -> Iterator[Resu
     recent = (
         messages.add_columns(is_match.label("is_match"))
         .order_by(Message.sent_at.desc())
-        .limit(RECENT_MESSAGE_COUNT)
+        .limit(bindparam("recent_message_count"))
         .subquery()
     )
     yield select(recent).where(recent.c.is_match).order_by(recent.c.timestamp.desc())
@@ -73,7 +98,7 @@ def select_messages(readable: ReadConditions, terms: list[str]) -> Iterator[Resu
     yield messages.where(is_match).order_by(Message.sent_at.desc().nulls_last())
 
 
-def select_files(readable: ReadConditions, terms: list[str]) -> Iterator[ResultStatement]:
+def select_files(shape: SearchShape) -> Iterator[ResultStatement]:
     yield (
         select(
             Attachment.id,
@@ -91,28 +116,26 @@ def select_files(readable: ReadConditions, terms: list[str]) -> Iterator[ResultS
         .outerjoin(Task, Task.id == Attachment.task_id)
         .outerjoin(DocPage, DocPage.id == Attachment.page_id)
         .where(
-            Attachment.workspace_id == readable.viewer.workspace_id,
-            build_match_condition(Attachment.search_text, terms),
-            or_(
-                readable.message,
-                readable.task,
-                readable.page,
-            ),
+            Attachment.workspace_id == VIEWER_WORKSPACE_ID,
+            build_match_condition(Attachment.search_text, shape.terms),
+            or_(IS_READABLE_MESSAGE, IS_READABLE_TASK, IS_READABLE_PAGE),
         )
         .order_by(Attachment.uploaded_at.desc(), Attachment.id)
     )
 
 
-def select_members(readable: ReadConditions, terms: list[str]) -> Iterator[ResultStatement]:
-    email = func.coalesce(build_visible_email(readable.viewer), "")
+def select_members(shape: SearchShape) -> Iterator[ResultStatement]:
+    email = func.coalesce(build_visible_email(shape.viewer_role), "")
     yield (
         select(User.id, User.display_name.label("title"), email.label("excerpt"))
         .join(Membership)
         .where(
-            build_match_condition(User.search_text + " " + email, terms),
-            build_visibility_condition(readable.viewer),
+            build_match_condition(User.search_text + " " + email, shape.terms),
+            build_visibility_condition(shape.viewer_role),
         )
-        .order_by(build_match_condition(User.search_text, terms).desc(), User.search_text, User.id)
+        .order_by(
+            build_match_condition(User.search_text, shape.terms).desc(), User.search_text, User.id
+        )
     )
 
 
@@ -126,13 +149,22 @@ STATEMENT_BUILDERS = {
 }
 
 
+@lru_cache(STATEMENT_CACHE_SIZE)
+def build_statements(result_type: SearchResultType, shape: SearchShape) -> list[ResultStatement]:
+    """Cached, because building the statements of a search takes about as long as running them."""
+    return [
+        statement.offset(bindparam("offset")).limit(bindparam("limit"))
+        for statement in STATEMENT_BUILDERS[result_type](shape)
+    ]
+
+
 def _select_title_matches_first(
-    model: type[Task | DocPage], body: TextColumn, terms: list[str]
+    model: type[Task | DocPage], body: TextColumn, shape: SearchShape
 ) -> Iterator[ResultStatement]:
-    is_title_match = build_match_condition(model.search_title, terms)
-    statement = _select_titled_rows(model, model.title, body, is_title_match, terms)
+    is_title_match = build_match_condition(model.search_title, shape.terms)
+    statement = _select_titled_rows(model, model.title, body, is_title_match, shape)
     yield statement.where(is_title_match)
-    yield statement.where(build_match_condition(model.search_text, terms))
+    yield statement.where(build_match_condition(model.search_text, shape.terms))
 
 
 def _select_titled_rows(
@@ -140,11 +172,11 @@ def _select_titled_rows(
     title: TextColumn,
     body: TextColumn,
     is_title_match: ColumnElement[bool],
-    terms: list[str],
+    shape: SearchShape,
 ) -> ResultStatement:
     """Select the rows of `model`: matches in `title` first, then the most recently changed."""
     # As a subquery it is evaluated after the limit. A plain column would be for every match.
-    excerpt = select(build_excerpt(model.search_text, title, body, terms)).correlate(model)
+    excerpt = select(build_excerpt(model.search_text, title, body, shape.terms)).correlate(model)
     return select(
         model.id,
         title.label("title"),
@@ -153,17 +185,9 @@ def _select_titled_rows(
     ).order_by(is_title_match.desc(), model.updated_at.desc(), model.id)
 
 
-def _build_message_condition(viewer: Membership, term: str) -> ColumnElement[bool]:
+def _build_message_condition(term: TermParameters) -> ColumnElement[bool]:
     """Match `term` in the text. `@name` also matches the mentions of members with that name."""
     is_in_text = build_match_condition(Message.search_text, [term])
-    if not term.startswith("@"):
+    if not term.is_mention:
         return is_in_text
-    user_ids = db.session.scalars(
-        select(User.id)
-        .join(Membership)
-        .where(
-            build_match_condition(User.search_text, [term.removeprefix("@")]),
-            build_visibility_condition(viewer),
-        )
-    ).all()
-    return or_(is_in_text, Message.mentioned_user_ids.overlap(user_ids))
+    return or_(is_in_text, Message.mentioned_user_ids.overlap(term.mentioned_user_ids))

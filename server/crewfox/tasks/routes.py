@@ -6,9 +6,9 @@ from flask import Blueprint
 from crewfox.api import operation
 from crewfox.caller import get_current_user_id
 from crewfox.projects.permissions import (
+    ProjectResource,
     load_editable_project,
     load_readable_project,
-    select_project_id,
 )
 from crewfox.projects.schemas import ProjectQuery
 from crewfox.schemas import MutationResult
@@ -67,7 +67,7 @@ def create_task(json: TaskCreate) -> MutationResult:
 def update_task(task_id: UUID, json: TaskPatch) -> MutationResult:
     """Change or move a task. A status change without a position puts it last."""
     user_id = get_current_user_id()
-    project = load_editable_project(user_id, select_project_id(Task, task_id))
+    project = load_editable_project(user_id, ProjectResource(Task, task_id))
     service.update_task(project, task_id, json, user_id)
     return MutationResult(revision=project.revision)
 
@@ -77,7 +77,7 @@ def update_task(task_id: UUID, json: TaskPatch) -> MutationResult:
 def delete_task(task_id: UUID) -> MutationResult:
     """Delete a task. It can be restored for 30 days."""
     user_id = get_current_user_id()
-    project = load_editable_project(user_id, select_project_id(Task, task_id))
+    project = load_editable_project(user_id, ProjectResource(Task, task_id))
     service.delete_task(project, task_id, user_id)
     return MutationResult(revision=project.revision)
 
@@ -87,6 +87,6 @@ def delete_task(task_id: UUID) -> MutationResult:
 def restore_task(task_id: UUID) -> MutationResult:
     """Restore a deleted task to its earlier position."""
     user_id = get_current_user_id()
-    project = load_editable_project(user_id, select_project_id(Task, task_id))
+    project = load_editable_project(user_id, ProjectResource(Task, task_id))
     service.restore_task(project, task_id, user_id)
     return MutationResult(revision=project.revision)
