@@ -12,6 +12,7 @@ import spectree
 from flask import Response, request
 from pydantic import ValidationError
 from pydantic.alias_generators import to_camel
+from pydantic_core import to_json
 from spectree.plugins.flask_plugin import FlaskPlugin
 from werkzeug.exceptions import RequestEntityTooLarge
 
@@ -126,7 +127,8 @@ def _build_response(result: Schema | Response | None, status: int) -> Response:
     if result is None:
         return Response(status=HTTPStatus.NO_CONTENT)
     if isinstance(result, Schema):
-        return Response(result.model_dump_json(), status, mimetype="application/json")
+        # `model_dump_json` would decode these bytes, and `Response` would encode them again.
+        return Response(to_json(result), status, mimetype="application/json")
     return result
 
 

@@ -2,6 +2,7 @@
 
 from datetime import datetime
 from enum import StrEnum
+from types import MappingProxyType
 from typing import Annotated
 from uuid import UUID, uuid4
 
@@ -25,6 +26,9 @@ UuidOrParameter = UUID | BindParameter[UUID]
 
 
 class Base(DeclarativeBase):
+    # By default, an INSERT would return the generated search text, which only SQL reads.
+    __mapper_args__ = MappingProxyType({"eager_defaults": False})
+
     registry = registry(
         metadata=MetaData(naming_convention=NAMING_CONVENTION),
         type_annotation_map={

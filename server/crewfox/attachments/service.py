@@ -1,9 +1,11 @@
 """Connects uploads to their owners. Callers authorize the user and lock the owner's scope."""
 
 from collections.abc import Collection, Sequence
+from functools import cache
+from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Select, delete, func, select
+from sqlalchemy import ARRAY, ColumnElement, Select, Uuid, any_, bindparam, delete, func, select
 
 from crewfox.attachments.models import IS_UNATTACHED, OWNER_COLUMNS, Attachment, OwnerKind
 from crewfox.attachments.schemas import AttachmentSchema
@@ -87,20 +89,34 @@ def load_attachments(
     kind: OwnerKind, owner_ids: Collection[UUID] | Select[UUID]
 ) -> dict[UUID, list[AttachmentSchema]]:
     """Return the attachments of those `owner_ids` that have any, in at most one query."""
+    if isinstance(owner_ids, Select):
+        rows = db.session.execute(_select_by_kind(kind).where(OWNER_COLUMNS[kind].in_(owner_ids)))
+    elif owner_ids:
+        rows = db.session.execute(_select_by_owner_ids(kind), {"owner_ids": list(owner_ids)})
+    else:
+        return {}
     attachments_by_owner: dict[UUID, list[AttachmentSchema]] = {}
-    if isinstance(owner_ids, Collection) and not owner_ids:
-        return attachments_by_owner
-    owner_column = OWNER_COLUMNS[kind]
-    rows = db.session.execute(
-        select(owner_column, Attachment)
-        # The null test lets PostgreSQL skip the attachments of other kinds by index.
-        .where(owner_column.is_not(None), owner_column.in_(owner_ids))
-        .order_by(Attachment.position)
-    )
     for owner_id, attachment in rows:
         schema = AttachmentSchema.from_attachment(attachment)
         attachments_by_owner.setdefault(owner_id, []).append(schema)
     return attachments_by_owner
+
+
+@cache
+def _select_by_kind(kind: OwnerKind) -> Select[Any, Attachment]:
+    owner_column = OWNER_COLUMNS[kind]
+    return (
+        select(owner_column, Attachment)
+        # The null test lets PostgreSQL skip the attachments of other kinds by index.
+        .where(owner_column.is_not(None))
+        .order_by(Attachment.position)
+    )
+
+
+@cache
+def _select_by_owner_ids(kind: OwnerKind) -> Select[Any, Attachment]:
+    owner_ids = bindparam("owner_ids", type_=ARRAY(Uuid))
+    return _select_by_kind(kind).where(OWNER_COLUMNS[kind] == any_(owner_ids))
 
 
 def _parse_handle(handle: str) -> UUID:

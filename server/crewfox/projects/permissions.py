@@ -74,9 +74,9 @@ def filter_project_reader_ids(project_id: UUID, user_ids: Collection[UUID]) -> S
     return db.session.scalars(_FILTER_READER_IDS, parameters).all()
 
 
-def can_manage_project(project: Project, user_id: UUID, role: Role) -> bool:
-    """Return whether a user who may read `project` may also manage it."""
-    return role in ADMIN_ROLES or (role is Role.MEMBER and project.created_by == user_id)
+def can_manage_project(creator_id: UUID | None, user_id: UUID, role: Role) -> bool:
+    """Return whether a user who may read a project may also manage it."""
+    return role in ADMIN_ROLES or (role is Role.MEMBER and creator_id == user_id)
 
 
 def load_readable_project(user_id: UUID, project_id: ProjectId) -> Project:
@@ -95,7 +95,7 @@ def load_manageable_project(
     user_id: UUID, project_id: ProjectId, *, allow_archived: bool = False
 ) -> Project:
     project, role = _load_project_and_role(user_id, project_id)
-    if not can_manage_project(project, user_id, role):
+    if not can_manage_project(project.created_by, user_id, role):
         raise ForbiddenError(f"Only its creator or an admin may manage project {project.id}.")
     if not allow_archived:
         require_active_project(project)

@@ -1,11 +1,12 @@
+from collections.abc import Sequence
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, column, func, select, true
+from sqlalchemy import Executable, bindparam, column, func, select, true
 
-from crewfox.extensions import db
 from crewfox.projects.models import Project, ProjectMember, Status
 from crewfox.projects.permissions import PROJECT_READ_CONDITION, can_manage_project
 from crewfox.projects.schemas import ProjectPermissions, ProjectSchema
+from crewfox.rows import Row, load_rows
 from crewfox.tasks.models import Task
 from crewfox.workspaces.models import Membership, Role
 from crewfox.workspaces.permissions import list_member_ids, load_membership
@@ -23,54 +24,63 @@ STATUSES = (
     .scalar_subquery()
 )
 TASK_COUNTS = (
-    select(func.count(), func.count(Task.completed_at))
+    select(
+        func.count().label("task_count"),
+        func.count(Task.completed_at).label("completed_task_count"),
+    )
     .where(Task.project_id == Project.id, Task.deleted_at.is_(None))
     .lateral()
 )
+_SELECT_PROJECTS = (
+    select(
+        *(column for column in Project.__table__.c if column.name in ProjectSchema.model_fields),
+        PROJECT_MEMBER_IDS.label("member_ids"),
+        STATUSES.label("statuses"),
+        TASK_COUNTS,
+    )
+    .join_from(Project, Membership, PROJECT_READ_CONDITION)
+    .join(TASK_COUNTS, true())
+    .where(
+        Membership.user_id == bindparam("user_id"),
+        Project.workspace_id == bindparam("workspace_id"),
+    )
+    .order_by(Project.updated_at.desc(), Project.id)
+)
+_SELECT_PROJECT = _SELECT_PROJECTS.where(Project.id == bindparam("project_id"))
 
 
-def list_projects(viewer: Membership, *conditions: ColumnElement[bool]) -> list[ProjectSchema]:
+def list_projects(viewer: Membership) -> list[ProjectSchema]:
     """Return the projects that `viewer` may read, the most recently changed first."""
-    rows = db.session.execute(
-        select(Project, PROJECT_MEMBER_IDS, STATUSES, *TASK_COUNTS.c)
-        .join_from(Project, Membership, PROJECT_READ_CONDITION)
-        .join(TASK_COUNTS, true())
-        .where(Membership.user_id == viewer.user_id, Project.workspace_id == viewer.workspace_id)
-        .where(*conditions)
-        .order_by(Project.updated_at.desc(), Project.id)
-    ).all()
-    # A guest sees only the people who take part in their projects.
-    is_guest = viewer.role is Role.GUEST
-    admin_ids = [] if is_guest else list_member_ids(viewer.workspace_id, Role.ADMIN)
-    return [
-        ProjectSchema(
-            id=project.id,
-            workspace_id=project.workspace_id,
-            name=project.name,
-            description=project.description,
-            is_private=project.is_private,
-            member_ids=member_ids,
-            assignable_user_ids=sorted({*member_ids, *admin_ids}) if project.is_private else None,
-            statuses=statuses,
-            default_view=project.default_view,
-            archived=project.archived,
-            created_by=project.created_by,
-            updated_at=project.updated_at,
-            conversation_id=project.conversation_id,
-            revision=project.revision,
-            task_count=task_count,
-            completed_task_count=completed_task_count,
-            permissions=ProjectPermissions(
-                can_manage=can_manage_project(project, viewer.user_id, viewer.role),
-                can_edit_tasks=not project.archived,
-            ),
-        )
-        for project, member_ids, statuses, task_count, completed_task_count in rows
-    ]
+    return _load_projects(_SELECT_PROJECTS, viewer)
 
 
 def serialize_project(project: Project, user_id: UUID) -> ProjectSchema:
     """Return `project` as listed for `user_id`, who is known to have read access."""
     viewer = load_membership(user_id, project.workspace_id)
-    (schema,) = list_projects(viewer, Project.id == project.id)
+    (schema,) = _load_projects(_SELECT_PROJECT, viewer, project_id=project.id)
     return schema
+
+
+def _load_projects(
+    statement: Executable, viewer: Membership, **parameters: object
+) -> list[ProjectSchema]:
+    rows = load_rows(
+        statement, user_id=viewer.user_id, workspace_id=viewer.workspace_id, **parameters
+    )
+    # A guest sees only the people who take part in their projects.
+    is_guest = viewer.role is Role.GUEST
+    admin_ids = [] if is_guest else list_member_ids(viewer.workspace_id, Role.ADMIN)
+    return [_build_schema(row, viewer, admin_ids) for row in rows]
+
+
+def _build_schema(row: Row, viewer: Membership, admin_ids: Sequence[UUID]) -> ProjectSchema:
+    assignable_user_ids = None
+    if row["is_private"]:
+        assignable_user_ids = sorted({*row["member_ids"], *admin_ids}, key=int)
+    permissions = ProjectPermissions(
+        can_manage=can_manage_project(row["created_by"], viewer.user_id, viewer.role),
+        can_edit_tasks=not row["archived"],
+    )
+    return ProjectSchema.model_validate(
+        {**row, "assignable_user_ids": assignable_user_ids, "permissions": permissions}
+    )
