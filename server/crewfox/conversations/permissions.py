@@ -5,9 +5,7 @@ from dataclasses import dataclass
 from uuid import UUID
 
 from sqlalchemy import (
-    ARRAY,
     Select,
-    Uuid,
     and_,
     any_,
     bindparam,
@@ -25,6 +23,7 @@ from crewfox.models import UuidOrParameter
 from crewfox.projects.models import Project
 from crewfox.projects.permissions import IS_PROJECT_MEMBER, PROJECT_READ_CONDITION
 from crewfox.workspaces.models import ADMIN_ROLES, Membership, Role
+from crewfox.workspaces.permissions import IS_IN_USER_IDS
 
 IS_CHANNEL = Conversation.kind == ConversationKind.CHANNEL
 IS_PROJECT = Conversation.kind == ConversationKind.PROJECT
@@ -80,9 +79,7 @@ _SELECT_READER_IDS = (
     .select_from(READER_JOIN)
     .where(Conversation.id == bindparam("conversation_id"))
 )
-_FILTER_READER_IDS = _SELECT_READER_IDS.where(
-    Membership.user_id == any_(bindparam("user_ids", type_=ARRAY(Uuid)))
-)
+_FILTER_READER_IDS = _SELECT_READER_IDS.where(IS_IN_USER_IDS)
 
 
 @dataclass(frozen=True)

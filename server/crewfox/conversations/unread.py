@@ -3,8 +3,7 @@
 from collections.abc import Collection, Iterator
 from uuid import UUID
 
-from sqlalchemy import Uuid, and_, any_, bindparam, exists, func, or_, select
-from sqlalchemy.dialects.postgresql import ARRAY
+from sqlalchemy import and_, bindparam, exists, func, literal, or_, select
 
 from crewfox.conversations.models import Conversation, ConversationUserState
 from crewfox.conversations.permissions import IS_MEMBER, READER_JOIN
@@ -13,6 +12,7 @@ from crewfox.extensions import db
 from crewfox.messages.models import Message, MessageKind, ThreadReadMarker
 from crewfox.realtime.registry import Delivery
 from crewfox.workspaces.models import Membership
+from crewfox.workspaces.permissions import IS_IN_USER_IDS
 
 MAX_UNREAD_COUNT = 100
 
@@ -43,7 +43,8 @@ _UNREAD_MESSAGES = (
         Message.conversation_id == Conversation.id,
         Message.sequence > LAST_READ_SEQUENCE,
         Message.sender_id.is_distinct_from(Membership.user_id),
-        Message.kind != MessageKind.DISCUSSION,
+        # As a parameter, it makes a generic plan expect one row and sort all unread messages.
+        Message.kind != literal(MessageKind.DISCUSSION.value, literal_execute=True),
         ~Message.deleted,
         or_(Message.parent_id.is_(None), ~_IS_READ_IN_THREAD),
     )
@@ -67,7 +68,7 @@ _SELECT_UNREAD_EVENTS = (
     .select_from(READER_STATE_JOIN)
     .where(
         Conversation.id == bindparam("conversation_id"),
-        Membership.user_id == any_(bindparam("user_ids", type_=ARRAY(Uuid))),
+        IS_IN_USER_IDS,
     )
     .group_by(Conversation.id, "unread_count", ConversationUserState.last_read_sequence)
 )

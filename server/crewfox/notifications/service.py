@@ -2,7 +2,7 @@ from collections.abc import Collection, Mapping
 from functools import cache
 from uuid import UUID
 
-from sqlalchemy import ARRAY, ColumnElement, Select, Uuid, any_, bindparam, delete, select, update
+from sqlalchemy import ColumnElement, Select, bindparam, delete, select, update
 from sqlalchemy.dialects.postgresql import insert
 
 from crewfox.conversations.models import Conversation, ConversationUserState
@@ -11,6 +11,7 @@ from crewfox.extensions import db
 from crewfox.notifications.models import Notification, NotificationKind, NotificationSettings
 from crewfox.realtime.publishing import notify_list_changed
 from crewfox.workspaces.models import Membership
+from crewfox.workspaces.permissions import IS_IN_USER_IDS
 
 KINDS_EXEMPT_FROM_MUTE = (NotificationKind.MENTION, NotificationKind.ASSIGNMENT)
 
@@ -90,7 +91,7 @@ def _select_recipient_ids(kind: NotificationKind) -> Select[UUID]:
         .outerjoin(NotificationSettings, NotificationSettings.user_id == Membership.user_id)
         .where(
             Conversation.id == bindparam("conversation_id"),
-            Membership.user_id == any_(bindparam("user_ids", type_=ARRAY(Uuid))),
+            IS_IN_USER_IDS,
             getattr(NotificationSettings, kind).is_not(False),
         )
     )

@@ -1,7 +1,7 @@
 from collections.abc import Collection
 from uuid import UUID
 
-from sqlalchemy import ARRAY, Uuid, any_, bindparam, select
+from sqlalchemy import bindparam, select
 from sqlalchemy.dialects.postgresql import insert
 
 from crewfox.extensions import db
@@ -9,6 +9,7 @@ from crewfox.projects.events import notify_guest_member_lists
 from crewfox.projects.models import Project, ProjectParticipant
 from crewfox.projects.permissions import PROJECT_READ_CONDITION
 from crewfox.workspaces.models import Membership
+from crewfox.workspaces.permissions import IS_IN_USER_IDS
 
 # Every write to a project's tasks or chat runs this statement, so it is built once.
 _INSERT_PARTICIPANTS = (
@@ -19,7 +20,7 @@ _INSERT_PARTICIPANTS = (
         .join(Membership, PROJECT_READ_CONDITION)
         .where(
             Project.id == bindparam("scope_id"),
-            Membership.user_id == any_(bindparam("user_ids", type_=ARRAY(Uuid))),
+            IS_IN_USER_IDS,
         ),
     )
     .on_conflict_do_nothing()

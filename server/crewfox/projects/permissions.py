@@ -4,12 +4,9 @@ from typing import NamedTuple
 from uuid import UUID
 
 from sqlalchemy import (
-    ARRAY,
     ColumnElement,
     Select,
-    Uuid,
     and_,
-    any_,
     bindparam,
     exists,
     or_,
@@ -21,6 +18,7 @@ from crewfox.extensions import db
 from crewfox.models import Base, UuidOrParameter
 from crewfox.projects.models import Project, ProjectMember
 from crewfox.workspaces.models import ADMIN_ROLES, Membership, Role
+from crewfox.workspaces.permissions import IS_IN_USER_IDS
 
 
 class ProjectResource(NamedTuple):
@@ -51,9 +49,7 @@ _SELECT_READER_IDS = (
     .join(Project, PROJECT_READ_CONDITION)
     .where(Project.id == bindparam("project_id"))
 )
-_FILTER_READER_IDS = _SELECT_READER_IDS.where(
-    Membership.user_id == any_(bindparam("user_ids", type_=ARRAY(Uuid)))
-)
+_FILTER_READER_IDS = _SELECT_READER_IDS.where(IS_IN_USER_IDS)
 
 
 def select_readable_project_ids(user_id: UuidOrParameter) -> Select[UUID]:

@@ -1,11 +1,17 @@
 from collections.abc import Sequence
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, select
+from sqlalchemy import ARRAY, ColumnElement, Uuid, bindparam, func, select
 
 from crewfox.errors import ForbiddenError
 from crewfox.extensions import db
 from crewfox.workspaces.models import Membership, Role, Workspace
+
+# Matches the memberships of the parameter `user_ids`. With `= ANY`, a prepared statement's generic
+# plan would compare each membership with each id.
+IS_IN_USER_IDS = Membership.user_id.in_(
+    select(func.unnest(bindparam("user_ids", type_=ARRAY(Uuid))))
+)
 
 
 def load_membership(
