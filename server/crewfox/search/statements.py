@@ -39,7 +39,7 @@ from crewfox.tasks.models import Task
 from crewfox.workspaces.models import Membership, Role
 
 RECENT_MESSAGE_COUNT = 5000
-STATEMENT_CACHE_SIZE = 256
+STATEMENT_CACHE_SIZE = 128
 
 # Its columns are named like the fields of `SearchResult`.
 ResultStatement = Select[*tuple[Any, ...]]
