@@ -64,7 +64,7 @@ for (const sizes of SIZE_GROUPS) {
     await captureScreenshots(page, 'conversations-pins-empty', sizes);
 
     await page.getByRole('radio', { name: 'Files' }).click();
-    await expect(page.getByText('Poster sunset.png')).toBeVisible();
+    await expect(page.getByRole('button', { name: 'Poster sunset.png' }).last()).toBeVisible();
     await captureScreenshots(page, 'conversations-files', sizes);
 
     await page.getByRole('radio', { name: 'About' }).click();
