@@ -1,20 +1,14 @@
-import os
 from contextlib import contextmanager
 from uuid import uuid4
 
 import psycopg
 from flask import current_app
-from sqlalchemy import event, func, inspect, make_url, select, text
+from sqlalchemy import event, func, inspect, select, text
 
+from benchmarks.database import build_database_url
 from crewfox import jobs
 from crewfox.extensions import db
 from crewfox.models import Base
-
-SERVER_URL = make_url(os.environ.get("DATABASE_URL", "postgresql:///crewfox"))
-
-
-def build_database_url(database_name):
-    return SERVER_URL.set(database=database_name).render_as_string(hide_password=False)
 
 
 def execute_on_server(statement):
