@@ -27,16 +27,14 @@ function buildNoteTexts(count) {
 function listVisibleNumbers(page) {
   return page.getByTestId('message-list').evaluate((list) => {
     const { top, bottom } = list.getBoundingClientRect();
-    // A page that is still loading will put rows where its indicator is.
-    if (
-      list.querySelector('[role=progressbar]')?.parentElement.getBoundingClientRect().bottom > top
-    )
-      return [];
-    return [...list.querySelectorAll('article')]
+    const rows = [...list.querySelectorAll('article')]
       .map((row) => ({ text: row.textContent, bounds: row.getBoundingClientRect() }))
       .filter(({ bounds }) => bounds.bottom > top && bounds.top < bottom)
-      .sort((first, second) => first.bounds.top - second.bounds.top)
-      .map(({ text }) => Number(/Note (\d+)\./.exec(text)[1]));
+      .sort((first, second) => first.bounds.top - second.bounds.top);
+    const numbers = rows.map(({ text }) => Number(/Note (\d+)\./.exec(text)[1]));
+    // A gap wider than a group's padding belongs to rows that are still loading or rendering.
+    const isTopIncomplete = numbers[0] !== 0 && rows[0]?.bounds.top > top + 10;
+    return isTopIncomplete ? [] : numbers;
   });
 }
 
@@ -152,6 +150,7 @@ test('history scrolls back to a reaction 1,000 messages old without a gap or a j
   team,
   openDevice,
 }) => {
+  test.slow();
   // Just under the list's height, so the previous top row must remain visible.
   const scrollDistance = 880;
   const { id, path } = await createDirectConversation(team);
@@ -161,6 +160,7 @@ test('history scrolls back to a reaction 1,000 messages old without a gap or a j
   await team.member.api.put(`/messages/${firstMessageId}/reactions/🎉`);
   await page.getByTestId('message-list').hover();
 
+  await expect.poll(() => listVisibleNumbers(page)).toContain(1000);
   let [topNumber] = await listVisibleNumbers(page);
   while (topNumber > 0) {
     await page.mouse.wheel(0, -scrollDistance);

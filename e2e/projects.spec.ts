@@ -100,6 +100,8 @@ test('dragging a status by its handle reorders it', async ({ team, openDevice })
   const page = await openDevice(team.owner, { path: `projects/${project.id}` });
   await selectProjectMenuItem(page, 'Statuses');
   const handles = page.getByTestId('reorder-handle');
+  // Waits for the menu's exit transition, during which the overlay absorbs every press.
+  await handles.nth(0).hover();
 
   await handles.nth(0).dragTo(handles.nth(1), { steps: 10, force: true });
 
