@@ -159,6 +159,8 @@ test('history scrolls back to a reaction 1,000 messages old without a gap or a j
   await expect(getMessageRow(page, 'Note 1000.')).toBeInViewport();
   await team.member.api.put(`/messages/${firstMessageId}/reactions/🎉`);
   await page.getByTestId('message-list').hover();
+  // FlashList restores its initial offset for 100 ms after its first layout, undoing any scroll.
+  await page.evaluate(() => new Promise((resolve) => setTimeout(resolve, 500)));
 
   await expect.poll(() => listVisibleNumbers(page)).toContain(1000);
   let [topNumber] = await listVisibleNumbers(page);
