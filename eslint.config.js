@@ -1,3 +1,5 @@
+const fs = require('node:fs');
+const path = require('node:path');
 const expoConfig = require('eslint-config-expo/flat');
 const { defineConfig, globalIgnores } = require('eslint/config');
 const typescriptEslint = require('typescript-eslint');
@@ -26,6 +28,36 @@ const layerZones = Object.entries(ALLOWED_IMPORTS).map(([layer, allowedPaths]) =
   from: 'src',
   except: [layer, ...allowedPaths],
   message: `See ALLOWED_IMPORTS.${layer} in eslint.config.js.`,
+}));
+
+/** Each directory of src/features/ may import only those before it. */
+const FEATURE_ORDER = [
+  'onboarding',
+  'outbox',
+  'auth',
+  'attachments',
+  'members',
+  'profile',
+  'workspaces',
+  'projects',
+  'tasks',
+  'fields',
+  'automations',
+  'chat',
+  'conversations',
+  'notifications',
+  'taskDetail',
+  'views',
+  'search',
+  'docs',
+  'home',
+];
+
+const featureZones = fs.readdirSync(path.join(__dirname, 'src/features')).map((feature) => ({
+  target: `src/features/${feature}`,
+  from: 'src/features',
+  except: FEATURE_ORDER.slice(0, FEATURE_ORDER.indexOf(feature) + 1),
+  message: 'See FEATURE_ORDER in eslint.config.js.',
 }));
 
 const productionZone = {
@@ -67,7 +99,7 @@ module.exports = defineConfig([
       'import/no-cycle': ['error', { ignoreExternal: true }],
       'import/no-restricted-paths': [
         'error',
-        { basePath: __dirname, zones: [...layerZones, productionZone] },
+        { basePath: __dirname, zones: [...layerZones, ...featureZones, productionZone] },
       ],
     },
   },

@@ -23,7 +23,7 @@ import { ProjectSettingsScreen } from '../features/projects/screens/ProjectSetti
 import { ProjectStatusesScreen } from '../features/projects/screens/ProjectStatusesScreen';
 import { SearchScreen } from '../features/search/screens/SearchScreen';
 import { DeletedTasksScreen } from '../features/tasks/screens/DeletedTasksScreen';
-import { SingleTaskScreen } from '../features/tasks/screens/SingleTaskScreen';
+import { SingleTaskScreen } from '../features/taskDetail/screens/SingleTaskScreen';
 import { ProjectViewsScreen } from '../features/views/screens/ProjectViewsScreen';
 import { WorkspaceSettingsScreen } from '../features/workspaces/screens/WorkspaceSettingsScreen';
 import { NoAccessScreen } from './NoAccessScreen';

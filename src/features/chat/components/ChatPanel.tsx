@@ -6,7 +6,7 @@ import { QueryView } from '../../../components/QueryView';
 import { Skeleton } from '../../../components/Skeleton';
 import { useUser } from '../../../contexts/SessionContext';
 import { useMessageScope, type LocalMessage, type LocalMessageScope } from '../../../sync';
-import { useConversationQuery } from '../../conversations/hooks/useConversationQuery';
+import { useConversationQuery } from '../hooks/useConversationQuery';
 import { ChatContext, type MessageInteraction } from '../ChatContext';
 import { useHighlightedId } from '../hooks/useHighlightedId';
 import { useMessageLookup } from '../hooks/useMessageLookup';

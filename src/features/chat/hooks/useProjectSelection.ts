@@ -2,7 +2,7 @@ import { useState } from 'react';
 
 import type { Conversation, Project } from '../../../api/generated';
 import type { Option } from '../../../components/OptionList';
-import { useActiveProjects } from '../../projects/hooks/useActiveProjects';
+import { useActiveProjects } from '../../../contexts/useActiveProjects';
 
 interface ProjectSelection {
   /** Undefined when the user has no active project. */

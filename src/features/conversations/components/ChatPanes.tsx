@@ -9,7 +9,7 @@ import { SplitLayout } from '../../../components/SplitLayout';
 import { useLayout } from '../../../theme';
 import { ConversationView } from '../../chat/components/ConversationView';
 import { ThreadView } from '../../chat/components/ThreadView';
-import { useConversationQuery } from '../hooks/useConversationQuery';
+import { useConversationQuery } from '../../chat/hooks/useConversationQuery';
 import { ConversationHeader } from './ConversationHeader';
 import { ConversationDetails } from './details/ConversationDetails';
 import { ConversationListPane } from './list/ConversationListPane';

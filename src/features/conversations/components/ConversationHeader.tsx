@@ -10,7 +10,7 @@ import { Touchable } from '../../../components/Touchable';
 import { sizes, spacing, useLayout } from '../../../theme';
 import { MemberAvatarStack } from '../../members/components/MemberAvatarStack';
 import { useConversationMemberIds } from '../hooks/useConversationMemberIds';
-import { useConversationTitle } from '../hooks/useConversationTitle';
+import { useConversationTitle } from '../../chat/hooks/useConversationTitle';
 import { JoinChannelButton } from './JoinChannelButton';
 
 interface ConversationHeaderProps {

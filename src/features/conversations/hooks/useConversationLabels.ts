@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import type { Conversation } from '../../../api/generated';
 import { getBadgeCount } from '../services/unread';
-import { useConversationTitle } from './useConversationTitle';
+import { useConversationTitle } from '../../chat/hooks/useConversationTitle';
 
 interface ConversationLabels {
   /** Has no "#", which a row displays as its icon. */

@@ -6,7 +6,7 @@ import { QueryView } from '../../../components/QueryView';
 import { Screen } from '../../../components/Screen';
 import { sizes } from '../../../theme';
 import { ConversationDetails } from '../components/details/ConversationDetails';
-import { useConversationQuery } from '../hooks/useConversationQuery';
+import { useConversationQuery } from '../../chat/hooks/useConversationQuery';
 
 export function ConversationDetailsScreen({
   route,

@@ -8,7 +8,7 @@ import { useLayout } from '../../../theme';
 import { ConversationView } from '../../chat/components/ConversationView';
 import { ConversationHeader } from '../components/ConversationHeader';
 import { PushedChatPanes } from '../components/PushedChatPanes';
-import { useConversationQuery } from '../hooks/useConversationQuery';
+import { useConversationQuery } from '../../chat/hooks/useConversationQuery';
 
 export function ConversationScreen({
   route,

@@ -7,8 +7,8 @@ import { Screen } from '../../../components/Screen';
 import { useLayout } from '../../../theme';
 import { ThreadView } from '../../chat/components/ThreadView';
 import { PushedChatPanes } from '../components/PushedChatPanes';
-import { useConversationQuery } from '../hooks/useConversationQuery';
-import { useConversationTitleLookup } from '../hooks/useConversationTitle';
+import { useConversationQuery } from '../../chat/hooks/useConversationQuery';
+import { useConversationTitleLookup } from '../../chat/hooks/useConversationTitle';
 
 type ThreadParams = { conversationId: string; parentId: string; messageId?: string };
 

@@ -15,7 +15,7 @@ import { useUser } from '../../../contexts/SessionContext';
 import { useToast } from '../../../contexts/ToastContext';
 import { spacing } from '../../../theme';
 import { formatCalendarDate } from '../../../utils/dates';
-import { useActiveProjects } from '../../projects/hooks/useActiveProjects';
+import { useActiveProjects } from '../../../contexts/useActiveProjects';
 import { useTaskActions } from '../../tasks/hooks/useTaskActions';
 
 const DUE_OPTIONS = [

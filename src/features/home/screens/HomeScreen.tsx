@@ -11,7 +11,7 @@ import { useLayout } from '../../../theme';
 import { NewDirectConversationDialog } from '../../conversations/components/dialogs/NewDirectConversationDialog';
 import { useOpenConversation } from '../../conversations/hooks/useOpenConversation';
 import { NewProjectDialog } from '../../projects/components/NewProjectDialog';
-import { useActiveProjects } from '../../projects/hooks/useActiveProjects';
+import { useActiveProjects } from '../../../contexts/useActiveProjects';
 import { useProjectProgressRefresh } from '../../projects/hooks/useProjectProgressRefresh';
 import { CreateButton, type CreateDialogName } from '../components/CreateButton';
 import { Dashboard } from '../components/Dashboard';

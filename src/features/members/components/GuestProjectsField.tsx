@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Chip } from '../../../components/Chip';
-import { useActiveProjects } from '../../projects/hooks/useActiveProjects';
+import { useActiveProjects } from '../../../contexts/useActiveProjects';
 import { ChipField } from './ChipField';
 
 interface GuestProjectsFieldProps {

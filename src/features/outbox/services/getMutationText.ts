@@ -2,7 +2,7 @@ import { compact } from 'es-toolkit';
 
 import type { TaskPatch } from '../../../api/generated';
 import type { Mutation } from '../../../sync';
-import { extractPageText } from '../../docs/services/pageText';
+import { extractPageText } from '../../../utils/pageText';
 
 function getTaskText({ title, description, customValues = {} }: TaskPatch): string {
   const customTexts = Object.values(customValues).filter((value) => typeof value !== 'boolean');

@@ -5,8 +5,8 @@ import { deleteStatus, type Status } from '../../../api/generated';
 import { AppText } from '../../../components/AppText';
 import { ConfirmDialog } from '../../../components/ConfirmDialog';
 import { SelectField } from '../../../components/SelectField';
-import { buildStatusOptions } from '../../tasks/hooks/usePropertyOptions';
 import { useProjectContentMutation } from '../hooks/useProjectContent';
+import { buildStatusOptions } from './StatusPill';
 
 interface DeleteStatusDialogProps {
   projectId: string;

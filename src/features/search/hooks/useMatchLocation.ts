@@ -1,5 +1,5 @@
 import { useWorkspaceList } from '../../../contexts/WorkspaceContext';
-import { useConversationTitleLookup } from '../../conversations/hooks/useConversationTitle';
+import { useConversationTitleLookup } from '../../chat/hooks/useConversationTitle';
 import type { SearchMatch } from '../services/results';
 
 /** Returns the name of the conversation, doc space or project that contains `match`. */

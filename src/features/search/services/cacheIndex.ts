@@ -3,7 +3,7 @@ import { orderBy, partition } from 'es-toolkit';
 import type { Attachment, Member, Message, Project, Task } from '../../../api/generated';
 import type { CachedRows, LocalPageContent } from '../../../sync';
 import { normalizeSearchText } from '../../../utils/text';
-import { extractPageText } from '../../docs/services/pageText';
+import { extractPageText } from '../../../utils/pageText';
 import { MENTION_PATTERN } from '../../chat/services/mentions';
 import type { SearchMatch } from './results';
 

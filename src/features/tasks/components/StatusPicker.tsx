@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import type { Status } from '../../../api/generated';
 import { OptionPicker } from '../../../components/OptionPicker';
 import type { PopoverProps } from '../../../components/Popover';
-import { buildStatusOptions } from '../hooks/usePropertyOptions';
+import { buildStatusOptions } from '../../projects/components/StatusPill';
 
 interface StatusPickerProps extends Omit<PopoverProps, 'children'> {
   statuses: Status[];

@@ -4,18 +4,9 @@ import type { Option } from '../../../components/OptionList';
 import { MemberAvatar } from '../../members/components/MemberAvatar';
 import { useAssignableMembers } from '../../projects/hooks/useAssignableMembers';
 import { PriorityPill } from '../components/PriorityPill';
-import { StatusPill } from '../components/StatusPill';
+import { buildStatusOptions } from '../../projects/components/StatusPill';
 import { PRIORITIES } from '../services/priorities';
 import type { TaskProperty } from '../services/taskProperties';
-import type { Status } from '../../../api/generated';
-
-export function buildStatusOptions(statuses: Status[]): Option[] {
-  return statuses.map((status) => ({
-    value: status.id,
-    label: status.name,
-    content: <StatusPill status={status} />,
-  }));
-}
 
 /** Returns the choices of a property, or none when its values are typed. */
 export function usePropertyOptions(property: TaskProperty): Option[] {

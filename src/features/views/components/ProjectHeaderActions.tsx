@@ -8,7 +8,7 @@ import { Badge } from '../../../components/Badge';
 import { Button } from '../../../components/Button';
 import { IconButton } from '../../../components/IconButton';
 import { useLayout } from '../../../theme';
-import { useConversationQuery } from '../../conversations/hooks/useConversationQuery';
+import { useConversationQuery } from '../../chat/hooks/useConversationQuery';
 import { getBadgeCount } from '../../conversations/services/unread';
 import { ProjectMenu } from '../../projects/components/ProjectMenu';
 import { PROJECT_ROUTE_ICONS } from '../../projects/services/projectRoutes';

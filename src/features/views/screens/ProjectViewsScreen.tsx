@@ -10,7 +10,7 @@ import { Screen } from '../../../components/Screen';
 import { SidePane } from '../../../components/SidePane';
 import { ProjectChatPane } from '../../chat/components/ProjectChatPane';
 import { useProjectQuery } from '../../projects/hooks/useProjectQuery';
-import { TaskDetail } from '../../tasks/components/TaskDetail';
+import { TaskDetail } from '../../taskDetail/components/TaskDetail';
 import { BoardSkeleton } from '../components/board/BoardSkeleton';
 import { ProjectContent } from '../components/ProjectContent';
 import { ProjectHeaderActions } from '../components/ProjectHeaderActions';

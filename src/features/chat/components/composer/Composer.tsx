@@ -8,7 +8,7 @@ import { spacing } from '../../../../theme';
 import { AttachSheet } from '../../../attachments/components/AttachSheet';
 import { LocalFileList } from '../../../attachments/components/LocalFileList';
 import { MAX_ATTACHMENT_COUNT } from '../../../attachments/services/attachmentLimits';
-import { useConversationTitle } from '../../../conversations/hooks/useConversationTitle';
+import { useConversationTitle } from '../../hooks/useConversationTitle';
 import { useMessageActions } from '../../hooks/useMessageActions';
 import { useMessageDraft } from '../../hooks/useMessageDraft';
 import { useTypingNotifier } from '../../hooks/useTyping';

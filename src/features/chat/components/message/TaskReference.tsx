@@ -16,7 +16,7 @@ import { MemberAvatarStack } from '../../../members/components/MemberAvatarStack
 import { useProjectQuery } from '../../../projects/hooks/useProjectQuery';
 import { DueDateLabel } from '../../../tasks/components/DueDateLabel';
 import { StatusPicker } from '../../../tasks/components/StatusPicker';
-import { StatusPill } from '../../../tasks/components/StatusPill';
+import { StatusPill } from '../../../projects/components/StatusPill';
 import { useTaskActions } from '../../../tasks/hooks/useTaskActions';
 
 const VERTICAL_PADDING = 10;

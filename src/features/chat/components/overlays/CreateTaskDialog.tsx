@@ -11,7 +11,7 @@ import { FormTextField } from '../../../../components/FormTextField';
 import { SelectField } from '../../../../components/SelectField';
 import { useToast } from '../../../../contexts/ToastContext';
 import { useAssignableMembers } from '../../../projects/hooks/useAssignableMembers';
-import { buildStatusOptions } from '../../../tasks/hooks/usePropertyOptions';
+import { buildStatusOptions } from '../../../projects/components/StatusPill';
 import { useCreateTaskFromMessage } from '../../hooks/useCreateTaskFromMessage';
 import { useMemberName } from '../../hooks/useMemberName';
 import { useProjectSelection } from '../../hooks/useProjectSelection';

@@ -12,7 +12,7 @@ import { useWorkspace, useWorkspaceList } from '../../../../contexts/WorkspaceCo
 import { spacing, useLayout } from '../../../../theme';
 import { matchesSearchQuery } from '../../../../utils/text';
 import { NewProjectDialog } from '../../../projects/components/NewProjectDialog';
-import { useConversationTitleLookup } from '../../hooks/useConversationTitle';
+import { useConversationTitleLookup } from '../../../chat/hooks/useConversationTitle';
 import { buildConversationSections } from '../../services/conversationSections';
 import { getBadgeCount } from '../../services/unread';
 import { NewChannelDialog } from '../dialogs/NewChannelDialog';

@@ -16,7 +16,7 @@ import {
   type TaskProperty,
 } from '../../services/taskProperties';
 import { PriorityPill } from '../PriorityPill';
-import { StatusPill } from '../StatusPill';
+import { StatusPill } from '../../../projects/components/StatusPill';
 
 export interface PropertyValueProps {
   task: Task;

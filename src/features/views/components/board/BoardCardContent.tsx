@@ -9,7 +9,7 @@ import type { LocalTask } from '../../../../sync';
 import { spacing } from '../../../../theme';
 import { DueDateLabel } from '../../../tasks/components/DueDateLabel';
 import { PriorityPill } from '../../../tasks/components/PriorityPill';
-import { StatusPill } from '../../../tasks/components/StatusPill';
+import { StatusPill } from '../../../projects/components/StatusPill';
 import { formatPropertyValue } from '../../../tasks/services/propertyText';
 import { getPropertyValue, type TaskProperty } from '../../../tasks/services/taskProperties';
 import { useProjectView } from '../../hooks/ProjectViewContext';

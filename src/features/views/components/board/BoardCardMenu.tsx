@@ -5,7 +5,7 @@ import type { View } from 'react-native';
 import type { MenuProps } from '../../../../components/Menu';
 import type { Option } from '../../../../components/OptionList';
 import { OptionPicker } from '../../../../components/OptionPicker';
-import { StatusPill } from '../../../tasks/components/StatusPill';
+import { StatusPill } from '../../../projects/components/StatusPill';
 import type { TaskColumn, TaskMove } from '../../services/boardColumns';
 import { ViewTaskMenu } from '../ViewTaskMenu';
 import { AssigneeAvatar } from './AssigneeAvatar';

@@ -7,7 +7,7 @@ import { AppText } from '../../../../components/AppText';
 import { Icon } from '../../../../components/Icon';
 import { Touchable } from '../../../../components/Touchable';
 import { spacing } from '../../../../theme';
-import { StatusPill } from '../../../tasks/components/StatusPill';
+import { StatusPill } from '../../../projects/components/StatusPill';
 import { ListGroupSegment } from './ListGroupSegment';
 
 interface ListGroupHeaderProps {

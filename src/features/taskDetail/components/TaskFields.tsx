@@ -3,12 +3,12 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import type { Project } from '../../../../api/generated';
-import { AppText } from '../../../../components/AppText';
-import { Button } from '../../../../components/Button';
-import type { LocalTask } from '../../../../sync';
-import { spacing } from '../../../../theme';
-import type { TaskProperty } from '../../services/taskProperties';
+import type { Project } from '../../../api/generated';
+import { AppText } from '../../../components/AppText';
+import { Button } from '../../../components/Button';
+import type { LocalTask } from '../../../sync';
+import { spacing } from '../../../theme';
+import type { TaskProperty } from '../../tasks/services/taskProperties';
 import { DescriptionLinks } from './DescriptionLinks';
 import { FailedChangeNotice } from './FailedChangeNotice';
 import { TaskAttachments } from './TaskAttachments';

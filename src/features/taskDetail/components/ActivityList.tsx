@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 import { FlatList } from 'react-native';
 
-import type { Task } from '../../../../api/generated';
-import { QueryView } from '../../../../components/QueryView';
-import { useRefreshControl } from '../../../../components/useRefreshControl';
-import { useActivityQuery } from '../../hooks/useActivityQuery';
+import type { Task } from '../../../api/generated';
+import { QueryView } from '../../../components/QueryView';
+import { useRefreshControl } from '../../../components/useRefreshControl';
+import { useActivityQuery } from '../hooks/useActivityQuery';
 import { ActivityRow } from './ActivityRow';
 
 export function ActivityList({ task }: { task: Task }): ReactNode {

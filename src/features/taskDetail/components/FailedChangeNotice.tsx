@@ -2,11 +2,11 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Button } from '../../../../components/Button';
-import { InlineError } from '../../../../components/InlineError';
-import { getErrorText } from '../../../../i18n';
-import { useOutbox, useOutboxEntries } from '../../../../sync';
-import { radius, spacing, useTheme } from '../../../../theme';
+import { Button } from '../../../components/Button';
+import { InlineError } from '../../../components/InlineError';
+import { getErrorText } from '../../../i18n';
+import { useOutbox, useOutboxEntries } from '../../../sync';
+import { radius, spacing, useTheme } from '../../../theme';
 
 /** Offers Retry and Discard for the task's failed outbox entry, if it has one. */
 export function FailedChangeNotice({ taskId }: { taskId: string }): ReactNode {

@@ -2,18 +2,18 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import type { Attachment } from '../../../../api/generated';
-import { Button } from '../../../../components/Button';
-import { ConfirmDialog } from '../../../../components/ConfirmDialog';
-import { usePopover } from '../../../../components/usePopover';
-import type { LocalTask } from '../../../../sync';
-import { spacing } from '../../../../theme';
-import { AttachmentList } from '../../../attachments/components/AttachmentList';
-import { AttachSheet } from '../../../attachments/components/AttachSheet';
-import { LocalFileList } from '../../../attachments/components/LocalFileList';
-import { MAX_ATTACHMENT_COUNT } from '../../../attachments/services/attachmentLimits';
-import { useTaskActions } from '../../hooks/useTaskActions';
-import { useTaskUploads } from '../../hooks/useTaskUploads';
+import type { Attachment } from '../../../api/generated';
+import { Button } from '../../../components/Button';
+import { ConfirmDialog } from '../../../components/ConfirmDialog';
+import { usePopover } from '../../../components/usePopover';
+import type { LocalTask } from '../../../sync';
+import { spacing } from '../../../theme';
+import { AttachmentList } from '../../attachments/components/AttachmentList';
+import { AttachSheet } from '../../attachments/components/AttachSheet';
+import { LocalFileList } from '../../attachments/components/LocalFileList';
+import { MAX_ATTACHMENT_COUNT } from '../../attachments/services/attachmentLimits';
+import { useTaskActions } from '../../tasks/hooks/useTaskActions';
+import { useTaskUploads } from '../hooks/useTaskUploads';
 
 interface TaskAttachmentsProps {
   task: LocalTask;

@@ -3,10 +3,10 @@ import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { KeyboardAwareScrollView, useKeyboardState } from 'react-native-keyboard-controller';
 
-import { AppText } from '../../../../components/AppText';
-import { Divider } from '../../../../components/Divider';
-import { IconButton } from '../../../../components/IconButton';
-import { spacing, useTheme } from '../../../../theme';
+import { AppText } from '../../../components/AppText';
+import { Divider } from '../../../components/Divider';
+import { IconButton } from '../../../components/IconButton';
+import { spacing, useTheme } from '../../../theme';
 import { TaskFields, type TaskFieldsProps } from './TaskFields';
 import { TaskTabs } from './TaskTabs';
 

@@ -2,10 +2,10 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { SegmentedControl } from '../../../../components/SegmentedControl';
-import type { LocalTask } from '../../../../sync';
-import { spacing, useTheme } from '../../../../theme';
-import { ThreadView } from '../../../chat/components/ThreadView';
+import { SegmentedControl } from '../../../components/SegmentedControl';
+import type { LocalTask } from '../../../sync';
+import { spacing, useTheme } from '../../../theme';
+import { ThreadView } from '../../chat/components/ThreadView';
 import { ActivityList } from './ActivityList';
 
 interface TaskTabsProps {

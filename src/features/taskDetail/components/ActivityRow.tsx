@@ -2,15 +2,15 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import type { ActivityEntry } from '../../../../api/generated';
-import { AppText } from '../../../../components/AppText';
-import { IconTile } from '../../../../components/IconTile';
-import { Touchable } from '../../../../components/Touchable';
-import { sizes, spacing } from '../../../../theme';
-import { formatDateTime, formatShortRelativeTime } from '../../../../utils/dates';
-import { MENTION_PATTERN } from '../../../chat/services/mentions';
-import { MemberAvatar } from '../../../members/components/MemberAvatar';
-import { useMemberLookup } from '../../../members/hooks/useMemberLookup';
+import type { ActivityEntry } from '../../../api/generated';
+import { AppText } from '../../../components/AppText';
+import { IconTile } from '../../../components/IconTile';
+import { Touchable } from '../../../components/Touchable';
+import { sizes, spacing } from '../../../theme';
+import { formatDateTime, formatShortRelativeTime } from '../../../utils/dates';
+import { MENTION_PATTERN } from '../../chat/services/mentions';
+import { MemberAvatar } from '../../members/components/MemberAvatar';
+import { useMemberLookup } from '../../members/hooks/useMemberLookup';
 
 const AVATAR_SIZE = 26;
 const COLLAPSED_LINE_COUNT = 3;

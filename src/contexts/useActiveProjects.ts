@@ -1,5 +1,5 @@
-import type { Project } from '../../../api/generated';
-import { useWorkspaceList } from '../../../contexts/WorkspaceContext';
+import type { Project } from '../api/generated';
+import { useWorkspaceList } from './WorkspaceContext';
 
 /** The projects that are not archived, most recently changed first. */
 export function useActiveProjects(): Project[] {

@@ -2,14 +2,14 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import type { Task } from '../../../../api/generated';
-import { AppText } from '../../../../components/AppText';
-import { Icon } from '../../../../components/Icon';
-import { sizes, spacing } from '../../../../theme';
-import { useMemberLookup } from '../../../members/hooks/useMemberLookup';
-import { useTaskActions } from '../../hooks/useTaskActions';
-import { PROPERTY_ICONS, type TaskProperty } from '../../services/taskProperties';
-import { PropertyEditor } from '../properties/PropertyEditor';
+import type { Task } from '../../../api/generated';
+import { AppText } from '../../../components/AppText';
+import { Icon } from '../../../components/Icon';
+import { sizes, spacing } from '../../../theme';
+import { useMemberLookup } from '../../members/hooks/useMemberLookup';
+import { useTaskActions } from '../../tasks/hooks/useTaskActions';
+import { PROPERTY_ICONS, type TaskProperty } from '../../tasks/services/taskProperties';
+import { PropertyEditor } from '../../tasks/components/properties/PropertyEditor';
 
 /** Above this scale a label no longer fits its column, and moves above its value. */
 const MAX_INLINE_FONT_SCALE = 1.3;

@@ -2,12 +2,12 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { EmptyView } from '../../../../components/EmptyView';
-import { QueryView } from '../../../../components/QueryView';
-import { useScopedTask } from '../../../../sync';
-import { useMarkAssignmentRead } from '../../../notifications/hooks/useMarkNotificationRead';
-import { useProjectQuery } from '../../../projects/hooks/useProjectQuery';
-import { buildTaskProperties } from '../../services/taskProperties';
+import { EmptyView } from '../../../components/EmptyView';
+import { QueryView } from '../../../components/QueryView';
+import { useScopedTask } from '../../../sync';
+import { useMarkAssignmentRead } from '../../notifications/hooks/useMarkNotificationRead';
+import { useProjectQuery } from '../../projects/hooks/useProjectQuery';
+import { buildTaskProperties } from '../../tasks/services/taskProperties';
 import { TaskContent } from './TaskContent';
 
 interface TaskBodyProps {

@@ -2,12 +2,12 @@ import { uniqBy } from 'es-toolkit';
 import { useMemo, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { AppText } from '../../../../components/AppText';
-import { Icon } from '../../../../components/Icon';
-import { Touchable } from '../../../../components/Touchable';
-import { useOpenLink } from '../../../../contexts/LinkContext';
-import { sizes, spacing } from '../../../../theme';
-import { listLinks } from '../../../chat/services/parseMessageText';
+import { AppText } from '../../../components/AppText';
+import { Icon } from '../../../components/Icon';
+import { Touchable } from '../../../components/Touchable';
+import { useOpenLink } from '../../../contexts/LinkContext';
+import { sizes, spacing } from '../../../theme';
+import { listLinks } from '../../chat/services/parseMessageText';
 
 /** Lists the links in `description`, because text inside a text input cannot be pressed. */
 export function DescriptionLinks({ description }: { description: string }): ReactNode {

@@ -2,11 +2,11 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import type { Task } from '../../../../api/generated';
-import { InlineError } from '../../../../components/InlineError';
-import { sizes, spacing, typography, useTheme } from '../../../../theme';
-import { usePropertyInput } from '../../hooks/usePropertyInput';
-import { buildBuiltInProperty } from '../../services/taskProperties';
+import type { Task } from '../../../api/generated';
+import { InlineError } from '../../../components/InlineError';
+import { sizes, spacing, typography, useTheme } from '../../../theme';
+import { usePropertyInput } from '../../tasks/hooks/usePropertyInput';
+import { buildBuiltInProperty } from '../../tasks/services/taskProperties';
 import { GrowingTextInput } from './GrowingTextInput';
 
 interface TaskTextFieldProps {

@@ -2,12 +2,12 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 
-import { IconButton } from '../../../../components/IconButton';
-import { PendingMark } from '../../../../components/PendingMark';
-import { usePopover } from '../../../../components/usePopover';
-import type { LocalTask } from '../../../../sync';
-import { useCopyTaskLink } from '../../hooks/useCopyTaskLink';
-import { TaskMenu } from '../TaskMenu';
+import { IconButton } from '../../../components/IconButton';
+import { PendingMark } from '../../../components/PendingMark';
+import { usePopover } from '../../../components/usePopover';
+import type { LocalTask } from '../../../sync';
+import { useCopyTaskLink } from '../../tasks/hooks/useCopyTaskLink';
+import { TaskMenu } from '../../tasks/components/TaskMenu';
 
 interface TaskHeaderActionsProps {
   task: LocalTask;

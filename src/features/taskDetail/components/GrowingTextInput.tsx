@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, Text, TextInput, type TextInputProps, View } from 'react-native';
 
-import { useTheme } from '../../../../theme';
+import { useTheme } from '../../../theme';
 
 /** A multiline input as tall as its text, which an invisible copy of the text lays out. */
 export function GrowingTextInput({ style, ...inputProps }: TextInputProps): ReactNode {

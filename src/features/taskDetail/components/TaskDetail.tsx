@@ -5,8 +5,8 @@ import { StyleSheet, View } from 'react-native';
 import { PaneHeader } from '../../../components/PaneHeader';
 import { useScopedTask } from '../../../sync';
 import { useProjectQuery } from '../../projects/hooks/useProjectQuery';
-import { TaskBody } from './detail/TaskBody';
-import { TaskHeaderActions } from './detail/TaskHeaderActions';
+import { TaskBody } from './TaskBody';
+import { TaskHeaderActions } from './TaskHeaderActions';
 
 interface TaskDetailProps {
   projectId: string;

@@ -8,8 +8,8 @@ import { SurfaceContext } from '../../../components/SurfaceContext';
 import { useScopedTask } from '../../../sync';
 import { radius, spacing, useLayout, useTheme } from '../../../theme';
 import { useProjectQuery } from '../../projects/hooks/useProjectQuery';
-import { TaskBody } from '../components/detail/TaskBody';
-import { TaskHeaderActions } from '../components/detail/TaskHeaderActions';
+import { TaskBody } from '../components/TaskBody';
+import { TaskHeaderActions } from '../components/TaskHeaderActions';
 
 export function SingleTaskScreen({
   route,
