@@ -1,7 +1,7 @@
 """Settings, read from environment variables of the same name in upper case."""
 
 from pathlib import Path
-from typing import cast
+from typing import Any, cast
 
 from flask import current_app
 from pydantic import HttpUrl, NonNegativeInt, PositiveFloat, PositiveInt
@@ -14,6 +14,12 @@ MAX_UPLOAD_BYTES = 100 * MEBIBYTE
 MAX_MULTIPART_ENVELOPE_BYTES = 64 * 1024
 MAX_JSON_BODY_BYTES = 2 * MEBIBYTE
 MAX_SOCKET_FRAME_BYTES = 64 * 1024
+# libpq parameters, in seconds. Only TCP keepalives detect that an idle connection's server is gone.
+DATABASE_KEEPALIVE_PARAMETERS: dict[str, Any] = {
+    "keepalives_idle": 15,
+    "keepalives_interval": 5,
+    "keepalives_count": 3,
+}
 
 
 class Settings(BaseSettings):
@@ -52,7 +58,6 @@ def build_flask_config(settings: Settings) -> dict[str, object]:
         "SQLALCHEMY_ENGINE_OPTIONS": {
             "pool_size": settings.database_pool_size,
             "max_overflow": 0,
-            "pool_pre_ping": True,
             # The most recently used connection has the most prepared statements and cached plans.
             "pool_use_lifo": True,
             # Parameters hold message text and token hashes, which must stay out of logs.
@@ -60,6 +65,7 @@ def build_flask_config(settings: Settings) -> dict[str, object]:
             # Several times faster than the standard library for the short values of a row.
             "json_deserializer": from_json,
             "connect_args": {
+                **DATABASE_KEEPALIVE_PARAMETERS,
                 # JIT compilation pays off only for queries that run for seconds.
                 # psycopg loads a timestamp fastest when it needs no time zone conversion.
                 "options": "-c jit=off -c timezone=UTC",

@@ -11,6 +11,7 @@ import psycopg
 from flask import Flask
 from psycopg import Notify
 
+from crewfox.config import DATABASE_KEEPALIVE_PARAMETERS
 from crewfox.extensions import db
 from crewfox.realtime.connections import connection_registry
 from crewfox.realtime.publishing import CHANNELS, EVENT_CHANNEL, EVENT_PAYLOAD, TOKEN_CHANNEL
@@ -35,10 +36,7 @@ def open_listen_connection(app: Flask) -> psycopg.Connection:
         app.config["DATABASE_URL"],
         autocommit=True,
         connect_timeout=CONNECT_TIMEOUT_SECONDS,
-        # This connection only reads, so only TCP keepalives detect an unreachable server.
-        keepalives_idle=15,
-        keepalives_interval=5,
-        keepalives_count=3,
+        **DATABASE_KEEPALIVE_PARAMETERS,
     )
     for channel in CHANNELS:
         connection.execute(f"LISTEN {channel}")
