@@ -2,7 +2,17 @@ from collections.abc import Collection, Mapping
 from functools import cache
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Select, bindparam, delete, select, update
+from sqlalchemy import (
+    ColumnElement,
+    Executable,
+    Uuid,
+    bindparam,
+    delete,
+    func,
+    literal,
+    select,
+    update,
+)
 from sqlalchemy.dialects.postgresql import insert
 
 from crewfox.conversations.models import Conversation, ConversationUserState
@@ -15,8 +25,6 @@ from crewfox.workspaces.permissions import IS_IN_USER_IDS
 
 KINDS_EXEMPT_FROM_MUTE = (NotificationKind.MENTION, NotificationKind.ASSIGNMENT)
 
-_INSERT_NOTIFICATIONS = insert(Notification).on_conflict_do_nothing()
-
 
 def create_notifications(
     conversation: Conversation,
@@ -27,27 +35,18 @@ def create_notifications(
     task_id: UUID | None = None,
 ) -> None:
     """Notify each user but the actor at most once, with the first kind that they accept."""
-    kinds_by_recipient: dict[UUID, NotificationKind] = {}
-    for kind, user_ids in user_ids_by_kind.items():
-        if candidate_ids := set(user_ids).difference([actor_id], kinds_by_recipient):
-            recipient_ids = _filter_recipient_ids(conversation, kind, candidate_ids)
-            kinds_by_recipient.update(dict.fromkeys(recipient_ids, kind))
-    if not kinds_by_recipient:
-        return
     subject = {
         "conversation_id": conversation.id,
         "actor_id": actor_id,
         "message_id": message_id,
         "task_id": task_id,
     }
-    db.session.execute(
-        _INSERT_NOTIFICATIONS,
-        [
-            {"user_id": user_id, "kind": kind, **subject}
-            for user_id, kind in kinds_by_recipient.items()
-        ],
-    )
-    notify_list_changed("notifications", kinds_by_recipient, conversation.workspace_id)
+    recipient_ids: set[UUID] = set()
+    for kind, user_ids in user_ids_by_kind.items():
+        if candidate_ids := set(user_ids).difference([actor_id], recipient_ids):
+            parameters = {**subject, "user_ids": list(candidate_ids)}
+            recipient_ids.update(db.session.scalars(_build_insert_statement(kind), parameters))
+    notify_list_changed("notifications", recipient_ids, conversation.workspace_id)
 
 
 def delete_notifications(workspace_id: UUID, *conditions: ColumnElement[bool]) -> None:
@@ -75,18 +74,19 @@ def mark_notifications_read(user_id: UUID, *conditions: ColumnElement[bool]) -> 
         notify_list_changed("notifications", [user_id], workspace_id)
 
 
-def _filter_recipient_ids(
-    conversation: Conversation, kind: NotificationKind, user_ids: Collection[UUID]
-) -> Collection[UUID]:
-    """Return those of `user_ids` who may read `conversation` and accept `kind` from it."""
-    parameters = {"conversation_id": conversation.id, "user_ids": list(user_ids)}
-    return db.session.scalars(_select_recipient_ids(kind), parameters).all()
-
-
 @cache
-def _select_recipient_ids(kind: NotificationKind) -> Select[UUID]:
-    statement = (
-        select(Membership.user_id)
+def _build_insert_statement(kind: NotificationKind) -> Executable:
+    """Notify and return those of `user_ids` who may read the conversation and accept `kind`."""
+    rows = (
+        select(
+            func.gen_random_uuid().label("id"),
+            Membership.user_id,
+            literal(kind.value).label("kind"),
+            Conversation.id.label("conversation_id"),
+            bindparam("actor_id", type_=Uuid).label("actor_id"),
+            bindparam("message_id", type_=Uuid).label("message_id"),
+            bindparam("task_id", type_=Uuid).label("task_id"),
+        )
         .select_from(READER_STATE_JOIN)
         .outerjoin(NotificationSettings, NotificationSettings.user_id == Membership.user_id)
         .where(
@@ -96,5 +96,12 @@ def _select_recipient_ids(kind: NotificationKind) -> Select[UUID]:
         )
     )
     if kind not in KINDS_EXEMPT_FROM_MUTE:
-        statement = statement.where(ConversationUserState.is_muted.is_not(True))
-    return statement
+        rows = rows.where(ConversationUserState.is_muted.is_not(True))
+    return (
+        insert(Notification)
+        .from_select(rows.selected_columns.keys(), rows)
+        .on_conflict_do_nothing()
+        .returning(Notification.user_id)
+        # Otherwise the parameters would be read as a row to insert.
+        .execution_options(dml_strategy="raw")
+    )
