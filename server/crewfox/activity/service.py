@@ -1,13 +1,16 @@
-from dataclasses import dataclass
+from dataclasses import asdict, dataclass
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import insert, select
 
 from crewfox.activity.models import ActivityEntry
 from crewfox.activity.schemas import ActivityEntryList
 from crewfox.extensions import db
 
 PAGE_SIZE = 50
+
+# Each task write runs this under the project's lock. A flush would take twice as long.
+_INSERT_ENTRY = insert(ActivityEntry).execution_options(dml_strategy="raw")
 
 
 @dataclass(frozen=True)
@@ -20,11 +23,7 @@ class Actor:
 
 def record_activity(task_id: UUID, actor: Actor, text: str) -> None:
     """Add an entry. Users read `text` after the actor's name, as in "Ana moved this to Done"."""
-    db.session.add(
-        ActivityEntry(
-            task_id=task_id, user_id=actor.user_id, automation_id=actor.automation_id, text=text
-        )
-    )
+    db.session.execute(_INSERT_ENTRY, {"task_id": task_id, "text": text, **asdict(actor)})
 
 
 def list_activity(task_id: UUID, cursor: str | None) -> ActivityEntryList:

@@ -28,6 +28,14 @@ _INSERT_PARTICIPANTS = (
     # Otherwise the parameters would be read as a row to insert.
     .execution_options(dml_strategy="raw")
 )
+_SELECT_PARTICIPANT = select(ProjectParticipant.user_id).filter_by(
+    project_id=bindparam("project_id"), user_id=bindparam("user_id")
+)
+
+
+def is_participant(project_id: UUID, user_id: UUID) -> bool:
+    parameters = {"project_id": project_id, "user_id": user_id}
+    return db.session.scalar(_SELECT_PARTICIPANT, parameters) is not None
 
 
 def record_participants(project_id: UUID, user_ids: Collection[UUID]) -> None:

@@ -11,8 +11,9 @@ from crewfox.clock import get_current_time
 from crewfox.errors import ConflictError, NotFoundError, ValidationFailedError
 from crewfox.extensions import db
 from crewfox.projects.models import Project
-from crewfox.projects.participants import record_participants
+from crewfox.projects.participants import is_participant, record_participants
 from crewfox.projects.revisions import increment_project_revision
+from crewfox.projects.statuses import preload_statuses
 from crewfox.realtime.publishing import notify_list_changed
 from crewfox.tasks import signals
 from crewfox.tasks.models import DELETED_TASK_RETENTION, Task
@@ -22,15 +23,20 @@ from crewfox.tasks.values import change_task_values, set_task_attributes, sync_a
 
 MAX_TASK_COUNT = 20_000
 
-# Each create runs this under the project's lock, so it is built once.
+# Each task write runs one of these, so they are built once.
+_SELECT_TASK = (
+    select(Task).filter_by(id=bindparam("task_id")).execution_options(populate_existing=True)
+)
 _SELECT_TASK_COUNT = select(func.count()).where(
     Task.project_id == bindparam("project_id"), Task.deleted_at.is_(None)
 )
 
 
 def create_task(project: Project, values: TaskCreate, user_id: UUID) -> Task:
-    increment_project_revision(project)
-    _require_task_capacity(project)
+    # Creates in one project run one at a time, so every query that can precedes the lock.
+    was_participant = is_participant(project.id, user_id)
+    _lock_project_for_new_task(project)
+    preload_statuses(project)
     if values.status_id is MISSING:
         values = values.model_copy(update={"status_id": project.statuses[0].id})
     task = Task(
@@ -51,7 +57,8 @@ def create_task(project: Project, values: TaskCreate, user_id: UUID) -> Task:
         record_activity(task.id, actor, "created this")
     sync_assignees(project, task, [], actor)
     signals.task_created.send(task, project=project)
-    record_participants(project.id, [user_id])
+    if not was_participant:
+        record_participants(project.id, [user_id])
     return task
 
 
@@ -59,6 +66,8 @@ def update_task(project: Project, task_id: UUID, patch: TaskPatch, user_id: UUID
     task = _lock_task(project, task_id)
     if task.deleted_at:
         raise NotFoundError(f"Task {task_id} is deleted.", code="task_deleted")
+    if patch.status_id is not MISSING:
+        preload_statuses(project)
     changes = change_task_values(project, task, patch, Actor(user_id))
     _update_attachments(project, task, patch, user_id)
     if changes:
@@ -106,12 +115,25 @@ def _insert_task(task: Task) -> None:
 def _lock_task(project: Project, task_id: UUID) -> Task:
     """Increment the revision of `project`, then load its task as of that lock."""
     increment_project_revision(project)
-    return db.session.get_one(Task, task_id, populate_existing=True)
+    return db.session.scalars(_SELECT_TASK, {"task_id": task_id}).one()
+
+
+def _lock_project_for_new_task(project: Project) -> None:
+    """Increment the revision of `project`. Only near its limit are tasks counted under the lock."""
+    counted_revision = project.revision
+    task_count = _count_tasks(project)
+    # Each revision since the count, this one included, adds at most one task.
+    max_added_count = increment_project_revision(project) - counted_revision
+    if task_count + max_added_count >= MAX_TASK_COUNT:
+        _require_task_capacity(project)
+
+
+def _count_tasks(project: Project) -> int:
+    return db.session.scalars(_SELECT_TASK_COUNT, {"project_id": project.id}).one()
 
 
 def _require_task_capacity(project: Project) -> None:
-    task_count = db.session.scalars(_SELECT_TASK_COUNT, {"project_id": project.id}).one()
-    if task_count >= MAX_TASK_COUNT:
+    if _count_tasks(project) >= MAX_TASK_COUNT:
         raise ValidationFailedError(
             f"A project has at most {MAX_TASK_COUNT} tasks.", code="task_limit_reached"
         )

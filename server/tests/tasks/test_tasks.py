@@ -1,9 +1,13 @@
+from concurrent.futures import ThreadPoolExecutor
+from threading import Barrier
 from uuid import uuid4
 
 import pytest
 
+from crewfox.projects.revisions import increment_project_revision
 from crewfox.tasks import service
 from tests.projects.factories import create_project, create_task
+from tests.support.api_client import build_authorization_header
 
 
 def test_create_task_uses_client_id_and_first_status(client, project, fetch_change_set):
@@ -43,6 +47,27 @@ def test_create_task_over_limit_is_refused(client, project, task, monkeypatch):
     response = client.post("/tasks", {"projectId": project.id, "title": "Brief"})
 
     assert (response.status_code, response.json["code"]) == (422, "task_limit_reached")
+
+
+def test_concurrent_creates_do_not_exceed_limit(app, client, project, monkeypatch):
+    request_count = 4
+    barrier = Barrier(request_count, timeout=60)
+    values = {"projectId": project.id, "title": "Brief"}
+    headers = build_authorization_header(client.token)
+
+    def lock_after_every_request_has_counted(locked_project):
+        barrier.wait()
+        return increment_project_revision(locked_project)
+
+    def post_task(_index):
+        return app.test_client().post("/tasks", json=values, headers=headers).status_code
+
+    monkeypatch.setattr(service, "MAX_TASK_COUNT", 3)
+    monkeypatch.setattr(service, "increment_project_revision", lock_after_every_request_has_counted)
+    with ThreadPoolExecutor(request_count) as executor:
+        statuses = sorted(executor.map(post_task, range(request_count)))
+
+    assert statuses == [201, 201, 201, 422]
 
 
 def test_move_task_to_last_status_sets_completed_at(client, project, task):
