@@ -1,8 +1,21 @@
 """Revisions of scopes: a project's tasks, a conversation's messages, a doc space's pages."""
 
 from functools import cache
+from uuid import UUID
 
-from sqlalchemy import Executable, Text, bindparam, case, cast, func, select, update
+from sqlalchemy import (
+    ColumnElement,
+    Executable,
+    ForeignKey,
+    Text,
+    bindparam,
+    case,
+    cast,
+    func,
+    select,
+    update,
+)
+from sqlalchemy.ext.hybrid import hybrid_property
 from sqlalchemy.orm import Mapped, mapped_column
 
 from crewfox.errors import NotFoundError
@@ -17,9 +30,22 @@ class Scope(Base):
     __abstract__ = True
 
     id: Mapped[UuidPrimaryKey] = mapped_column(sort_order=-1)
+    # NULL in a deleted scope, which no permission loader returns. See `scope_deletion`.
+    workspace_id: Mapped[UUID] = mapped_column(
+        ForeignKey("workspaces.id", ondelete="CASCADE"), nullable=True, index=True
+    )
     revision: Mapped[int] = mapped_column(default=0, server_default="0")
     # Identifies the transaction that last incremented `revision`.
     revision_transaction: Mapped[str | None] = mapped_column(deferred=True)
+
+    @hybrid_property
+    def is_deleted(self) -> bool:
+        return self.workspace_id is None
+
+    @is_deleted.inplace.expression
+    @classmethod
+    def _is_deleted_expression(cls) -> ColumnElement[bool]:
+        return cls.workspace_id.is_(None)
 
 
 def increment_revision(scope: Scope, event_type: str) -> int:
@@ -45,7 +71,7 @@ def lock_scope(scope: Scope) -> None:
     model = type(scope)
     reloaded_scope = db.session.scalar(
         select(model)
-        .where(model.id == scope.id)
+        .where(model.id == scope.id, ~model.is_deleted)
         .with_for_update(key_share=True, of=model)
         .execution_options(populate_existing=True)
     )
@@ -60,7 +86,7 @@ def _build_increment_statement(model: type[Scope]) -> Executable:
     payload = func.json_build_array(cast(bindparam("event_type"), Text), model.id, model.revision)
     return (
         update(model)
-        .where(model.id == bindparam("scope_id"))
+        .where(model.id == bindparam("scope_id"), ~model.is_deleted)
         .values(
             revision=case(
                 (model.revision_transaction == transaction, model.revision),

@@ -33,7 +33,7 @@ def run_due_date_automations() -> None:
     ).all()
     for project_id, time_zone in rows:
         project = db.session.get(Project, project_id, with_for_update={"key_share": True})
-        if project and not project.archived:
+        if project and not project.is_deleted and not project.archived:
             _handle_passed_due_dates(project, ZoneInfo(time_zone))
         db.session.commit()
 

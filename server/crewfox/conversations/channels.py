@@ -2,7 +2,6 @@ from collections.abc import Collection
 from uuid import UUID
 
 from pydantic import MISSING
-from sqlalchemy import delete
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.exc import IntegrityError
 
@@ -19,6 +18,7 @@ from crewfox.errors import ConflictError
 from crewfox.extensions import db
 from crewfox.realtime.publishing import notify_list_changed
 from crewfox.revisions import lock_scope
+from crewfox.scope_deletion import delete_scopes
 
 
 def create_channel(values: ChannelCreate, user_id: UUID) -> Conversation:
@@ -47,12 +47,11 @@ def update_channel(channel: Conversation, patch: ChannelPatch) -> None:
 
 
 def delete_channel(channel: Conversation) -> None:
-    """Delete `channel`. Foreign keys cascade to its messages, attachments and notifications."""
     lock_scope(channel)
     reader_ids = list_conversation_reader_ids(channel.id)
     notify_list_changed("conversations", reader_ids, channel.workspace_id)
     notify_list_changed("notifications", reader_ids, channel.workspace_id)
-    db.session.execute(delete(Conversation).filter_by(id=channel.id))
+    delete_scopes(Conversation, Conversation.id == channel.id)
 
 
 def add_channel_members(channel: Conversation, user_ids: Collection[UUID]) -> None:

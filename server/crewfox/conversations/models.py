@@ -27,7 +27,6 @@ class Conversation(Scope):
         UniqueConstraint("workspace_id", "participant_ids"),
     )
 
-    workspace_id: Mapped[UUID] = mapped_column(ForeignKey("workspaces.id", ondelete="CASCADE"))
     kind: Mapped[ConversationKind]
     # Set only for a channel.
     name: Mapped[str | None]

@@ -72,7 +72,7 @@ _SELECT_ACCESS = (
     select(Conversation, Membership.role, _CAN_READ, IS_MEMBER, CAN_POST, CAN_MANAGE)
     .select_from(_CONVERSATION_WITH_PROJECT)
     .outerjoin(Membership, and_(_IS_IN_WORKSPACE, Membership.user_id == bindparam("user_id")))
-    .where(Conversation.id == bindparam("conversation_id"))
+    .where(Conversation.id == bindparam("conversation_id"), ~Conversation.is_deleted)
 )
 _SELECT_READER_IDS = (
     select(Membership.user_id)

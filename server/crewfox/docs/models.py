@@ -11,9 +11,6 @@ from crewfox.revisions import Scope
 class DocSpace(Scope):
     __tablename__ = "doc_spaces"
 
-    workspace_id: Mapped[UUID] = mapped_column(
-        ForeignKey("workspaces.id", ondelete="CASCADE"), index=True
-    )
     name: Mapped[str]
     icon: Mapped[str]
     created_by: Mapped[UUID | None] = mapped_column(

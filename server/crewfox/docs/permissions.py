@@ -33,7 +33,7 @@ def can_delete_space(space: DocSpace, membership: Membership) -> bool:
 
 def load_space(user_id: UUID, space_id: UUID) -> DocSpace:
     space = db.session.get(DocSpace, space_id)
-    if space is None:
+    if space is None or space.is_deleted:
         raise NotFoundError(f"Doc space {space_id} does not exist.")
     load_membership(user_id, space.workspace_id, MINIMUM_ROLE)
     return space
@@ -48,7 +48,7 @@ def load_deletable_space(user_id: UUID, space_id: UUID) -> DocSpace:
 
 def load_page(user_id: UUID, page_id: UUID, *, include_deleted: bool = False) -> DocPage:
     page = db.session.get(DocPage, page_id)
-    if page is None:
+    if page is None or page.space.is_deleted:
         raise NotFoundError(f"Page {page_id} does not exist.")
     load_membership(user_id, page.space.workspace_id, MINIMUM_ROLE)
     if not include_deleted:

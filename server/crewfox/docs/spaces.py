@@ -1,7 +1,7 @@
 from uuid import UUID
 
 from pydantic import MISSING
-from sqlalchemy import delete, select
+from sqlalchemy import select
 
 from crewfox.attachments.page_images import detach_page_images
 from crewfox.docs import permissions
@@ -10,6 +10,7 @@ from crewfox.docs.schemas import DocSpaceCreate, DocSpacePatch, DocSpacePermissi
 from crewfox.extensions import db
 from crewfox.realtime.publishing import notify_list_changed
 from crewfox.revisions import lock_scope
+from crewfox.scope_deletion import delete_scopes
 from crewfox.workspaces.models import Membership
 
 
@@ -56,10 +57,9 @@ def update_space(space: DocSpace, patch: DocSpacePatch) -> None:
 
 
 def delete_space(space: DocSpace) -> None:
-    """Delete `space`. Foreign keys cascade to its pages and their versions."""
     lock_scope(space)
     detach_page_images(select(DocPage.id).where(DocPage.space_id == space.id))
-    db.session.execute(delete(DocSpace).where(DocSpace.id == space.id))
+    delete_scopes(DocSpace, DocSpace.id == space.id)
     _notify_spaces_changed(space.workspace_id)
 
 

@@ -24,7 +24,6 @@ class Message(Base):
     __table_args__ = (
         UniqueConstraint("conversation_id", "sequence"),
         Index(None, "conversation_id", "revision"),
-        Index(None, "sender_id", "conversation_id"),
         Index(None, "parent_id", "sequence", postgresql_where=column("parent_id").is_not(None)),
         Index(
             None, "conversation_id", "pinned_at", postgresql_where=column("pinned_at").is_not(None)
@@ -44,7 +43,9 @@ class Message(Base):
     # The conversation's revision when this row last changed.
     revision: Mapped[int]
     kind: Mapped[MessageKind] = mapped_column(default=MessageKind.USER)
-    sender_id: Mapped[UUID | None] = mapped_column(ForeignKey("users.id", ondelete="SET NULL"))
+    # Like a mention, it outlives the account. A foreign key would make the account's deletion
+    # rewrite each of its messages in every index.
+    sender_id: Mapped[UUID | None]
     text: Mapped[str] = mapped_column(default="")
     # Derived from `text`, for search.
     mentioned_user_ids: Mapped[list[UUID]] = mapped_column(ARRAY(Uuid), server_default="{}")

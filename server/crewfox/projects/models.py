@@ -45,9 +45,6 @@ class Project(Scope):
 
     __tablename__ = "projects"
 
-    workspace_id: Mapped[UUID] = mapped_column(
-        ForeignKey("workspaces.id", ondelete="CASCADE"), index=True
-    )
     name: Mapped[str]
     description: Mapped[str] = mapped_column(default="")
     is_private: Mapped[bool] = mapped_column(default=False)

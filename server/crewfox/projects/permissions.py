@@ -130,7 +130,7 @@ def _select_project_and_role(model: type[Base]) -> Select[Project, Role]:
     return (
         select(Project, Membership.role)
         .outerjoin(Membership, is_reader)
-        .where(Project.id == project_id)
+        .where(Project.id == project_id, ~Project.is_deleted)
     )
 
 

@@ -1,7 +1,6 @@
 from uuid import UUID
 
-from sqlalchemy import delete
-
+from crewfox.conversations.models import Conversation
 from crewfox.extensions import db
 from crewfox.projects import events, signals
 from crewfox.projects.members import insert_project_members
@@ -9,6 +8,7 @@ from crewfox.projects.models import Project, ProjectMember, Status, StatusColor
 from crewfox.projects.permissions import list_project_reader_ids, require_active_project
 from crewfox.projects.schemas import ProjectCreate, ProjectPatch
 from crewfox.revisions import lock_scope
+from crewfox.scope_deletion import delete_scopes
 
 DEFAULT_STATUS_COLORS = {
     "To do": StatusColor.BLUE,
@@ -49,7 +49,7 @@ def update_project(project: Project, patch: ProjectPatch, user_id: UUID) -> None
 
 
 def delete_project(project: Project) -> None:
-    """Delete `project`. Foreign keys cascade to its tasks, automations and conversation."""
     lock_scope(project)
     events.notify_access_revoked(project, list_project_reader_ids(project.id))
-    db.session.execute(delete(Project).where(Project.id == project.id))
+    delete_scopes(Project, Project.id == project.id)
+    delete_scopes(Conversation, Conversation.project_id == project.id)

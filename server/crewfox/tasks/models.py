@@ -26,6 +26,7 @@ class Task(Base):
     __table_args__ = (
         Index(None, "project_id", "revision"),
         Index(None, "status_id", "order"),
+        Index(None, "created_by"),
         Index(None, "assignee_ids", postgresql_using="gin"),
         Index(None, "project_id", "completed_at", postgresql_where=text("deleted_at IS NULL")),
         Index(

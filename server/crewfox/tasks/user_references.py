@@ -40,7 +40,9 @@ def remove_from_unreadable_projects(workspace_id: UUID, *, user_id: UUID, **_: o
 def clear_task_creator(user_id: UUID) -> None:
     """The foreign key would clear `created_by` too, but would publish no change set."""
     project_ids = select(Task.project_id).where(Task.created_by == user_id)
-    statement = select(Project).where(Project.id.in_(project_ids)).order_by(Project.id)
+    statement = (
+        select(Project).where(Project.id.in_(project_ids), ~Project.is_deleted).order_by(Project.id)
+    )
     for project in db.session.scalars(statement).all():
         db.session.execute(
             update(Task)

@@ -8,6 +8,7 @@ from crewfox import signals
 from crewfox.errors import ForbiddenError, ValidationFailedError
 from crewfox.extensions import db
 from crewfox.realtime.publishing import notify_list_changed
+from crewfox.scope_deletion import delete_workspace_scopes
 from crewfox.workspaces.models import Membership, Role, Workspace
 from crewfox.workspaces.permissions import list_member_ids, list_workspace_ids
 from crewfox.workspaces.schemas import WorkspacePatch
@@ -33,6 +34,7 @@ def update_workspace(workspace: Workspace, patch: WorkspacePatch) -> None:
 def delete_workspace(workspace_id: UUID) -> None:
     notify_list_changed("workspaces", list_member_ids(workspace_id))
     signals.workspace_deleted.send(workspace_id)
+    delete_workspace_scopes(workspace_id)
     db.session.execute(delete(Workspace).where(Workspace.id == workspace_id))
 
 

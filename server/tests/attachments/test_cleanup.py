@@ -11,6 +11,7 @@ from crewfox.attachments.cleanup import (
 from crewfox.attachments.models import Attachment
 from crewfox.attachments.uploads import create_upload
 from crewfox.extensions import db
+from crewfox.scope_deletion import erase_deleted_scopes
 from tests.attachments.factories import (
     attach_to_message,
     attach_to_task,
@@ -50,6 +51,7 @@ def test_file_is_retained_while_copy_refers_to_it(client, project, task, attachm
 @pytest.mark.usefixtures("attachment")
 def test_file_is_deleted_with_project(client, project):
     client.delete(f"/projects/{project.id}")
+    run_job(erase_deleted_scopes)
 
     run_job(delete_unreferenced_files)
 
@@ -112,6 +114,7 @@ def test_file_is_deleted_with_message(client, private_channel, member):
 def test_file_is_deleted_with_channel(client, private_channel, member):
     attach_to_message(private_channel, member, upload_file(client))
     client.delete(f"/conversations/{private_channel.id}")
+    run_job(erase_deleted_scopes)
 
     run_job(delete_unreferenced_files)
 

@@ -1,8 +1,9 @@
 import pytest
 
 from crewfox.messages.models import Message
+from crewfox.scope_deletion import erase_deleted_scopes
 from tests.conversations.factories import create_channel, create_message
-from tests.support.database import count_rows
+from tests.support.database import count_rows, run_job
 from tests.support.factories import create_user, create_workspace
 
 
@@ -75,6 +76,7 @@ def test_update_channel_rejects_duplicate_name(owner_client, channel):
 
 def test_delete_channel_deletes_its_messages(owner_client, channel, message):
     owner_client.delete(f"/conversations/{channel.id}")
+    run_job(erase_deleted_scopes)
 
     assert count_rows(Message) == 0
 

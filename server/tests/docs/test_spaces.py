@@ -1,8 +1,9 @@
 import pytest
 
 from crewfox.docs.models import DocPage
+from crewfox.scope_deletion import erase_deleted_scopes
 from tests.docs.factories import create_nested_pages, create_space
-from tests.support.database import count_rows
+from tests.support.database import count_rows, run_job
 
 
 def list_spaces(client, workspace):
@@ -53,6 +54,7 @@ def test_deleting_own_space_deletes_its_pages(client, workspace, member):
     create_nested_pages(space, 3)
 
     client.delete(f"/doc-spaces/{space.id}")
+    run_job(erase_deleted_scopes)
 
     assert count_rows(DocPage) == 0
 

@@ -55,9 +55,17 @@ def test_owner_of_shared_workspace_cannot_delete_account(create_client, owner):
     assert (response.status_code, response.json["code"]) == (409, "owns_shared_workspace")
 
 
-def test_deletion_keeps_message_without_sender(create_client, workspace, owner, member):
-    paths = create_content(workspace, member, "Hello")
+def test_deletion_leaves_messages_unchanged(create_client, owner_client, workspace, member):
+    path = create_content(workspace, member, "Hello")["message"]
+    expected_text = owner_client.get(path).json["text"]
 
     create_client(member).delete("/me")
 
-    assert create_client(owner).get(paths["message"]).json["senderId"] is None
+    message = owner_client.get(path).json
+    assert (message["text"], message["senderId"]) == (expected_text, str(member.id))
+
+
+def test_deletion_succeeds_with_content_in_own_workspace(owner_client, workspace, owner):
+    create_content(workspace, owner, "Hello")
+
+    assert owner_client.delete("/me").status_code == 204

@@ -1,8 +1,9 @@
 import pytest
 
+from crewfox.scope_deletion import erase_deleted_scopes
 from crewfox.tasks.models import Task
 from tests.projects.factories import create_automation, create_field, create_project, create_task
-from tests.support.database import count_rows
+from tests.support.database import count_rows, run_job
 
 
 def list_projects(client, workspace):
@@ -97,11 +98,13 @@ def test_delete_project_deletes_its_content(client, project, task):
     create_automation(project)
 
     response = client.delete(f"/projects/{project.id}")
+    run_job(erase_deleted_scopes)
 
     assert (response.status_code, count_rows(Task)) == (204, 0)
 
 
 def test_delete_workspace_deletes_its_tasks(client, workspace, task):
     response = client.delete(f"/workspaces/{workspace.id}")
+    run_job(erase_deleted_scopes)
 
     assert (response.status_code, count_rows(Task)) == (204, 0)

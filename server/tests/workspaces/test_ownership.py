@@ -1,8 +1,9 @@
 import pytest
 
 from crewfox.models import Base
+from crewfox.scope_deletion import erase_deleted_scopes
 from tests.support.content import create_content
-from tests.support.database import count_rows
+from tests.support.database import count_rows, run_job
 from tests.support.factories import create_user
 
 
@@ -51,6 +52,7 @@ def test_deletion_removes_all_content(create_client, workspace, owner, member):
     create_content(workspace, member, "Hello")
 
     create_client(owner).delete(f"/workspaces/{workspace.id}")
+    run_job(erase_deleted_scopes)
 
     table_names = {name for name, table in Base.metadata.tables.items() if count_rows(table)}
     # A job deletes the stored files that no attachment references.

@@ -1,0 +1,74 @@
+"""Deletes scopes in two steps, because a cascade through a million messages outlasts a request.
+
+The request clears the scope's `workspace_id`. That ends all access, since every permission derives
+from a membership of the workspace. A job then erases the rows.
+"""
+
+import time
+from datetime import timedelta
+from uuid import UUID
+
+from sqlalchemy import ColumnElement, delete, func, select, update
+
+from crewfox.conversations.models import Conversation
+from crewfox.docs.models import DocSpace
+from crewfox.extensions import db
+from crewfox.jobs import register_job
+from crewfox.messages.models import Message
+from crewfox.projects.models import Project
+from crewfox.revisions import Scope
+
+MESSAGE_BATCH_SIZE = 2000
+# A shutdown waits for the run.
+MAX_RUN_SECONDS = 8
+
+_TRY_ERASURE_LOCK = select(func.pg_try_advisory_xact_lock(func.hashtext("crewfox.scope_deletion")))
+
+
+def delete_scopes(model: type[Scope], condition: ColumnElement[bool]) -> None:
+    """Lock and delete the scopes that match `condition`. See `increment_revision` for the order."""
+    locked_ids = select(model.id).where(condition).order_by(model.id).with_for_update()
+    db.session.execute(
+        update(model)
+        .where(model.id.in_(locked_ids))
+        .values(workspace_id=None)
+        .execution_options(synchronize_session=False)
+    )
+
+
+def delete_workspace_scopes(workspace_id: UUID) -> None:
+    for model in (Project, Conversation, DocSpace):
+        delete_scopes(model, model.workspace_id == workspace_id)
+
+
+@register_job(interval=timedelta(seconds=10))
+def erase_deleted_scopes() -> None:
+    """Commit one batch at a time. Only one process erases, which limits the database's load."""
+    deadline = time.monotonic() + MAX_RUN_SECONDS
+    while time.monotonic() < deadline and db.session.scalar(_TRY_ERASURE_LOCK) and _erase_batch():
+        db.session.commit()
+
+
+def _erase_batch() -> bool:
+    """Erase some messages or one scope, and return whether there was anything to erase."""
+    # Conversations are first, because a project would cascade to all of its messages at once.
+    for model in (Conversation, Project, DocSpace):
+        scope_id = db.session.scalar(select(model.id).where(model.is_deleted).limit(1))
+        if scope_id is None:
+            continue
+        if model is not Conversation or _erase_newest_messages(scope_id) < MESSAGE_BATCH_SIZE:
+            db.session.execute(delete(model).where(model.id == scope_id))
+        return True
+    return False
+
+
+def _erase_newest_messages(conversation_id: UUID) -> int:
+    """Return the row count. A reply is newer than its parent, so no cascade enlarges the batch."""
+    message_ids = (
+        select(Message.id)
+        .where(Message.conversation_id == conversation_id)
+        .order_by(Message.sequence.desc())
+        .limit(MESSAGE_BATCH_SIZE)
+    )
+    statement = delete(Message).where(Message.id.in_(message_ids))
+    return db.session.connection().execute(statement).rowcount
