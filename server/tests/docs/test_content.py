@@ -1,4 +1,4 @@
-from uuid import uuid4
+from uuid import UUID
 
 import pytest
 
@@ -57,7 +57,7 @@ def test_link_with_other_scheme_is_refused(href):
     assert get_error_code(build_link_content_json(href)) == "page_link_not_allowed"
 
 
-@pytest.mark.parametrize("src", ["https://example.com/a.png", f"/uploads/{uuid4()}/../../me"])
+@pytest.mark.parametrize("src", ["https://example.com/a.png", f"/uploads/{UUID(int=1)}/../../me"])
 def test_image_must_be_an_upload(src):
     content_json = build_content_json({"type": "image", "attrs": {"src": src}})
 
