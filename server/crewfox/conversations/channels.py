@@ -16,7 +16,7 @@ from crewfox.conversations.schemas import ChannelCreate, ChannelPatch
 from crewfox.conversations.service import notify_conversation_changed, require_non_guest_members
 from crewfox.errors import ConflictError
 from crewfox.extensions import db
-from crewfox.realtime.publishing import notify_list_changed
+from crewfox.realtime.publishing import notify_lists_changed
 from crewfox.revisions import lock_scope
 from crewfox.scope_deletion import delete_scopes
 
@@ -48,9 +48,7 @@ def update_channel(channel: Conversation, patch: ChannelPatch) -> None:
 
 def delete_channel(channel: Conversation) -> None:
     lock_scope(channel)
-    reader_ids = list_conversation_reader_ids(channel.id)
-    notify_list_changed("conversations", reader_ids, channel.workspace_id)
-    notify_list_changed("notifications", reader_ids, channel.workspace_id)
+    _notify_former_readers(channel, list_conversation_reader_ids(channel.id))
     delete_scopes(Conversation, Conversation.id == channel.id)
 
 
@@ -90,8 +88,12 @@ def remove_channel_member(channel: Conversation, user_id: UUID) -> None:
         )
     if member := db.session.get(ChannelMember, (channel.id, user_id)):
         db.session.delete(member)
-        notify_conversation_changed(channel, [user_id])
-        notify_list_changed("notifications", [user_id], channel.workspace_id)
+        notify_conversation_changed(channel)
+        _notify_former_readers(channel, [user_id])
+
+
+def _notify_former_readers(channel: Conversation, user_ids: Collection[UUID]) -> None:
+    notify_lists_changed(["conversations", "notifications"], user_ids, channel.workspace_id)
 
 
 def _flush_channel_name(name: str) -> None:

@@ -17,10 +17,9 @@ from crewfox.conversations.schemas import ChannelCreate
 from crewfox.extensions import db
 from crewfox.projects.models import Project
 from crewfox.projects.signals import project_created
-from crewfox.realtime.publishing import notify_list_changed
 from crewfox.signals import member_access_changed, member_joined, workspace_created
+from crewfox.workspaces.events import notify_workspace_members
 from crewfox.workspaces.models import Role
-from crewfox.workspaces.permissions import list_member_ids
 
 DEFAULT_CHANNEL_NAME = "general"
 DEFAULT_CHANNEL_TOPIC = "News and chat for the whole team"
@@ -62,7 +61,7 @@ def update_channel_memberships(workspace_id: UUID, *, user_id: UUID, role: Role 
         _leave_all_channels(workspace_id, user_id)
     else:
         _join_default_channel(workspace_id, user_id)
-    notify_list_changed("conversations", list_member_ids(workspace_id), workspace_id)
+    notify_workspace_members(workspace_id, "conversations")
 
 
 def _mark_project_history_read(workspace_id: UUID, user_id: UUID) -> None:

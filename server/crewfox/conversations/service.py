@@ -1,16 +1,19 @@
-from collections.abc import Collection, Iterable
+from collections.abc import Collection
 from uuid import UUID
 
 from sqlalchemy import select
 from sqlalchemy.dialects.postgresql import insert
 
 from crewfox.conversations.models import Conversation, ConversationKind, ConversationUserState
-from crewfox.conversations.permissions import list_conversation_reader_ids
+from crewfox.conversations.permissions import filter_conversation_reader_ids
 from crewfox.errors import ValidationFailedError
 from crewfox.extensions import db
 from crewfox.realtime.publishing import notify_list_changed
+from crewfox.realtime.registry import register_audience
 from crewfox.workspaces.models import Role
-from crewfox.workspaces.permissions import list_member_ids
+from crewfox.workspaces.permissions import filter_member_ids
+
+_build_reader_audience = register_audience(filter_conversation_reader_ids)
 
 
 def open_direct_conversation(
@@ -44,15 +47,14 @@ def set_conversation_muted(conversation: Conversation, user_id: UUID, *, is_mute
     notify_list_changed("conversations", [user_id], conversation.workspace_id)
 
 
-def notify_conversation_changed(
-    conversation: Conversation, former_reader_ids: Iterable[UUID] = ()
-) -> None:
-    recipient_ids = [*list_conversation_reader_ids(conversation.id), *former_reader_ids]
-    notify_list_changed("conversations", recipient_ids, conversation.workspace_id)
+def notify_conversation_changed(conversation: Conversation) -> None:
+    audience = _build_reader_audience(conversation.id)
+    notify_list_changed("conversations", audience, conversation.workspace_id)
 
 
 def require_non_guest_members(workspace_id: UUID, user_ids: Collection[UUID]) -> None:
-    if rejected_ids := set(user_ids).difference(list_member_ids(workspace_id, Role.MEMBER)):
+    member_ids = filter_member_ids(workspace_id, user_ids, Role.MEMBER)
+    if rejected_ids := set(user_ids).difference(member_ids):
         raise ValidationFailedError(
             f"User {min(rejected_ids)} is a guest, or not in workspace {workspace_id}.",
             code="invalid_conversation_member",

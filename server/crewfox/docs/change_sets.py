@@ -3,7 +3,7 @@ from collections.abc import Iterator
 from sqlalchemy import select
 
 from crewfox.docs.models import DocPage, DocSpace
-from crewfox.docs.permissions import list_doc_reader_ids
+from crewfox.docs.permissions import filter_doc_reader_ids
 from crewfox.docs.schemas import (
     PAGE_UPDATED_EVENT_TYPE,
     DocPageSummary,
@@ -43,6 +43,9 @@ def load_change_set(space: DocSpace, since_revision: int) -> PageChangeSet:
 
 @register_change_set_loader(PAGE_UPDATED_EVENT_TYPE)
 def load_page_deliveries(change: ScopeChange) -> Iterator[Delivery]:
-    if space := db.session.get(DocSpace, change.scope_id):
+    space = db.session.get(DocSpace, change.scope_id)
+    if space is None or space.is_deleted:
+        return
+    if recipient_ids := filter_doc_reader_ids(space.workspace_id, change.connected_user_ids):
         event = PageUpdatedEvent(change_set=load_change_set(space, change.since_revision))
-        yield Delivery(list_doc_reader_ids(space.workspace_id), event)
+        yield Delivery(recipient_ids, event)

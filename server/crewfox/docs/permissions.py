@@ -1,6 +1,6 @@
 """Every member of a workspace but its guests reads and writes all of its docs."""
 
-from collections.abc import Sequence
+from collections.abc import Collection, Sequence
 from uuid import UUID
 
 from sqlalchemy import Select, select
@@ -10,7 +10,11 @@ from crewfox.errors import ForbiddenError, NotFoundError
 from crewfox.extensions import db
 from crewfox.models import UuidOrParameter
 from crewfox.workspaces.models import ADMIN_ROLES, Membership, Role
-from crewfox.workspaces.permissions import build_role_condition, list_member_ids, load_membership
+from crewfox.workspaces.permissions import (
+    build_role_condition,
+    filter_member_ids,
+    load_membership,
+)
 
 MINIMUM_ROLE = Role.MEMBER
 
@@ -23,8 +27,8 @@ def select_readable_space_ids(user_id: UuidOrParameter) -> Select[UUID]:
     )
 
 
-def list_doc_reader_ids(workspace_id: UUID) -> Sequence[UUID]:
-    return list_member_ids(workspace_id, MINIMUM_ROLE)
+def filter_doc_reader_ids(workspace_id: UUID, user_ids: Collection[UUID]) -> Sequence[UUID]:
+    return filter_member_ids(workspace_id, user_ids, MINIMUM_ROLE)
 
 
 def can_delete_space(space: DocSpace, membership: Membership) -> bool:

@@ -9,9 +9,12 @@ from crewfox.docs.models import DocPage, DocSpace
 from crewfox.docs.schemas import DocSpaceCreate, DocSpacePatch, DocSpacePermissions, DocSpaceSchema
 from crewfox.extensions import db
 from crewfox.realtime.publishing import notify_list_changed
+from crewfox.realtime.registry import register_audience
 from crewfox.revisions import lock_scope
 from crewfox.scope_deletion import delete_scopes
 from crewfox.workspaces.models import Membership
+
+_build_reader_audience = register_audience(permissions.filter_doc_reader_ids)
 
 
 def serialize_space(space: DocSpace, membership: Membership) -> DocSpaceSchema:
@@ -64,4 +67,4 @@ def delete_space(space: DocSpace) -> None:
 
 
 def _notify_spaces_changed(workspace_id: UUID) -> None:
-    notify_list_changed("docSpaces", permissions.list_doc_reader_ids(workspace_id), workspace_id)
+    notify_list_changed("docSpaces", _build_reader_audience(workspace_id), workspace_id)

@@ -22,8 +22,8 @@ from crewfox.realtime.publishing import notify_list_changed
 from crewfox.signals import member_access_changed
 from crewfox.tasks.models import Task
 from crewfox.tasks.signals import task_assignees_added
+from crewfox.workspaces.events import notify_workspace_members
 from crewfox.workspaces.models import Role
-from crewfox.workspaces.permissions import list_member_ids
 
 
 @message_sent.connect
@@ -116,9 +116,11 @@ def notify_assignees(
 
 @member_access_changed.connect
 def refresh_member_notifications(workspace_id: UUID, *, user_id: UUID, role: Role | None) -> None:
-    # A removed member's name is in the cached notification titles of the remaining members.
-    recipient_ids = [user_id] if role else list_member_ids(workspace_id)
-    notify_list_changed("notifications", recipient_ids, workspace_id)
+    if role:
+        notify_list_changed("notifications", [user_id], workspace_id)
+    else:
+        # A removed member's name is in the cached notification titles of the remaining members.
+        notify_workspace_members(workspace_id, "notifications")
 
 
 def _list_thread_user_ids(parent: Message, task: Task | None) -> list[UUID]:

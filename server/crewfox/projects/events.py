@@ -1,13 +1,13 @@
 """Tells devices and other packages about changes to a project and to its readers."""
 
-from collections.abc import Collection, Iterator
-from contextlib import contextmanager
+from collections.abc import Collection
 from uuid import UUID
 
 from crewfox.projects import signals
 from crewfox.projects.models import Project
-from crewfox.projects.permissions import list_project_reader_ids
-from crewfox.realtime.publishing import notify_list_changed
+from crewfox.projects.permissions import filter_project_reader_ids, list_project_reader_ids
+from crewfox.realtime.publishing import notify_list_changed, notify_lists_changed
+from crewfox.realtime.registry import register_audience
 from crewfox.realtime.schemas import ListName
 from crewfox.workspaces.models import Membership, Role
 
@@ -19,11 +19,11 @@ LISTS_WITH_PROJECT_DATA: tuple[ListName, ...] = (
     "notifications",
 )
 
+_build_reader_audience = register_audience(filter_project_reader_ids)
+
 
 def notify_project_readers(project: Project, *list_names: ListName) -> None:
-    reader_ids = list_project_reader_ids(project.id)
-    for list_name in list_names:
-        notify_list_changed(list_name, reader_ids, project.workspace_id)
+    notify_lists_changed(list_names, _build_reader_audience(project.id), project.workspace_id)
 
 
 def notify_project_changed(project: Project) -> None:
@@ -43,15 +43,12 @@ def notify_guest_member_lists(project: Project) -> None:
 
 
 def notify_access_revoked(project: Project, user_ids: Collection[UUID]) -> None:
-    for list_name in LISTS_WITH_PROJECT_DATA:
-        notify_list_changed(list_name, user_ids, project.workspace_id)
+    notify_lists_changed(LISTS_WITH_PROJECT_DATA, user_ids, project.workspace_id)
 
 
-@contextmanager
-def publish_revoked_access(project: Project) -> Iterator[None]:
-    """Report the users who lose read access to the locked `project` within the block."""
-    previous_reader_ids = set(list_project_reader_ids(project.id))
-    yield
-    if revoked_ids := previous_reader_ids.difference(list_project_reader_ids(project.id)):
+def publish_revoked_access(project: Project, previous_reader_ids: Collection[UUID]) -> None:
+    """Report those of `previous_reader_ids` who can no longer read the locked `project`."""
+    reader_ids = filter_project_reader_ids(project.id, previous_reader_ids)
+    if revoked_ids := set(previous_reader_ids).difference(reader_ids):
         signals.project_access_revoked.send(project, user_ids=revoked_ids)
         notify_access_revoked(project, revoked_ids)

@@ -8,16 +8,18 @@ from crewfox.errors import ValidationFailedError
 from crewfox.extensions import db
 from crewfox.projects import events, signals
 from crewfox.projects.models import Project, ProjectMember
-from crewfox.realtime.publishing import notify_list_changed
+from crewfox.projects.permissions import filter_project_reader_ids
 from crewfox.revisions import lock_scope
 from crewfox.signals import member_access_changed, member_joined
+from crewfox.workspaces.events import notify_workspace_members
 from crewfox.workspaces.models import Role
-from crewfox.workspaces.permissions import list_member_ids
+from crewfox.workspaces.permissions import filter_member_ids
 
 
-def lock_projects(workspace_id: UUID, *conditions: ColumnElement[bool]) -> Sequence[Project]:
+def lock_projects(workspace_id: UUID, *conditions: ColumnElement[bool]) -> Sequence[UUID]:
+    """Lock the workspace's projects that match `conditions`, and return their ids."""
     return db.session.scalars(
-        select(Project)
+        select(Project.id)
         .where(Project.workspace_id == workspace_id, *conditions)
         .order_by(Project.id)
         .with_for_update(key_share=True, of=Project)
@@ -26,7 +28,8 @@ def lock_projects(workspace_id: UUID, *conditions: ColumnElement[bool]) -> Seque
 
 def add_project_members(project: Project, user_ids: Collection[UUID]) -> None:
     lock_scope(project)
-    if unknown_ids := set(user_ids).difference(list_member_ids(project.workspace_id)):
+    member_ids = filter_member_ids(project.workspace_id, user_ids)
+    if unknown_ids := set(user_ids).difference(member_ids):
         raise ValidationFailedError(
             f"User {min(unknown_ids)} is not a member of workspace {project.workspace_id}.",
             code="user_not_in_workspace",
@@ -48,8 +51,9 @@ def insert_project_members(project: Project, user_ids: Collection[UUID]) -> None
 
 def remove_project_member(project: Project, user_id: UUID) -> None:
     lock_scope(project)
-    with events.publish_revoked_access(project):
-        db.session.execute(delete(ProjectMember).filter_by(project_id=project.id, user_id=user_id))
+    previous_reader_ids = filter_project_reader_ids(project.id, [user_id])
+    db.session.execute(delete(ProjectMember).filter_by(project_id=project.id, user_id=user_id))
+    events.publish_revoked_access(project, previous_reader_ids)
     signals.project_member_removed.send(project, user_id=user_id)
     events.notify_project_members_changed(project)
 
@@ -58,21 +62,20 @@ def remove_project_member(project: Project, user_id: UUID) -> None:
 def add_to_invited_projects(
     workspace_id: UUID, *, user_id: UUID, project_ids: Sequence[UUID], **_: object
 ) -> None:
-    for project in lock_projects(workspace_id, Project.id.in_(project_ids)):
-        insert_project_members(project, [user_id])
+    for project_id in lock_projects(workspace_id, Project.id.in_(project_ids)):
+        insert_project_members(db.session.get_one(Project, project_id), [user_id])
     # A new admin becomes assignable in every private project.
-    notify_list_changed("projects", list_member_ids(workspace_id), workspace_id)
+    notify_workspace_members(workspace_id, "projects")
 
 
 @member_access_changed.connect
 def update_project_memberships(workspace_id: UUID, *, user_id: UUID, role: Role | None) -> None:
     if role is None:
-        project_ids = [project.id for project in lock_projects(workspace_id)]
+        lock_projects(workspace_id)
+        project_ids = select(Project.id).where(Project.workspace_id == workspace_id)
         db.session.execute(
             delete(ProjectMember).where(
                 ProjectMember.user_id == user_id, ProjectMember.project_id.in_(project_ids)
             )
         )
-    member_ids = list_member_ids(workspace_id)
-    notify_list_changed("projects", member_ids, workspace_id)
-    notify_list_changed("conversations", member_ids, workspace_id)
+    notify_workspace_members(workspace_id, "projects")

@@ -40,9 +40,10 @@ def update_project(project: Project, patch: ProjectPatch, user_id: UUID) -> None
     if patch.is_private is True and user_id == project.created_by:
         # A creator who is no longer a member would otherwise revoke their own access.
         insert_project_members(project, [user_id])
-    with events.publish_revoked_access(project):
-        for attribute_name, value in values.items():
-            setattr(project, attribute_name, value)
+    previous_reader_ids = list_project_reader_ids(project.id) if patch.is_private is True else []
+    for attribute_name, value in values.items():
+        setattr(project, attribute_name, value)
+    events.publish_revoked_access(project, previous_reader_ids)
     events.notify_project_changed(project)
     if "archived" in values:
         events.notify_project_readers(project, "myTasks")

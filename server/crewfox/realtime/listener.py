@@ -3,7 +3,8 @@
 import json
 import logging
 import time
-from collections.abc import Iterable, Mapping
+from collections import defaultdict
+from collections.abc import Collection, Iterable, Mapping, Set
 from threading import Thread
 from uuid import UUID
 
@@ -15,7 +16,7 @@ from crewfox.config import DATABASE_KEEPALIVE_PARAMETERS
 from crewfox.extensions import db
 from crewfox.realtime.connections import connection_registry
 from crewfox.realtime.publishing import CHANNELS, EVENT_CHANNEL, EVENT_PAYLOAD, TOKEN_CHANNEL
-from crewfox.realtime.registry import ScopeChange, change_set_loaders
+from crewfox.realtime.registry import Audience, ScopeChange, audience_filters, change_set_loaders
 
 logger = logging.getLogger(__name__)
 
@@ -45,20 +46,35 @@ def open_listen_connection(app: Flask) -> psycopg.Connection:
 
 def deliver_notifications(app: Flask, notifications: Iterable[Notify]) -> None:
     """Deliver a batch of `notifications`, all of which were received before this call."""
+    frames_by_audience: dict[Audience, list[str]] = defaultdict(list)
     since_revisions: dict[ChangeKey, int] = {}
     for notification in notifications:
         if notification.channel == TOKEN_CHANNEL:
             connection_registry.close_token_connections(UUID(notification.payload))
         elif notification.channel == EVENT_CHANNEL:
-            recipient_ids, frame = EVENT_PAYLOAD.validate_json(notification.payload)
-            _send_frame(frame, recipient_ids)
+            recipients, frames = EVENT_PAYLOAD.validate_json(notification.payload)
+            if isinstance(recipients, Audience):
+                frames_by_audience[recipients] += frames
+            else:
+                _send_frames(frames, recipients)
         else:
             event_type, scope_id, revision = json.loads(notification.payload)
             # A change set extends to the current revision, so it covers the rest of the batch.
             since_revisions.setdefault((event_type, UUID(scope_id)), revision - 1)
-    # Last, because the state that it loads is newer than that of any event in the batch.
-    if since_revisions:
-        _deliver_change_sets(app, since_revisions)
+
+    connected_user_ids = connection_registry.get_user_ids()
+    if not connected_user_ids or not (frames_by_audience or since_revisions):
+        return
+    with app.app_context():
+        # In one snapshot, no row can have been written after one of its recipients lost access.
+        db.session.connection(execution_options={"isolation_level": "REPEATABLE READ"})
+        for audience, frames in frames_by_audience.items():
+            filter_user_ids = audience_filters[audience.filter_name]
+            _send_frames(frames, filter_user_ids(audience.subject_id, connected_user_ids))
+        # Last, because the state that it loads is newer than that of any event in the batch.
+        _deliver_change_sets(since_revisions, connected_user_ids)
+        # After a rollback, psycopg would discard the connection's prepared statements.
+        db.session.commit()
 
 
 def _run_listener(app: Flask) -> None:
@@ -76,22 +92,17 @@ def _run_listener(app: Flask) -> None:
             time.sleep(RECONNECT_DELAY_SECONDS)
 
 
-def _deliver_change_sets(app: Flask, since_revisions: Mapping[ChangeKey, int]) -> None:
-    connected_user_ids = connection_registry.get_user_ids()
-    if not connected_user_ids:
-        return
-    with app.app_context():
-        # In one snapshot, no row can have been written after one of its recipients lost access.
-        db.session.connection(execution_options={"isolation_level": "REPEATABLE READ"})
-        for (event_type, scope_id), since_revision in since_revisions.items():
-            change = ScopeChange(event_type, scope_id, since_revision, connected_user_ids)
-            for delivery in change_set_loaders[event_type](change):
-                _send_frame(delivery.event.model_dump_json(), delivery.recipient_ids)
-        # After a rollback, psycopg would discard the connection's prepared statements.
-        db.session.commit()
+def _deliver_change_sets(
+    since_revisions: Mapping[ChangeKey, int], connected_user_ids: Set[UUID]
+) -> None:
+    for (event_type, scope_id), since_revision in since_revisions.items():
+        change = ScopeChange(event_type, scope_id, since_revision, connected_user_ids)
+        for delivery in change_set_loaders[event_type](change):
+            _send_frames([delivery.event.model_dump_json()], delivery.recipient_ids)
 
 
-def _send_frame(frame: str, recipient_ids: Iterable[UUID]) -> None:
-    connection_registry.send_frame(frame, recipient_ids)
-    # Yield to the writers, so that a large batch does not overflow a healthy client's queue.
-    time.sleep(0)
+def _send_frames(frames: Iterable[str], recipient_ids: Collection[UUID]) -> None:
+    for frame in frames:
+        connection_registry.send_frame(frame, recipient_ids)
+        # Yield to the writers, so that a large batch does not overflow a healthy client's queue.
+        time.sleep(0)

@@ -1,7 +1,8 @@
 """The registration points through which features extend the socket protocol."""
 
-from collections.abc import Callable, Iterable, Set
+from collections.abc import Callable, Collection, Iterable, Sequence, Set
 from dataclasses import dataclass
+from functools import partial
 from typing import Any, TypeVar, get_args
 from uuid import UUID
 
@@ -23,8 +24,17 @@ class ScopeChange:
 
 @dataclass(frozen=True)
 class Delivery:
-    recipient_ids: Iterable[UUID]
+    recipient_ids: Collection[UUID]
     event: Schema
+
+
+@dataclass(frozen=True)
+class Audience:
+    """Recipients by rule, such as a project's readers. A write names it instead of listing them."""
+
+    filter_name: str
+    # The id of a workspace or a scope.
+    subject_id: UUID
 
 
 @dataclass(frozen=True)
@@ -33,12 +43,14 @@ class ClientEventHandler:
     handle_event: Callable[[UUID, Any], int | None]
 
 
+AudienceFilter = Callable[[UUID, Collection[UUID]], Sequence[UUID]]
 ChangeSetLoader = Callable[[ScopeChange], Iterable[Delivery]]
 EventCallback = Callable[[UUID, EventT], int | None]
 
 server_event_schemas: list[type[Schema]] = []
 client_event_handlers: dict[str, ClientEventHandler] = {}
 change_set_loaders: dict[str, ChangeSetLoader] = {}
+audience_filters: dict[str, AudienceFilter] = {}
 
 
 def register_server_event(schema: type[EventT]) -> type[EventT]:
@@ -74,3 +86,13 @@ def register_change_set_loader(*event_types: str) -> Callable[[ChangeSetLoader],
         return loader
 
     return decorate
+
+
+def register_audience(filter_user_ids: AudienceFilter) -> Callable[[UUID], Audience]:
+    """Return a function that builds the `Audience` of a subject id.
+
+    After the commit, each process calls `filter_user_ids(subject_id, connected_user_ids)`. An
+    audience therefore excludes the users whose access the write revoked.
+    """
+    audience_filters[filter_user_ids.__name__] = filter_user_ids
+    return partial(Audience, filter_user_ids.__name__)

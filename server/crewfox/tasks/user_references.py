@@ -8,7 +8,7 @@ from sqlalchemy import Text, cast, func, select, update
 from crewfox.extensions import db
 from crewfox.fields.models import FieldDef, FieldType
 from crewfox.projects.members import lock_projects
-from crewfox.projects.models import Project
+from crewfox.projects.models import Project, ProjectParticipant
 from crewfox.projects.permissions import select_readable_project_ids
 from crewfox.projects.revisions import increment_project_revision
 from crewfox.projects.signals import project_access_revoked, project_member_removed
@@ -30,10 +30,10 @@ def clear_revoked_person_values(project: Project, *, user_ids: Set[UUID]) -> Non
 
 @member_access_changed.connect
 def remove_from_unreadable_projects(workspace_id: UUID, *, user_id: UUID, **_: object) -> None:
-    projects = lock_projects(workspace_id, Project.id.not_in(select_readable_project_ids(user_id)))
-    project_ids = [project.id for project in projects]
-    _remove_assignments(project_ids, user_id)
-    _clear_person_values(project_ids, [user_id])
+    is_unreadable = Project.id.not_in(select_readable_project_ids(user_id))
+    if project_ids := lock_projects(workspace_id, is_unreadable):
+        _remove_assignments(project_ids, user_id)
+        _clear_person_values(project_ids, [user_id])
 
 
 @user_deleted.connect
@@ -61,12 +61,16 @@ def _remove_assignments(project_ids: Sequence[UUID], user_id: UUID) -> None:
 
 
 def _clear_person_values(project_ids: Sequence[UUID], user_ids: Collection[UUID]) -> None:
+    # A person value makes its user a participant, so the tasks of other projects need no scan.
+    participated_ids = select(ProjectParticipant.project_id).where(
+        ProjectParticipant.project_id.in_(project_ids), ProjectParticipant.user_id.in_(user_ids)
+    )
     person_id = func.jsonb_extract_path_text(Task.custom_values, cast(FieldDef.id, Text))
     rows = db.session.execute(
         select(Task, FieldDef.id)
         .join(FieldDef, FieldDef.project_id == Task.project_id)
         .where(
-            FieldDef.project_id.in_(project_ids),
+            FieldDef.project_id.in_(participated_ids),
             FieldDef.type == FieldType.PERSON,
             person_id.in_([str(user_id) for user_id in user_ids]),
         )

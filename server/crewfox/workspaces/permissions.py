@@ -1,7 +1,8 @@
-from collections.abc import Sequence
+from collections.abc import Collection, Sequence
+from functools import cache
 from uuid import UUID
 
-from sqlalchemy import ARRAY, ColumnElement, Uuid, bindparam, func, select
+from sqlalchemy import ARRAY, ColumnElement, Select, Uuid, bindparam, func, select
 
 from crewfox.errors import ForbiddenError
 from crewfox.extensions import db
@@ -46,12 +47,24 @@ def list_workspace_ids(user_id: UUID) -> Sequence[UUID]:
 
 
 def list_member_ids(workspace_id: UUID, minimum_role: Role = Role.GUEST) -> Sequence[UUID]:
-    return db.session.scalars(
-        select(Membership.user_id).where(
-            Membership.workspace_id == workspace_id, build_role_condition(minimum_role)
-        )
-    ).all()
+    statement = _select_member_ids(minimum_role)
+    return db.session.scalars(statement, {"workspace_id": workspace_id}).all()
+
+
+def filter_member_ids(
+    workspace_id: UUID, user_ids: Collection[UUID], minimum_role: Role = Role.GUEST
+) -> Sequence[UUID]:
+    statement = _select_member_ids(minimum_role).where(IS_IN_USER_IDS)
+    parameters = {"workspace_id": workspace_id, "user_ids": list(user_ids)}
+    return db.session.scalars(statement, parameters).all()
 
 
 def build_role_condition(minimum_role: Role) -> ColumnElement[bool]:
     return Membership.role.in_([role for role in Role if role.is_at_least(minimum_role)])
+
+
+@cache
+def _select_member_ids(minimum_role: Role) -> Select[UUID]:
+    return select(Membership.user_id).where(
+        Membership.workspace_id == bindparam("workspace_id"), build_role_condition(minimum_role)
+    )

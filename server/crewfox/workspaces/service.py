@@ -9,6 +9,7 @@ from crewfox.errors import ForbiddenError, ValidationFailedError
 from crewfox.extensions import db
 from crewfox.realtime.publishing import notify_list_changed
 from crewfox.scope_deletion import delete_workspace_scopes
+from crewfox.workspaces.events import notify_workspace_changed, notify_workspace_members
 from crewfox.workspaces.models import Membership, Role, Workspace
 from crewfox.workspaces.permissions import list_member_ids, list_workspace_ids
 from crewfox.workspaces.schemas import WorkspacePatch
@@ -28,7 +29,7 @@ def update_workspace(workspace: Workspace, patch: WorkspacePatch) -> None:
         workspace.name = patch.name
     if patch.time_zone is not MISSING:
         workspace.time_zone = patch.time_zone
-    notify_list_changed("workspaces", list_member_ids(workspace.id))
+    notify_workspace_changed(workspace.id)
 
 
 def delete_workspace(workspace_id: UUID) -> None:
@@ -56,7 +57,7 @@ def add_member(
     db.session.add(Membership(workspace_id=workspace_id, user_id=user_id, role=role))
     db.session.flush()
     signals.member_joined.send(workspace_id, user_id=user_id, role=role, project_ids=project_ids)
-    _notify_membership_changed(workspace_id, user_id)
+    _notify_membership_changed(workspace_id)
 
 
 def change_role(membership: Membership, role: Role) -> None:
@@ -75,13 +76,14 @@ def remove_member(membership: Membership) -> None:
         )
     db.session.delete(membership)
     _publish_access_change(membership, None)
+    notify_list_changed("workspaces", [membership.user_id])
 
 
 def notify_profile_changed(user_id: UUID) -> None:
     """Tell the devices that show the user's name or avatar to refetch it."""
     notify_list_changed("me", [user_id])
     for workspace_id in list_workspace_ids(user_id):
-        notify_list_changed("members", list_member_ids(workspace_id), workspace_id)
+        notify_workspace_members(workspace_id, "members")
 
 
 def _publish_access_change(membership: Membership, role: Role | None) -> None:
@@ -89,10 +91,9 @@ def _publish_access_change(membership: Membership, role: Role | None) -> None:
     signals.member_access_changed.send(
         membership.workspace_id, user_id=membership.user_id, role=role
     )
-    _notify_membership_changed(membership.workspace_id, membership.user_id)
+    _notify_membership_changed(membership.workspace_id)
 
 
-def _notify_membership_changed(workspace_id: UUID, user_id: UUID) -> None:
-    member_ids = list_member_ids(workspace_id)
-    notify_list_changed("workspaces", [*member_ids, user_id])
-    notify_list_changed("members", member_ids, workspace_id)
+def _notify_membership_changed(workspace_id: UUID) -> None:
+    notify_workspace_changed(workspace_id)
+    notify_workspace_members(workspace_id, "members")
