@@ -9,6 +9,7 @@ from crewfox.workspaces import queries, service
 from crewfox.workspaces.models import Role
 from crewfox.workspaces.permissions import load_locked_membership, load_membership
 from crewfox.workspaces.schemas import (
+    TimeZone,
     TimeZoneList,
     WorkspaceCreate,
     WorkspaceList,
@@ -16,7 +17,7 @@ from crewfox.workspaces.schemas import (
     WorkspaceSchema,
     WorkspaceTransfer,
 )
-from crewfox.workspaces.time_zones import list_selectable_time_zones
+from crewfox.workspaces.time_zones import get_country_names_by_time_zone
 
 blueprint = Blueprint("workspaces", __name__)
 
@@ -74,4 +75,9 @@ def leave_workspace(workspace_id: UUID) -> None:
 @operation()
 def list_time_zones() -> TimeZoneList:
     """List the time zones to offer for a workspace."""
-    return TimeZoneList(items=list_selectable_time_zones())
+    return TimeZoneList(
+        items=[
+            TimeZone(name=name, country_name=country_name)
+            for name, country_name in get_country_names_by_time_zone().items()
+        ]
+    )

@@ -56,5 +56,10 @@ class WorkspaceTransfer(Schema):
     user_id: UUID
 
 
+class TimeZone(Schema):
+    name: str
+    country_name: str | None
+
+
 class TimeZoneList(Schema):
-    items: list[str]
+    items: list[TimeZone]

@@ -13,7 +13,13 @@ def normalize_time_zone(name: str) -> str:
 
 
 @cache
-def list_selectable_time_zones() -> list[str]:
+def get_country_names_by_time_zone() -> dict[str, str | None]:
     """Return UTC and each country's zones, without legacy aliases such as US/Eastern."""
-    lines = files("tzdata").joinpath("zoneinfo/zone.tab").read_text().splitlines()
-    return ["UTC", *sorted(line.split("\t")[2] for line in lines if not line.startswith("#"))]
+    country_names = dict(read_tzdata_table("iso3166.tab"))
+    zone_rows = read_tzdata_table("zone.tab")
+    return {"UTC": None} | {name: country_names[code] for code, _, name, *_ in zone_rows}
+
+
+def read_tzdata_table(file_name: str) -> list[list[str]]:
+    text = files("tzdata").joinpath("zoneinfo", file_name).read_text(encoding="utf-8")
+    return [line.split("\t") for line in text.splitlines() if not line.startswith("#")]

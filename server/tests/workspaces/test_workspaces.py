@@ -48,6 +48,12 @@ def test_time_zone_is_normalized(create_client, owner):
     assert create_client(owner).post("/workspaces", values).json["timeZone"] == "America/New_York"
 
 
+def test_time_zones_are_listed_with_their_countries(create_client, owner):
+    time_zones = create_client(owner).get("/time-zones").json["items"]
+
+    assert {"name": "Europe/Lisbon", "countryName": "Portugal"} in time_zones
+
+
 def test_unknown_time_zone_is_refused(create_client, owner):
     values = {"name": "Acme", "timeZone": "Mars/Olympus"}
 

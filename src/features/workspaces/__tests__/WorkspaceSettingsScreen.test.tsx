@@ -12,7 +12,12 @@ async function openSettings(rows = {}) {
   api.setHandler('DELETE /workspaces/{workspaceId}', removeWorkspace);
   api.setHandler('POST /workspaces/{workspaceId}/leave', removeWorkspace);
   api.setHandler('POST /workspaces/{workspaceId}/transfer', () => {});
-  api.setHandler('GET /time-zones', () => ({ items: ['America/New_York', 'Europe/London'] }));
+  api.setHandler('GET /time-zones', () => ({
+    items: [
+      { name: 'America/New_York', countryName: 'United States' },
+      { name: 'Europe/Lisbon', countryName: 'Portugal' },
+    ],
+  }));
   return { api };
 }
 
@@ -27,9 +32,16 @@ it('shows the new name after a rename', async () => {
 it('shows the new time zone after a change', async () => {
   await openSettings();
   await pressButton(/Time zone/);
-  await pressControl('radio', 'America/New York');
+  await pressControl('radio', 'New York');
   await pressButton('Save');
-  expect(screen.getByText(/America\/New York · due dates/)).toBeOnTheScreen();
+  expect(screen.getByText(/New York · due dates/)).toBeOnTheScreen();
+});
+
+it('finds a time zone by its country', async () => {
+  await openSettings();
+  await pressButton(/Time zone/);
+  await fillField('Search', 'portugal');
+  expect(screen.getByRole('radio')).toHaveAccessibleName('Lisbon');
 });
 
 it('transfers ownership to the chosen member', async () => {

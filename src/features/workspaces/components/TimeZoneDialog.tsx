@@ -1,5 +1,5 @@
 import { useMutation, useQuery } from '@tanstack/react-query';
-import { compact, uniq } from 'es-toolkit';
+import { compact } from 'es-toolkit';
 import { getCalendars } from 'expo-localization';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -12,10 +12,7 @@ import { SubmitButton } from '../../../components/SubmitButton';
 import { useWorkspace } from '../../../contexts/WorkspaceContext';
 import { useWorkspaceActions } from '../hooks/useWorkspaceActions';
 import { TIME_ZONES_QUERY_KEY } from '../queryKeys';
-
-export function formatTimeZone(timeZone: string): string {
-  return timeZone.replaceAll('_', ' ');
-}
+import { buildTimeZoneOptions } from '../timeZones';
 
 export function TimeZoneDialog({ onClose }: { onClose: () => void }): ReactNode {
   const { t } = useTranslation('workspaces');
@@ -48,10 +45,8 @@ export function TimeZoneDialog({ onClose }: { onClose: () => void }): ReactNode 
         {(timeZones) => (
           <OptionList
             isFlush
-            options={uniq([...suggestedTimeZones, ...timeZones]).map((value) => ({
-              value,
-              label: formatTimeZone(value),
-            }))}
+            isSearchable
+            options={buildTimeZoneOptions(timeZones, suggestedTimeZones)}
             selectedValues={[timeZone]}
             onSelect={setTimeZone}
           />

@@ -11,9 +11,10 @@ import { TextInputDialog } from '../../../components/TextInputDialog';
 import { TypedConfirmDialog } from '../../../components/TypedConfirmDialog';
 import { useWorkspace } from '../../../contexts/WorkspaceContext';
 import { sizes } from '../../../theme';
-import { formatTimeZone, TimeZoneDialog } from '../components/TimeZoneDialog';
+import { TimeZoneDialog } from '../components/TimeZoneDialog';
 import { TransferOwnershipDialog } from '../components/TransferOwnershipDialog';
 import { useWorkspaceActions } from '../hooks/useWorkspaceActions';
+import { formatTimeZone } from '../timeZones';
 
 type DialogName = 'name' | 'timeZone' | 'transfer' | 'leave' | 'deletion';
 
