@@ -4,8 +4,8 @@ import { ListReplica } from './lists/ListReplica';
 import { getPageContentQueryKey, getScopeQueryKey } from './queryKeys';
 import { messageScope } from './scopes/messageScope';
 import {
+  createPageContentScope,
   type PageContentChangeSet,
-  pageContentScope,
   type PageContentState,
 } from './scopes/pageContentScope';
 import { pageScope } from './scopes/pageScope';
@@ -80,7 +80,7 @@ export class WorkspaceReplica {
     const workspaceId = this.workspace.id;
     const pageContents =
       this.pageContentsBySpaceId.get(spaceId) ??
-      new ScopeCollection(this.environment, pageContentScope, {
+      new ScopeCollection(this.environment, createPageContentScope(spaceId), {
         workspaceId,
         // Under the space's own prefix, so that purging the space removes its content too.
         storageKeyPrefix: `${this.storageKeyPrefix}pages/${spaceId}/contents/`,

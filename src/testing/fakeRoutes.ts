@@ -94,6 +94,7 @@ export function createFakeRoutes(store: FakeStore) {
     'DELETE /messages/{messageId}/reactions/{emoji}': ({ path }) => setReaction(path, false),
 
     'GET /docs': ({ query }) => store.buildPageChangeSet(requireRow('docSpaces', query.spaceId).id),
+    'GET /doc-contents': ({ query }) => ({ items: store.buildPageChangeSet(query.spaceId).items }),
     'POST /docs': ({ body }) => store.saveRow('pages', buildPage(body)),
     'GET /docs/{pageId}': ({ path }) => requireRow('pages', path.pageId),
     'PATCH /docs/{pageId}': ({ path, body }) =>

@@ -3,15 +3,15 @@
 from uuid import UUID
 
 from pydantic import MISSING
-from sqlalchemy import select
+from sqlalchemy import func, select
 from sqlalchemy.orm import defer
 
 from crewfox.attachments.page_images import record_page_images
 from crewfox.attachments.service import attach_page_images
 from crewfox.clock import get_current_time
 from crewfox.docs import tree
-from crewfox.docs.change_sets import lock_page
-from crewfox.docs.content import parse_content
+from crewfox.docs.change_sets import SUMMARY_COLUMNS, lock_page
+from crewfox.docs.content import MAX_CONTENT_BYTES, parse_content
 from crewfox.docs.models import DocPage, DocSpace, PageVersion
 from crewfox.docs.permissions import require_not_deleted
 from crewfox.docs.schemas import (
@@ -26,6 +26,7 @@ from crewfox.docs.schemas import (
 from crewfox.errors import ConflictError, NotFoundError
 from crewfox.extensions import db
 from crewfox.revisions import increment_revision
+from crewfox.rows import load_rows
 
 VERSION_LIST_LIMIT = 50
 
@@ -69,6 +70,25 @@ def serialize_page(page: DocPage) -> DocPageSchema:
     summary = DocPageSummary.model_validate(page)
     content_json = load_version(page, page.version).content_json
     return DocPageSchema(**dict(summary), content_json=content_json)
+
+
+def list_contents(space: DocSpace, page_ids: list[UUID]) -> list[DocPageSchema]:
+    """List the smallest pages of `page_ids` whose content totals at most `MAX_CONTENT_BYTES`."""
+    size_bytes = func.octet_length(PageVersion.content_json)
+    running_bytes = func.sum(size_bytes).over(order_by=(size_bytes, DocPage.id))
+    contents = (
+        select(*SUMMARY_COLUMNS, PageVersion.content_json, running_bytes.label("running_bytes"))
+        .join_from(DocPage, PageVersion)
+        .where(
+            DocPage.id.in_(page_ids),
+            DocPage.space_id == space.id,
+            DocPage.deleted_at.is_(None),
+            PageVersion.version == DocPage.version,
+        )
+        .subquery()
+    )
+    rows = load_rows(select(contents).where(contents.c.running_bytes <= MAX_CONTENT_BYTES))
+    return [DocPageSchema.model_validate(row) for row in rows]
 
 
 def load_version(page: DocPage, version: int) -> PageVersion:

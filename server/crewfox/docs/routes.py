@@ -16,6 +16,8 @@ from crewfox.docs.schemas import (
     DocSpaceSchema,
     PageChangeSet,
     PageChangeSetQuery,
+    PageContentList,
+    PageContentListQuery,
     PageCreate,
     PageMove,
     PageMutationResult,
@@ -68,6 +70,17 @@ def delete_doc_space(space_id: UUID) -> None:
 def list_pages(query: PageChangeSetQuery) -> PageChangeSet:
     """Return the changes to a space's page tree after `sinceRevision`, without content."""
     return load_change_set(load_space(get_current_user_id(), query.space_id), query.since_revision)
+
+
+@blueprint.get("/doc-contents")
+@operation()
+def list_page_contents(query: PageContentListQuery) -> PageContentList:
+    """Return the pages `ids` of a space with their current content.
+
+    Deleted pages are omitted, and so are the largest ones when the content would exceed 1 MB.
+    """
+    space = load_space(get_current_user_id(), query.space_id)
+    return PageContentList(items=pages.list_contents(space, query.ids))
 
 
 @blueprint.post("/docs")

@@ -9,6 +9,8 @@ from crewfox.realtime.registry import register_server_event
 from crewfox.schemas import Counter, MutationResult, Name, Schema, Text, TrimmedText
 
 MAX_TITLE_LENGTH = 200
+# The ids must fit in a request line, which gunicorn limits to 4 KB.
+MAX_PAGE_BATCH_SIZE = 50
 PAGE_UPDATED_EVENT_TYPE: Final = "page.updated"
 
 
@@ -79,6 +81,15 @@ class DocPageSummary(PageVersionSummary):
 
 class DocPageSchema(DocPageSummary):
     content_json: str
+
+
+class PageContentList(Schema):
+    items: list[DocPageSchema]
+
+
+class PageContentListQuery(Schema):
+    space_id: UUID
+    ids: list[UUID] = Field(min_length=1, max_length=MAX_PAGE_BATCH_SIZE)
 
 
 class PageChangeSet(Schema):

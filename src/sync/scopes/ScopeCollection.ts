@@ -1,12 +1,14 @@
 import type { QueryKey } from '@tanstack/react-query';
-import { limitAsync } from 'es-toolkit';
+import { chunk, limitAsync, partition } from 'es-toolkit';
 
+import { PageContentListQuerySchema } from '../../api/generated/schemas.gen';
 import { getMessageQueryKey } from '../queryKeys';
 import type { SyncEnvironment } from '../SyncEnvironment';
 import type { ChangeSet, ScopeDefinition, ScopeState } from './ScopeDefinition';
 import { ScopeReplica } from './ScopeReplica';
 
 const MAX_CONCURRENT_FETCH_COUNT = 2;
+const MAX_BATCH_SIZE = PageContentListQuerySchema.properties.ids.maxItems;
 
 export interface ListedScope {
   id: string;
@@ -26,10 +28,10 @@ export class ScopeCollection<
 > {
   private readonly replicas = new Map<string, ScopeReplica<State, Changes>>();
   private readonly queueFetch = limitAsync(
-    (replica: { fetchIfStale: () => Promise<void> }) => replica.fetchIfStale(),
+    (runFetch: () => Promise<void>) => runFetch(),
     MAX_CONCURRENT_FETCH_COUNT,
   );
-  private isStopped = false;
+  private readonly abortController = new AbortController();
 
   constructor(
     private readonly environment: SyncEnvironment,
@@ -52,7 +54,7 @@ export class ScopeCollection<
         storageKey: `${storageKeyPrefix}${scopeId}/state`,
       });
     this.replicas.set(scopeId, replica);
-    if (this.isStopped) {
+    if (this.abortController.signal.aborted) {
       replica.stop();
     }
     return replica;
@@ -63,13 +65,15 @@ export class ScopeCollection<
    * rejects, so that a scope that was deleted meanwhile does not end the caller's sync.
    */
   async fetchStaleScopes(listedScopes: ListedScope[]): Promise<void> {
-    const fetches = listedScopes.map(async ({ id, revision }) => {
-      const replica = this.getReplica(id);
-      replica.recordRevision(revision);
-      if (replica.isStale) {
-        await (replica.isObserved ? replica.fetchIfStale() : this.queueFetch(replica));
-      }
-    });
+    listedScopes.forEach(({ id, revision }) => this.getReplica(id).recordRevision(revision));
+    const [observedIds, backgroundIds] = partition(
+      this.filterStaleIds(listedScopes.map(({ id }) => id)),
+      (scopeId) => this.getReplica(scopeId).isObserved,
+    );
+    const fetches = [
+      ...observedIds.map((scopeId) => this.getReplica(scopeId).fetchIfStale()),
+      ...chunk(backgroundIds, MAX_BATCH_SIZE).flatMap((scopeIds) => this.queueFetches(scopeIds)),
+    ];
     fetches.forEach(this.environment.runInBackground);
     await Promise.allSettled(fetches);
   }
@@ -99,7 +103,32 @@ export class ScopeCollection<
   }
 
   stop(): void {
-    this.isStopped = true;
+    this.abortController.abort();
     this.replicas.forEach((replica) => replica.stop());
+  }
+
+  private filterStaleIds(scopeIds: string[]): string[] {
+    return scopeIds.filter((scopeId) => this.replicas.get(scopeId)?.isStale);
+  }
+
+  /** Queues one request for the batch, and then one for each scope that is still stale. */
+  private queueFetches(scopeIds: string[]): Promise<void>[] {
+    const batchFetch = this.queueFetch(() => this.fetchBatch(scopeIds));
+    return scopeIds.map(async (scopeId) => {
+      const replica = this.getReplica(scopeId);
+      await batchFetch;
+      await this.queueFetch(() => replica.fetchIfStale());
+    });
+  }
+
+  private async fetchBatch(scopeIds: string[]): Promise<void> {
+    const staleIds = this.filterStaleIds(scopeIds);
+    if (!this.definition.fetchBatch || staleIds.length <= 1) {
+      return;
+    }
+    const changeSets = await this.definition.fetchBatch(staleIds, this.abortController.signal);
+    for (const changeSet of changeSets) {
+      await this.replicas.get(changeSet.scopeId)?.applyChangeSet(changeSet);
+    }
   }
 }

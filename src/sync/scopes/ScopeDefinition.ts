@@ -14,6 +14,8 @@ export interface ChangeSet {
 /** What differs between a project's tasks, a conversation's messages and a space's pages. */
 export interface ScopeDefinition<State extends ScopeState, Changes extends ChangeSet> {
   fetchChangeSet(scopeId: string, sinceRevision: number, signal: AbortSignal): Promise<Changes>;
+  /** Fetches several scopes in one request. The response may omit any of them. */
+  fetchBatch?(scopeIds: string[], signal: AbortSignal): Promise<Changes[]>;
   /** `state` is undefined for a change set that starts at revision 0. */
   mergeChangeSet(state: State | undefined, changeSet: Changes): State;
   /** Returns the part of `state` to persist. The default is all of it. */

@@ -72,6 +72,26 @@ export class ScopeReplica<
     await this.fetchIfStale();
   }
 
+  /** The only writer of server changes. Ignores a repeated change set and one after a gap. */
+  async applyChangeSet(changeSet: Changes): Promise<void> {
+    await this.loadState();
+    const state = this.getState();
+    const isApplicable = state
+      ? changeSet.sinceRevision <= state.revision && state.revision < changeSet.revision
+      : changeSet.sinceRevision === 0;
+    if (!isApplicable || this.abortController.signal.aborted) {
+      return;
+    }
+    const { queryClient, storage } = this.environment;
+    const { workspaceId, queryKey, storageKey } = this.address;
+    // A change set from revision 0 lists no deletions, so it replaces the rows.
+    const baseState = changeSet.sinceRevision === 0 ? undefined : state;
+    const nextState = this.definition.mergeChangeSet(baseState, changeSet);
+    queryClient.setQueryData(queryKey, nextState);
+    storage.writeRecord(storageKey, this.definition.trimForStorage?.(nextState) ?? nextState);
+    this.definition.updateRelatedQueries?.(queryClient, workspaceId, nextState, changeSet);
+  }
+
   async fetchIfStale(): Promise<void> {
     if (this.isStale) {
       await this.fetchChanges();
@@ -116,25 +136,5 @@ export class ScopeReplica<
     } finally {
       this.activeFetch = undefined;
     }
-  }
-
-  /** The only writer of server changes. Ignores a repeated change set and one after a gap. */
-  private async applyChangeSet(changeSet: Changes): Promise<void> {
-    await this.loadState();
-    const state = this.getState();
-    const isApplicable = state
-      ? changeSet.sinceRevision <= state.revision && state.revision < changeSet.revision
-      : changeSet.sinceRevision === 0;
-    if (!isApplicable || this.abortController.signal.aborted) {
-      return;
-    }
-    const { queryClient, storage } = this.environment;
-    const { workspaceId, queryKey, storageKey } = this.address;
-    // A change set from revision 0 lists no deletions, so it replaces the rows.
-    const baseState = changeSet.sinceRevision === 0 ? undefined : state;
-    const nextState = this.definition.mergeChangeSet(baseState, changeSet);
-    queryClient.setQueryData(queryKey, nextState);
-    storage.writeRecord(storageKey, this.definition.trimForStorage?.(nextState) ?? nextState);
-    this.definition.updateRelatedQueries?.(queryClient, workspaceId, nextState, changeSet);
   }
 }

@@ -1,4 +1,4 @@
-import { type DocPage, getPage } from '../../api/generated';
+import { type DocPage, getPage, listPageContents } from '../../api/generated';
 import type { ChangeSet, ScopeDefinition } from './ScopeDefinition';
 
 export interface PageContentState {
@@ -10,14 +10,27 @@ export interface PageContentChangeSet extends ChangeSet {
   page: DocPage;
 }
 
-/** A page's content syncs as a scope of one row, whose revision is the page's `version`. */
-export const pageContentScope: ScopeDefinition<PageContentState, PageContentChangeSet> = {
-  async fetchChangeSet(pageId, _sinceRevision, signal) {
-    const { data: page } = await getPage({ path: { pageId }, signal });
-    return { scopeId: pageId, sinceRevision: 0, revision: page.version, page };
-  },
+function toChangeSet(page: DocPage): PageContentChangeSet {
+  return { scopeId: page.id, sinceRevision: 0, revision: page.version, page };
+}
 
-  mergeChangeSet(_state, { revision, page }) {
-    return { revision, items: [page] };
-  },
-};
+/** A page's content syncs as a scope of one row, whose revision is the page's `version`. */
+export function createPageContentScope(
+  spaceId: string,
+): ScopeDefinition<PageContentState, PageContentChangeSet> {
+  return {
+    async fetchChangeSet(pageId, _sinceRevision, signal) {
+      const response = await getPage({ path: { pageId }, signal });
+      return toChangeSet(response.data);
+    },
+
+    async fetchBatch(pageIds, signal) {
+      const response = await listPageContents({ query: { spaceId, ids: pageIds }, signal });
+      return response.data.items.map(toChangeSet);
+    },
+
+    mergeChangeSet(_state, { revision, page }) {
+      return { revision, items: [page] };
+    },
+  };
+}

@@ -37,6 +37,12 @@ def list_pages(scenario):
 
 
 @allow_operation(NON_GUESTS)
+def list_page_contents(scenario):
+    page = factories.create_page(factories.create_space(scenario.workspace))
+    return scenario.client.get("/doc-contents", query={"spaceId": page.space_id, "ids": page.id})
+
+
+@allow_operation(NON_GUESTS)
 def create_page(scenario):
     values = {"title": "Notes", "contentJson": factories.build_text_content_json("Text")}
     return scenario.client.post("/docs", values | {"spaceId": create_space_id(scenario)})

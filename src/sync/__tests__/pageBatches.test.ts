@@ -1,0 +1,49 @@
+import { range } from 'es-toolkit';
+
+import { buildDocSpace, buildPage, SPACE_ID } from '../../testing/builders';
+import { advanceTime, startSyncClient } from '../../testing/startSyncClient';
+
+const SYNC_RETRY_DELAY_MS = 10_000;
+const pages = range(3).map((order) => buildPage({ order }));
+let sync;
+
+beforeEach(async () => {
+  sync = await startSyncClient();
+});
+
+async function addSpace() {
+  Object.assign(sync.store, { docSpaces: [buildDocSpace()], pages });
+  sync.socket.emitEvent({ type: 'list.changed', list: 'docSpaces' });
+  await advanceTime();
+}
+
+function loadCachedPages() {
+  const contents = sync.getWorkspace().getPageContents(SPACE_ID);
+  return Promise.all(
+    pages.map(async ({ id }) => (await contents.getReplica(id).loadState())?.items[0]),
+  );
+}
+
+it('caches the content of several pages without a request for each', async () => {
+  await addSpace();
+
+  expect(await loadCachedPages()).toEqual(pages);
+  expect(sync.api.getRequests('GET /docs/{pageId}')).toEqual([]);
+});
+
+it('fetches a page that the batch omits', async () => {
+  sync.api.setHandler('GET /doc-contents', () => ({ items: pages.slice(1) }));
+
+  await addSpace();
+
+  expect(await loadCachedPages()).toEqual(pages);
+});
+
+it('repeats a batch after a transient failure', async () => {
+  sync.api.failNextRequest('GET /doc-contents', 503, 'service_unavailable');
+  await addSpace();
+
+  await advanceTime(SYNC_RETRY_DELAY_MS);
+
+  expect(await loadCachedPages()).toEqual(pages);
+});
