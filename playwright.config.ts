@@ -25,6 +25,8 @@ export default defineConfig({
       testDir: 'e2e/screenshots',
       testMatch: '*.screenshots.ts',
       timeout: 300_000,
+      expect: { timeout: 45_000 },
+      use: { actionTimeout: 45_000, contextOptions: { reducedMotion: 'reduce' } },
     },
   ],
 });

@@ -1,3 +1,5 @@
+import { randomUUID } from 'node:crypto';
+
 import { createUniqueEmail, createUser } from '../support';
 import { enterMailedCode, fillField, pressButton } from '../support/accountSteps';
 import { captureScreenshots, expect, test } from '../support/screenshots';
@@ -23,11 +25,18 @@ test('sign-in', async ({ openDevice }) => {
   await expect(page.getByText('Couldn’t sign you in')).toBeVisible();
   await captureScreenshots(page, 'sign-in-link-expired');
   await pressButton(page, 'Back to sign-in');
+  await captureScreenshots(page, 'sign-in');
   await fillField(page, 'E-mail', 'robin@example.com');
   await fillField(page, 'Password', 'not my password');
   await pressButton(page, 'Sign in');
   await expect(page.getByRole('alert')).toBeVisible();
   await captureScreenshots(page, 'sign-in-error');
+});
+
+test('sign-in from an invite link', async ({ openDevice }) => {
+  const page = await openDevice(null, { path: `/invites/${randomUUID()}` });
+  await expect(page.getByText('To see your invite')).toBeVisible();
+  await captureScreenshots(page, 'sign-in-invite');
 });
 
 test('sign-up', async ({ openDevice }) => {
@@ -49,6 +58,7 @@ test('password reset', async ({ openDevice }) => {
   const page = await openDevice(null);
   await fillField(page, 'E-mail', email);
   await pressButton(page, 'Forgot password?');
+  await captureScreenshots(page, 'sign-in-reset-password');
   await pressButton(page, 'Send code');
   await enterMailedCode(page, email);
   await expect(page.getByText('Choose a new password')).toBeVisible();

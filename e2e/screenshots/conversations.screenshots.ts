@@ -83,6 +83,10 @@ for (const sizes of SIZE_GROUPS) {
     await page.getByRole('radio', { name: 'Pins' }).click();
     await expect(page.getByRole('button', { name: 'Budgets are due' }).last()).toBeVisible();
     await captureScreenshots(page, 'conversations-pins', sizes);
+
+    await page.getByRole('radio', { name: 'Files' }).click();
+    await expect(page.getByText('No files yet')).toBeVisible();
+    await captureScreenshots(page, 'conversations-files-empty', sizes);
   });
 }
 
@@ -93,4 +97,17 @@ test('chat without conversations', async ({ team, openDevice }) => {
   await page.getByRole('tab', { name: 'Chat' }).click();
   await expect(page.getByText('Start the conversation')).toBeVisible();
   await captureScreenshots(page, 'conversations-empty');
+});
+
+test('channel browser of an admin', async ({ team, openDevice }) => {
+  const { workspaceId, owner, member } = team;
+  await member.api.post('/conversations', { workspaceId, name: 'surprise-party', isPrivate: true });
+  const page = await openDevice(owner);
+  await page.getByRole('tab', { name: 'Chat' }).click();
+  await page.getByRole('button', { name: 'Browse channels' }).click();
+  await expect(page.getByText('surprise-party')).toBeVisible();
+  await captureScreenshots(page, 'conversations-browser-private');
+
+  await page.getByRole('searchbox', { name: 'Search channels' }).fill('zeppelin');
+  await captureScreenshots(page, 'conversations-browser-no-matches');
 });

@@ -1,4 +1,5 @@
 import {
+  buildChannelDetailsSteps,
   buildProjectMenuSteps,
   buildWorkspaceMenuSteps,
   getSeededLinkPaths,
@@ -8,17 +9,28 @@ import {
 } from '../support/scenes';
 import { captureScreenshots, expect, SIZE_GROUPS, test } from '../support/screenshots';
 
-const buildChannelDetailsSteps = (buttonName: string) => [
-  ['button', 'Conversation details'],
-  ['button', buttonName],
-];
-
 /** The dialogs that open on seeded content without any typing. */
 const DIALOG_SCENES: Scene[] = [
-  { name: 'channel-edit', link: 'channel', steps: buildChannelDetailsSteps('Edit channel') },
-  { name: 'channel-leave', link: 'channel', steps: buildChannelDetailsSteps('Leave channel') },
-  { name: 'channel-add', link: 'channel', steps: buildChannelDetailsSteps('Add people') },
-  { name: 'channel-remove', link: 'channel', steps: buildChannelDetailsSteps('Remove Priya') },
+  {
+    name: 'channel-edit',
+    link: 'channel',
+    steps: buildChannelDetailsSteps(['button', 'Edit channel']),
+  },
+  {
+    name: 'channel-leave',
+    link: 'channel',
+    steps: buildChannelDetailsSteps(['button', 'Leave channel']),
+  },
+  {
+    name: 'channel-add',
+    link: 'channel',
+    steps: buildChannelDetailsSteps(['button', 'Add people']),
+  },
+  {
+    name: 'channel-remove',
+    link: 'channel',
+    steps: buildChannelDetailsSteps(['button', 'Remove Priya']),
+  },
   {
     name: 'status-reorder',
     link: 'project',

@@ -1,3 +1,5 @@
+import { randomUUID } from 'node:crypto';
+
 import { captureScreenshots, expect, signInSeededUser, test } from '../support/screenshots';
 
 test('home', async ({ maya, openDevice }) => {
@@ -37,4 +39,14 @@ test('a guest’s home', async ({ openDevice }) => {
   const page = await openDevice(await signInSeededUser('elena'));
   await expect(page.getByRole('heading', { name: 'Recent projects' })).toBeVisible();
   await captureScreenshots(page, 'home-guest');
+});
+
+test('a completed task', async ({ team: { owner, workspaceId }, openDevice }) => {
+  const { id: projectId } = await owner.api.post('/projects', { workspaceId, name: 'Launch' });
+  const task = { title: 'Book the photographer', assigneeIds: [owner.id], dueDate: '2020-09-30' };
+  await owner.api.post('/tasks', { id: randomUUID(), projectId, ...task });
+  const page = await openDevice(owner);
+  await page.getByRole('checkbox', { name: /as done$/ }).click();
+  await expect(page.getByRole('button', { name: 'Undo' })).toBeVisible();
+  await captureScreenshots(page, 'home-undo');
 });

@@ -1,20 +1,47 @@
 import { selectView } from '../support/board';
 import { createOverflowWorkspace } from '../support/overflowWorkspace';
-import { performSteps, SCREEN_SCENES, waitForContent } from '../support/scenes';
+import {
+  buildChannelDetailsSteps,
+  buildProjectMenuSteps,
+  performSteps,
+  SCREEN_SCENES,
+  type Scene,
+} from '../support/scenes';
 import { captureScreenshots, expect, SIZE_GROUPS, test as baseTest } from '../support/screenshots';
 
 const test = baseTest.extend({
   workspace: [async ({}, use) => use(await createOverflowWorkspace()), { scope: 'worker' }],
 });
 
+/** The dialogs whose titles quote a name. */
+const DIALOG_SCENES: Scene[] = [
+  {
+    name: 'project-delete',
+    link: 'project',
+    steps: [...buildProjectMenuSteps('Project settings'), ['button', /^Delete project/]],
+  },
+  {
+    name: 'channel-remove',
+    link: 'channel',
+    steps: buildChannelDetailsSteps(['button', 'Remove Maximiliane']),
+  },
+  {
+    name: 'page-move',
+    link: 'page',
+    steps: [
+      ['button', 'Page options'],
+      ['menuitem', 'Move to…'],
+    ],
+  },
+];
+
 for (const sizes of SIZE_GROUPS) {
   const [size] = sizes;
 
-  for (const scene of SCREEN_SCENES) {
+  for (const scene of [...SCREEN_SCENES, ...DIALOG_SCENES]) {
     test(`${scene.name}, ${size}`, async ({ workspace: { user, linkPaths }, openDevice }) => {
       const page = await openDevice(user, { size, path: linkPaths[scene.link] });
       await performSteps(page, scene);
-      await waitForContent(page);
       await captureScreenshots(page, `overflow-${scene.name}`, sizes);
     });
   }

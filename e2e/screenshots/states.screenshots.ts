@@ -1,16 +1,17 @@
 import { randomUUID } from 'node:crypto';
 
 import { setOffline } from '../support';
-import { getTestEnvironment } from '../support/environment';
+import { createRequestInterceptor } from '../support/requestInterceptor';
+import { getSeededLinkPaths, performSteps, SCREEN_SCENES } from '../support/scenes';
 import {
-  getSeededLinkPaths,
-  getSkeletons,
-  performSteps,
-  SCREEN_SCENES,
+  captureScreenshots,
+  expect,
+  saveScreenshots,
+  SIZE_GROUPS,
+  test,
   waitForContent,
-  waitForStartup,
-} from '../support/scenes';
-import { captureScreenshots, expect, SIZE_GROUPS, test } from '../support/screenshots';
+  waitForSkeleton,
+} from '../support/screenshots';
 
 const UNKNOWN_LINK_PATHS = {
   task: `projects/${randomUUID()}/tasks/${randomUUID()}`,
@@ -18,22 +19,9 @@ const UNKNOWN_LINK_PATHS = {
   page: `spaces/${randomUUID()}/pages/${randomUUID()}`,
 };
 
-/** Keeps the requests for `requestPath` pending until `failRequests` answers them with a 500. */
-function createRequestInterceptor(requestPath: RegExp) {
-  const { serverUrl } = getTestEnvironment();
-  let failRequests;
-  const failure = new Promise((resolve) => (failRequests = resolve));
-  const addRoutes = (context) =>
-    context.route(
-      (url) => url.origin === serverUrl && requestPath.test(url.pathname),
-      (route) => failure.then(() => route.fulfill({ status: 500 })),
-    );
-  return { addRoutes, failRequests };
-}
-
 async function captureLoadingAndError(page, name, failRequests, sizes?) {
-  await expect(getSkeletons(page).first()).toBeVisible();
-  await captureScreenshots(page, `loading-${name}`, sizes);
+  await waitForSkeleton(page);
+  await saveScreenshots(page, `loading-${name}`, sizes);
 
   failRequests();
   await expect(page.getByRole('button', { name: 'Retry' }).first()).toBeVisible();
@@ -49,7 +37,6 @@ for (const sizes of SIZE_GROUPS) {
       const path = (await getSeededLinkPaths(jonas))[scene.link];
       const page = await openDevice(jonas, { size, path, addRoutes });
       await performSteps(page, scene);
-      await waitForStartup(page);
       await captureLoadingAndError(page, scene.name, failRequests, sizes);
 
       await setOffline(page, true);
@@ -83,4 +70,15 @@ test('search without its data', async ({ jonas, openDevice }) => {
   await page.getByRole('button', { name: 'Search tasks' }).click();
   await page.getByRole('searchbox').fill('launch');
   await captureLoadingAndError(page, 'search', failRequests);
+});
+
+test('start-up without the workspace list', async ({ jonas, openDevice }) => {
+  const { addRoutes, failRequests } = createRequestInterceptor(/^\/workspaces$/);
+  const page = await openDevice(jonas, { addRoutes });
+  await expect(page.getByText('Crewfox')).toBeVisible();
+  await saveScreenshots(page, 'loading-startup');
+
+  failRequests();
+  await expect(page.getByRole('button', { name: 'Retry' })).toBeVisible();
+  await captureScreenshots(page, 'error-startup');
 });

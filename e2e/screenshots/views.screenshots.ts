@@ -9,9 +9,9 @@ import {
   test,
 } from '../support/screenshots';
 
-async function openLaunch(maya, openDevice, size = 'tablet') {
-  const project = await findSeededItem(maya, '/projects', 'Launch');
-  const page = await openDevice(maya, { path: `projects/${project.id}`, size });
+async function openLaunch(user, openDevice, size = 'tablet') {
+  const project = await findSeededItem(user, '/projects', 'Launch');
+  const page = await openDevice(user, { path: `projects/${project.id}`, size });
   await expect(getCard(page, 'Write the press release')).toBeVisible();
   return page;
 }
@@ -91,6 +91,14 @@ for (const size of SELECTED_SIZES) {
     await page.getByLabel('Search this project').fill('invoice');
     await page.getByRole('button', { name: 'Done', exact: true }).click();
     await captureScene('no-matches');
+  });
+}
+
+for (const size of ['portrait', 'phone'] as const) {
+  test(`project chat, ${size}`, async ({ jonas, openDevice }) => {
+    const page = await openLaunch(jonas, openDevice, size);
+    await page.getByRole('button', { name: /^Chat/ }).click();
+    await captureScreenshots(page, 'views-chat', [size]);
   });
 }
 

@@ -1,4 +1,4 @@
-import { expect, type Locator, type Page } from '@playwright/test';
+import type { Page } from '@playwright/test';
 
 import { findSeededItem } from './screenshots';
 import type { TestUser } from './users';
@@ -28,6 +28,16 @@ export const buildWorkspaceMenuSteps = (itemName: string): Step[] => [
   ['menuitem', new RegExp(`^${itemName}`)],
 ];
 
+export const buildChannelDetailsSteps = (step: Step): Step[] => [
+  ['button', 'Conversation details'],
+  step,
+];
+
+export const OPEN_FIELDS_STEPS: Step[] = [
+  ...buildProjectMenuSteps('Project settings'),
+  ['button', 'Track estimates'],
+];
+
 export const OPEN_AUTOMATIONS_STEPS: Step[] = [
   ...buildProjectMenuSteps('Project settings'),
   ['button', 'If this happens'],
@@ -54,7 +64,7 @@ export const SCREEN_SCENES: Scene[] = [
   {
     name: 'fields',
     link: 'project',
-    steps: [...buildProjectMenuSteps('Project settings'), ['button', 'Track estimates']],
+    steps: OPEN_FIELDS_STEPS,
     requestPath: /^\/tasks$/,
   },
   {
@@ -79,6 +89,18 @@ export const SCREEN_SCENES: Scene[] = [
   { name: 'channel', link: 'channel', requestPath: /^\/messages/ },
   { name: 'thread', link: 'channel', steps: [['button', /\d replies/]] },
   { name: 'channel-details', link: 'channel', steps: [['button', 'Conversation details']] },
+  {
+    name: 'channel-pins',
+    link: 'channel',
+    steps: buildChannelDetailsSteps(['radio', 'Pins']),
+    requestPath: /^\/messages\/pinned$/,
+  },
+  {
+    name: 'channel-files',
+    link: 'channel',
+    steps: buildChannelDetailsSteps(['radio', 'Files']),
+    requestPath: /\/files$/,
+  },
   {
     name: 'channel-browser',
     steps: [
@@ -110,26 +132,17 @@ export const SCREEN_SCENES: Scene[] = [
   },
   { name: 'members', steps: buildWorkspaceMenuSteps('Members'), requestPath: /^\/members$/ },
   { name: 'workspace-settings', steps: buildWorkspaceMenuSteps('Workspace settings') },
+  {
+    name: 'time-zone',
+    steps: [...buildWorkspaceMenuSteps('Workspace settings'), ['button', /^Time zone/]],
+    requestPath: /^\/time-zones$/,
+  },
   { name: 'workspace-picker', steps: buildWorkspaceMenuSteps('All workspaces') },
   { name: 'profile', steps: [['button', 'Profile']] },
 ];
 
 export async function performSteps(page: Page, { steps = [] }: Scene): Promise<void> {
   for (const [role, name] of steps) await page.getByRole(role, { name }).click();
-}
-
-export function getSkeletons(page: Page): Locator {
-  return page.getByRole('progressbar', { name: 'Loading' });
-}
-
-/** The start-up screen has no buttons. */
-export async function waitForStartup(page: Page): Promise<void> {
-  await expect(page.getByRole('button').first()).toBeVisible();
-}
-
-export async function waitForContent(page: Page): Promise<void> {
-  await waitForStartup(page);
-  await expect(getSkeletons(page)).toHaveCount(0);
 }
 
 export async function getSeededLinkPaths(user: TestUser): Promise<LinkPaths> {

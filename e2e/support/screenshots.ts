@@ -1,14 +1,13 @@
 import path from 'node:path';
 
-import type { Page } from '@playwright/test';
+import { expect, type Locator, type Page } from '@playwright/test';
 
 import { PROJECT_DIRECTORY } from '../../dev/runner/processes';
 import { VIEWPORTS, type DeviceSize } from './device';
 import { test as baseTest } from './fixtures';
 import { signInSeededUser, type TestUser } from './users';
 
-export { expect } from '@playwright/test';
-export { signInSeededUser };
+export { expect, signInSeededUser };
 
 type ColorScheme = 'dark' | 'light';
 
@@ -18,8 +17,8 @@ export const SELECTED_SIZES = (process.env.SIZES?.split(',') ??
   Object.keys(VIEWPORTS)) as DeviceSize[];
 const SELECTED_THEMES = (process.env.THEMES?.split(',') ?? ['dark', 'light']) as ColorScheme[];
 
-/** Longer than the app's animations, which run in JavaScript where Playwright cannot see them. */
-const ANIMATION_TIMEOUT_MS = 500;
+/** A page is stable after this many frames without a DOM mutation. */
+const STABLE_FRAME_COUNT = 8;
 
 /** A pane on a tablet is a route on a phone, so each group of sizes navigates separately. */
 export const SIZE_GROUPS: DeviceSize[][] = [['tablet', 'portrait'], ['phone']];
@@ -48,26 +47,71 @@ export const test = baseTest.extend<object, { maya: TestUser; jonas: TestUser }>
   },
 });
 
+/** Counts frames, not milliseconds, so that a loaded machine waits longer. */
+function waitUntilStable(page: Page): Promise<void> {
+  return page.evaluate(async (stableFrameCount) => {
+    let frameCount = 0;
+    const observer = new MutationObserver(() => (frameCount = 0));
+    observer.observe(document, { attributes: true, childList: true, subtree: true });
+    while (frameCount < stableFrameCount) {
+      await new Promise(requestAnimationFrame);
+      frameCount += 1;
+    }
+    observer.disconnect();
+  }, STABLE_FRAME_COUNT);
+}
+
+function getSkeletons(page: Page): Locator {
+  return page.getByRole('progressbar', { name: 'Loading' });
+}
+
+/** The start-up screen has no buttons. */
+async function waitForStartup(page: Page): Promise<void> {
+  await expect(page.getByRole('button', { includeHidden: true }).first()).toBeAttached();
+}
+
+export async function waitForContent(page: Page): Promise<void> {
+  await waitForStartup(page);
+  await expect(getSkeletons(page)).toHaveCount(0);
+}
+
+export async function waitForSkeleton(page: Page): Promise<void> {
+  await waitForStartup(page);
+  await expect(getSkeletons(page).first()).toBeVisible();
+}
+
+/** Waits until the page has loaded its content, then calls `saveScreenshots`. */
+export async function captureScreenshots(
+  page: Page,
+  name: string,
+  sizes?: readonly DeviceSize[],
+): Promise<void> {
+  await waitForContent(page);
+  await saveScreenshots(page, name, sizes);
+}
+
 /**
  * Saves the page's current state as `<name>.<size>.<theme>.png`, in each of `sizes` that the
  * variable SIZES selects and each theme that THEMES selects.
  */
-export async function captureScreenshots(
+export async function saveScreenshots(
   page: Page,
   name: string,
   sizes: readonly DeviceSize[] = SELECTED_SIZES,
+  viewports = VIEWPORTS,
 ): Promise<void> {
   const initialViewport = page.viewportSize() ?? VIEWPORTS.tablet;
   for (const size of sizes.filter((candidate) => SELECTED_SIZES.includes(candidate))) {
-    await page.setViewportSize(VIEWPORTS[size]);
+    await page.setViewportSize(viewports[size]);
     for (const colorScheme of SELECTED_THEMES) {
       await page.emulateMedia({ colorScheme });
-      await page.waitForTimeout(ANIMATION_TIMEOUT_MS);
+      await waitUntilStable(page);
       const fileName = `${name}.${size}.${colorScheme}.png`;
       await page.screenshot({ path: path.join(OUTPUT_DIRECTORY, fileName) });
     }
   }
   await page.setViewportSize(initialViewport);
+  await waitUntilStable(page);
 }
 
 /** Returns the item called `name` from a workspace list such as `/projects`. */
