@@ -3,11 +3,27 @@
 from datetime import datetime
 from enum import StrEnum
 from types import MappingProxyType
-from typing import Annotated
+from typing import Annotated, Any
 from uuid import UUID, uuid4
 
-from sqlalchemy import BindParameter, Computed, DateTime, Enum, Index, MetaData, Text
+from sqlalchemy import (
+    ARRAY,
+    BindParameter,
+    Computed,
+    DateTime,
+    Enum,
+    Index,
+    MetaData,
+    ScalarSelect,
+    Select,
+    Text,
+    Uuid,
+    bindparam,
+    func,
+    select,
+)
 from sqlalchemy.orm import DeclarativeBase, MappedColumn, mapped_column, registry
+from sqlalchemy.types import TypeEngine
 
 from crewfox.clock import get_current_time
 
@@ -43,6 +59,23 @@ class Base(DeclarativeBase):
             ),
         },
     )
+
+
+def bind_array(name: str, item_type: type[TypeEngine[Any]]) -> ScalarSelect[Any]:
+    """Return the array parameter `name` in a subquery, which hides its length from the planner.
+
+    The plan for a short array looks cheaper than the cached generic plan, so PostgreSQL would plan
+    every execution. That takes longer than running the statement.
+    """
+    return select(bindparam(name, type_=ARRAY(item_type))).scalar_subquery()
+
+
+def select_id_parameter(name: str) -> Select[UUID]:
+    """Select the ids of the array parameter `name`, for an `IN` condition.
+
+    With `= ANY`, a generic plan would compare each row with each id.
+    """
+    return select(func.unnest(bind_array(name, Uuid)))
 
 
 def build_search_column(*column_names: str) -> MappedColumn[str]:

@@ -11,6 +11,7 @@ from sqlalchemy import (
     bindparam,
     case,
     exists,
+    func,
     or_,
     outerjoin,
     select,
@@ -19,7 +20,7 @@ from sqlalchemy import (
 from crewfox.conversations.models import ChannelMember, Conversation, ConversationKind
 from crewfox.errors import ConflictError, ForbiddenError, NotFoundError
 from crewfox.extensions import db
-from crewfox.models import UuidOrParameter
+from crewfox.models import UuidOrParameter, select_id_parameter
 from crewfox.projects.models import Project
 from crewfox.projects.permissions import IS_PROJECT_MEMBER, PROJECT_READ_CONDITION
 from crewfox.workspaces.models import ADMIN_ROLES, Membership, Role
@@ -61,6 +62,8 @@ CAN_MANAGE = and_(
     ),
 ).is_(True)
 
+IS_IN_CONVERSATION_IDS = Conversation.id.in_(select_id_parameter("conversation_ids"))
+
 _IS_IN_WORKSPACE = Membership.workspace_id == Conversation.workspace_id
 _CONVERSATION_WITH_PROJECT = outerjoin(Conversation, Project)
 
@@ -80,6 +83,12 @@ _SELECT_READER_IDS = (
     .where(Conversation.id == bindparam("conversation_id"))
 )
 _FILTER_READER_IDS = _SELECT_READER_IDS.where(IS_IN_USER_IDS)
+_GROUP_READER_IDS = (
+    select(Conversation, func.array_agg(Membership.user_id))
+    .select_from(READER_JOIN)
+    .where(IS_IN_CONVERSATION_IDS, IS_IN_USER_IDS)
+    .group_by(Conversation.id)
+)
 
 
 @dataclass(frozen=True)
@@ -113,6 +122,14 @@ def filter_conversation_reader_ids(
 ) -> Sequence[UUID]:
     parameters = {"conversation_id": conversation_id, "user_ids": list(user_ids)}
     return db.session.scalars(_FILTER_READER_IDS, parameters).all()
+
+
+def load_conversations_with_readers(
+    conversation_ids: Collection[UUID], user_ids: Collection[UUID]
+) -> Sequence[tuple[Conversation, Sequence[UUID]]]:
+    """Return each conversation that some of `user_ids` may read, with those users."""
+    parameters = {"conversation_ids": list(conversation_ids), "user_ids": list(user_ids)}
+    return db.session.execute(_GROUP_READER_IDS, parameters).all()
 
 
 def load_conversation_access(user_id: UUID, conversation_id: UUID) -> ConversationAccess:

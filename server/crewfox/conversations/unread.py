@@ -3,10 +3,10 @@
 from collections.abc import Collection, Iterator
 from uuid import UUID
 
-from sqlalchemy import and_, bindparam, exists, func, literal, or_, select
+from sqlalchemy import and_, exists, func, literal, or_, select
 
 from crewfox.conversations.models import Conversation, ConversationUserState
-from crewfox.conversations.permissions import IS_MEMBER, READER_JOIN
+from crewfox.conversations.permissions import IS_IN_CONVERSATION_IDS, IS_MEMBER, READER_JOIN
 from crewfox.conversations.schemas import UnreadEvent
 from crewfox.extensions import db
 from crewfox.messages.models import Message, MessageKind, ThreadReadMarker
@@ -66,16 +66,15 @@ _SELECT_UNREAD_EVENTS = (
         func.array_agg(Membership.user_id).label("recipient_ids"),
     )
     .select_from(READER_STATE_JOIN)
-    .where(
-        Conversation.id == bindparam("conversation_id"),
-        IS_IN_USER_IDS,
-    )
+    .where(IS_IN_CONVERSATION_IDS, IS_IN_USER_IDS)
     .group_by(Conversation.id, "unread_count", ConversationUserState.last_read_sequence)
 )
 
 
-def load_unread_deliveries(conversation_id: UUID, user_ids: Collection[UUID]) -> Iterator[Delivery]:
-    """Yield the `unread` events of those `user_ids` who may read the conversation."""
-    parameters = {"conversation_id": conversation_id, "user_ids": list(user_ids)}
+def load_unread_deliveries(
+    conversation_ids: Collection[UUID], user_ids: Collection[UUID]
+) -> Iterator[Delivery]:
+    """Yield each conversation's `unread` events for those of `user_ids` who may read it."""
+    parameters = {"conversation_ids": list(conversation_ids), "user_ids": list(user_ids)}
     for row in db.session.execute(_SELECT_UNREAD_EVENTS, parameters).all():
         yield Delivery(row.recipient_ids, UnreadEvent.model_validate(row))

@@ -1,4 +1,5 @@
-from collections.abc import Iterator
+from collections.abc import Iterator, Sequence, Set
+from uuid import UUID
 
 from sqlalchemy import select
 
@@ -42,10 +43,13 @@ def load_change_set(space: DocSpace, since_revision: int) -> PageChangeSet:
 
 
 @register_change_set_loader(PAGE_UPDATED_EVENT_TYPE)
-def load_page_deliveries(change: ScopeChange) -> Iterator[Delivery]:
-    space = db.session.get(DocSpace, change.scope_id)
-    if space is None or space.is_deleted:
-        return
-    if recipient_ids := filter_doc_reader_ids(space.workspace_id, change.connected_user_ids):
-        event = PageUpdatedEvent(change_set=load_change_set(space, change.since_revision))
-        yield Delivery(recipient_ids, event)
+def load_page_deliveries(
+    changes: Sequence[ScopeChange], connected_user_ids: Set[UUID]
+) -> Iterator[Delivery]:
+    for change in changes:
+        space = db.session.get(DocSpace, change.scope_id)
+        if space is None or space.is_deleted:
+            continue
+        if recipient_ids := filter_doc_reader_ids(space.workspace_id, connected_user_ids):
+            event = PageUpdatedEvent(change_set=load_change_set(space, change.since_revision))
+            yield Delivery(recipient_ids, event)

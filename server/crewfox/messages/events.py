@@ -1,18 +1,16 @@
 """The socket events of chat, in both directions."""
 
-from collections.abc import Iterator
+from collections.abc import Iterator, Sequence, Set
 from uuid import UUID
 
-from crewfox.conversations.models import Conversation
 from crewfox.conversations.permissions import (
-    filter_conversation_reader_ids,
     list_conversation_reader_ids,
     load_conversation,
     load_conversation_access,
+    load_conversations_with_readers,
 )
 from crewfox.conversations.unread import load_unread_deliveries
-from crewfox.extensions import db
-from crewfox.messages.queries import load_change_set
+from crewfox.messages.queries import load_change_sets
 from crewfox.messages.read_markers import mark_messages_read
 from crewfox.messages.schemas import (
     MessageChangeEvent,
@@ -40,6 +38,8 @@ CHANGE_EVENT_SCHEMAS: dict[str, type[MessageChangeEvent]] = {
     "message.delete": MessageDeleteEvent,
     "reaction": ReactionEvent,
 }
+# The changes that an `unread` event follows.
+UNREAD_EVENT_TYPES = ("message.new", "message.delete")
 
 
 @register_client_event_handler(SendEvent)
@@ -65,12 +65,26 @@ def handle_typing(user_id: UUID, event: TypingEvent) -> None:
 
 
 @register_change_set_loader(*CHANGE_EVENT_SCHEMAS)
-def load_message_deliveries(change: ScopeChange) -> Iterator[Delivery]:
-    recipient_ids = filter_conversation_reader_ids(change.scope_id, change.connected_user_ids)
-    if not recipient_ids:
-        return
-    conversation = db.session.get_one(Conversation, change.scope_id)
-    change_set = load_change_set(conversation, change.since_revision)
-    yield Delivery(recipient_ids, CHANGE_EVENT_SCHEMAS[change.event_type](change_set=change_set))
-    if change.event_type in ("message.new", "message.delete"):
-        yield from load_unread_deliveries(conversation.id, recipient_ids)
+def load_message_deliveries(
+    changes: Sequence[ScopeChange], connected_user_ids: Set[UUID]
+) -> Iterator[Delivery]:
+    """The conversations share their queries, so the cost of a send falls as the load rises."""
+    rows = load_conversations_with_readers(
+        {change.scope_id for change in changes}, connected_user_ids
+    )
+    conversations = {conversation.id: conversation for conversation, _user_ids in rows}
+    reader_ids = {conversation.id: user_ids for conversation, user_ids in rows}
+    changes = [change for change in changes if change.scope_id in conversations]
+
+    change_sets = load_change_sets(
+        [(conversations[change.scope_id], change.since_revision) for change in changes]
+    )
+    for change, change_set in zip(changes, change_sets, strict=True):
+        event = CHANGE_EVENT_SCHEMAS[change.event_type](change_set=change_set)
+        yield Delivery(reader_ids[change.scope_id], event)
+
+    if scope_ids := {
+        change.scope_id for change in changes if change.event_type in UNREAD_EVENT_TYPES
+    }:
+        user_ids = {user_id for scope_id in scope_ids for user_id in reader_ids[scope_id]}
+        yield from load_unread_deliveries(scope_ids, user_ids)

@@ -1,7 +1,8 @@
+from collections.abc import Sequence
 from functools import cache
 from uuid import UUID
 
-from sqlalchemy import Executable, bindparam, select
+from sqlalchemy import Executable, Integer, Uuid, bindparam, func, select
 
 from crewfox.attachments.models import OwnerKind
 from crewfox.attachments.service import load_attachments
@@ -13,7 +14,8 @@ from crewfox.messages.schemas import (
     MessagePage,
     MessageSchema,
 )
-from crewfox.rows import load_rows
+from crewfox.models import bind_array
+from crewfox.rows import Row, load_rows
 
 SNAPSHOT_SIZE = 200
 PAGE_SIZE = 50
@@ -29,9 +31,22 @@ _SELECT_BY_CONVERSATION = _SELECT_MESSAGES.where(
 _SELECT_ASCENDING = _SELECT_BY_CONVERSATION.order_by(Message.sequence)
 _SELECT_DESCENDING = _SELECT_BY_CONVERSATION.order_by(Message.sequence.desc())
 _SELECT_PINNED = _SELECT_DESCENDING.where(Message.pinned_at.is_not(None))
-_SELECT_AFTER_REVISION = _SELECT_ASCENDING.where(Message.revision > bindparam("revision"))
 _SELECT_AFTER_SEQUENCE = _SELECT_ASCENDING.where(Message.sequence > bindparam("sequence"))
 _SELECT_UP_TO_SEQUENCE = _SELECT_DESCENDING.where(Message.sequence <= bindparam("sequence"))
+
+_CHANGE_SETS = (
+    func.unnest(bind_array("conversation_ids", Uuid), bind_array("since_revisions", Integer))
+    .table_valued("conversation_id", "since_revision", with_ordinality="change_set_number")
+    .render_derived()
+)
+_SELECT_CHANGED = (
+    _SELECT_MESSAGES.add_columns(_CHANGE_SETS.c.change_set_number)
+    .where(
+        Message.conversation_id == _CHANGE_SETS.c.conversation_id,
+        Message.revision > _CHANGE_SETS.c.since_revision,
+    )
+    .order_by(Message.sequence)
+)
 
 
 def get_message(message_id: UUID) -> MessageSchema:
@@ -44,25 +59,21 @@ def list_pinned_messages(conversation_id: UUID) -> list[MessageSchema]:
 
 def load_change_set(conversation: Conversation, since_revision: int) -> MessageChangeSet:
     """Return the changes after `since_revision`, or a snapshot if the client is too stale."""
-    change_count = conversation.revision - since_revision
-    is_snapshot = since_revision == 0 or not 0 <= change_count <= SNAPSHOT_SIZE
-    if is_snapshot:
-        items = _load_messages(
-            _SELECT_AFTER_SEQUENCE,
-            conversation_id=conversation.id,
-            sequence=conversation.last_sequence - SNAPSHOT_SIZE,
+    return load_change_sets([(conversation, since_revision)])[0]
+
+
+def load_change_sets(requests: Sequence[tuple[Conversation, int]]) -> list[MessageChangeSet]:
+    """Return `load_change_set` of each argument pair. All but snapshots share one query."""
+    change_sets = [_start_change_set(*request) for request in requests]
+    if incremental_sets := [change_set for change_set in change_sets if not change_set.is_snapshot]:
+        rows = load_rows(
+            _SELECT_CHANGED,
+            conversation_ids=[change_set.scope_id for change_set in incremental_sets],
+            since_revisions=[change_set.since_revision for change_set in incremental_sets],
         )
-    else:
-        items = _load_messages(
-            _SELECT_AFTER_REVISION, conversation_id=conversation.id, revision=since_revision
-        )
-    return MessageChangeSet(
-        scope_id=conversation.id,
-        since_revision=since_revision,
-        revision=conversation.revision,
-        items=items,
-        is_snapshot=is_snapshot,
-    )
+        for row, message in zip(rows, _build_messages(rows), strict=True):
+            incremental_sets[row["change_set_number"] - 1].items.append(message)
+    return change_sets
 
 
 def load_history_page(conversation: Conversation, query: MessageHistoryQuery) -> MessagePage:
@@ -82,6 +93,26 @@ def load_history_page(conversation: Conversation, query: MessageHistoryQuery) ->
         items=[*reversed(older[:older_limit]), *newer[:newer_limit]],
         has_older=len(older) > older_limit,
         has_newer=len(newer) > newer_limit,
+    )
+
+
+def _start_change_set(conversation: Conversation, since_revision: int) -> MessageChangeSet:
+    """Return a complete snapshot, or an incremental change set without its items."""
+    change_count = conversation.revision - since_revision
+    is_snapshot = since_revision == 0 or not 0 <= change_count <= SNAPSHOT_SIZE
+    items = []
+    if is_snapshot:
+        items = _load_messages(
+            _SELECT_AFTER_SEQUENCE,
+            conversation_id=conversation.id,
+            sequence=conversation.last_sequence - SNAPSHOT_SIZE,
+        )
+    return MessageChangeSet(
+        scope_id=conversation.id,
+        since_revision=since_revision,
+        revision=conversation.revision,
+        items=items,
+        is_snapshot=is_snapshot,
     )
 
 
@@ -106,7 +137,10 @@ def _build_page_statements(*, is_thread: bool) -> list[Executable]:
 
 
 def _load_messages(statement: Executable, **parameters: object) -> list[MessageSchema]:
-    rows = load_rows(statement, **parameters)
+    return _build_messages(load_rows(statement, **parameters))
+
+
+def _build_messages(rows: Sequence[Row]) -> list[MessageSchema]:
     owner_ids = [row["id"] for row in rows if row["has_attachments"]]
     attachments = load_attachments(OwnerKind.MESSAGE, owner_ids)
     return [

@@ -27,7 +27,7 @@ def mark_messages_read(
     signals.messages_read.send(
         conversation, user_id=user_id, sequence=sequence, parent_id=parent_id
     )
-    for delivery in load_unread_deliveries(conversation.id, [user_id]):
+    for delivery in load_unread_deliveries([conversation.id], [user_id]):
         publish_event(delivery.event, delivery.recipient_ids)
 
 

@@ -16,7 +16,13 @@ from crewfox.config import DATABASE_KEEPALIVE_PARAMETERS
 from crewfox.extensions import db
 from crewfox.realtime.connections import connection_registry
 from crewfox.realtime.publishing import CHANNELS, EVENT_CHANNEL, EVENT_PAYLOAD, TOKEN_CHANNEL
-from crewfox.realtime.registry import Audience, ScopeChange, audience_filters, change_set_loaders
+from crewfox.realtime.registry import (
+    Audience,
+    ChangeSetLoader,
+    ScopeChange,
+    audience_filters,
+    change_set_loaders,
+)
 
 logger = logging.getLogger(__name__)
 
@@ -95,9 +101,12 @@ def _run_listener(app: Flask) -> None:
 def _deliver_change_sets(
     since_revisions: Mapping[ChangeKey, int], connected_user_ids: Set[UUID]
 ) -> None:
+    changes_by_loader: dict[ChangeSetLoader, list[ScopeChange]] = defaultdict(list)
     for (event_type, scope_id), since_revision in since_revisions.items():
-        change = ScopeChange(event_type, scope_id, since_revision, connected_user_ids)
-        for delivery in change_set_loaders[event_type](change):
+        change = ScopeChange(event_type, scope_id, since_revision)
+        changes_by_loader[change_set_loaders[event_type]].append(change)
+    for load_deliveries, changes in changes_by_loader.items():
+        for delivery in load_deliveries(changes, connected_user_ids):
             _send_frames([delivery.event.model_dump_json()], delivery.recipient_ids)
 
 

@@ -18,8 +18,6 @@ class ScopeChange:
     event_type: str
     scope_id: UUID
     since_revision: int
-    # The users with a socket on this process. A loader may skip all others.
-    connected_user_ids: Set[UUID]
 
 
 @dataclass(frozen=True)
@@ -44,7 +42,7 @@ class ClientEventHandler:
 
 
 AudienceFilter = Callable[[UUID, Collection[UUID]], Sequence[UUID]]
-ChangeSetLoader = Callable[[ScopeChange], Iterable[Delivery]]
+ChangeSetLoader = Callable[[Sequence[ScopeChange], Set[UUID]], Iterable[Delivery]]
 EventCallback = Callable[[UUID, EventT], int | None]
 
 server_event_schemas: list[type[Schema]] = []
@@ -76,9 +74,10 @@ def register_client_event_handler(
 
 
 def register_change_set_loader(*event_types: str) -> Callable[[ChangeSetLoader], ChangeSetLoader]:
-    """Call the decorated function in each process after a scope write with one of `event_types`.
+    """Call the decorated function in each process after scope writes with one of `event_types`.
 
-    Its queries share one snapshot. It yields nothing for a deleted scope.
+    It gets all changes since its last call, and the users with a socket on this process. Its
+    queries share one snapshot. It yields nothing for a deleted scope.
     """
 
     def decorate(loader: ChangeSetLoader) -> ChangeSetLoader:

@@ -1,4 +1,4 @@
-from collections.abc import Iterator
+from collections.abc import Iterator, Sequence, Set
 from uuid import UUID
 
 from sqlalchemy import Select, select
@@ -49,11 +49,14 @@ def load_change_set(project: Project, since_revision: int) -> TaskChangeSet:
 
 
 @register_change_set_loader(TASK_UPDATED_EVENT_TYPE)
-def load_task_deliveries(change: ScopeChange) -> Iterator[Delivery]:
-    if recipient_ids := filter_project_reader_ids(change.scope_id, change.connected_user_ids):
-        project = db.session.get_one(Project, change.scope_id)
-        event = TaskUpdatedEvent(change_set=load_change_set(project, change.since_revision))
-        yield Delivery(recipient_ids, event)
+def load_task_deliveries(
+    changes: Sequence[ScopeChange], connected_user_ids: Set[UUID]
+) -> Iterator[Delivery]:
+    for change in changes:
+        if recipient_ids := filter_project_reader_ids(change.scope_id, connected_user_ids):
+            project = db.session.get_one(Project, change.scope_id)
+            event = TaskUpdatedEvent(change_set=load_change_set(project, change.since_revision))
+            yield Delivery(recipient_ids, event)
 
 
 def list_assigned_tasks(user_id: UUID, workspace_id: UUID) -> TaskList:

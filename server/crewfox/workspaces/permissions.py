@@ -2,17 +2,14 @@ from collections.abc import Collection, Sequence
 from functools import cache
 from uuid import UUID
 
-from sqlalchemy import ARRAY, ColumnElement, Select, Uuid, bindparam, func, select
+from sqlalchemy import ColumnElement, Select, bindparam, select
 
 from crewfox.errors import ForbiddenError
 from crewfox.extensions import db
+from crewfox.models import select_id_parameter
 from crewfox.workspaces.models import Membership, Role, Workspace
 
-# Matches the memberships of the parameter `user_ids`. With `= ANY`, a prepared statement's generic
-# plan would compare each membership with each id.
-IS_IN_USER_IDS = Membership.user_id.in_(
-    select(func.unnest(bindparam("user_ids", type_=ARRAY(Uuid))))
-)
+IS_IN_USER_IDS = Membership.user_id.in_(select_id_parameter("user_ids"))
 
 
 def load_membership(
