@@ -29,9 +29,9 @@ def assert_constant_query_count(client, path, add_item):
     assert responses[1].query_count == responses[0].query_count
 
 
-def create_message_with_attachment(workspace, channel, sender):
+def create_message_with_attachment(workspace, channel, sender, **values):
     handles = [create_attachment_handle(workspace, sender)]
-    return create_message(channel, sender, attachmentHandles=handles)
+    return create_message(channel, sender, attachmentHandles=handles, **values)
 
 
 def test_members_have_constant_query_count(client, workspace):
@@ -111,6 +111,17 @@ def test_message_change_set_has_constant_query_count(client, workspace, owner):
         create_message_with_attachment(workspace, channel, owner)
 
     assert_constant_query_count(client, f"/messages?conversationId={channel.id}", add_message)
+
+
+def test_thread_history_has_constant_query_count(client, workspace, owner):
+    channel = create_channel(workspace)
+    parent = create_message(channel, owner)
+
+    def add_reply(_index):
+        create_message_with_attachment(workspace, channel, owner, parentId=parent.id)
+
+    path = f"/messages/history?conversationId={channel.id}&parentId={parent.id}"
+    assert_constant_query_count(client, path, add_reply)
 
 
 def test_pinned_messages_have_constant_query_count(client, workspace, owner):
