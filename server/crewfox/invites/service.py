@@ -97,7 +97,11 @@ def _validate_project_ids(workspace_id: UUID, values: InviteCreate) -> None:
         raise ValidationFailedError.for_field(
             "projectIds", "must not be empty when role is guest", code="guest_project_required"
         )
-    known_ids = db.session.scalars(select(Project.id).where(Project.workspace_id == workspace_id))
+    known_ids = db.session.scalars(
+        select(Project.id).where(
+            Project.workspace_id == workspace_id, Project.id.in_(values.project_ids)
+        )
+    )
     if not set(values.project_ids).issubset(known_ids):
         raise ValidationFailedError.for_field(
             "projectIds", f"must hold only projects of workspace {workspace_id}"

@@ -47,7 +47,8 @@ def transfer_workspace(owner: Membership, new_owner_id: UUID) -> None:
             "userId", "must have the role admin or member", code="invalid_new_owner"
         )
     owner.workspace.owner_id = new_owner_id
-    change_role(owner, Role.ADMIN)
+    # This changes no access, and `change_role` refreshes the lists that show roles.
+    owner.role = Role.ADMIN
     change_role(new_owner, Role.OWNER)
 
 
