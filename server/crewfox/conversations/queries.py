@@ -18,9 +18,8 @@ from crewfox.conversations.permissions import (
     select_readable_conversation_ids,
 )
 from crewfox.conversations.schemas import (
-    ConversationPermissions,
+    ConversationList,
     ConversationSchema,
-    LastMessage,
     RestrictedChannel,
 )
 from crewfox.conversations.unread import LAST_READ_SEQUENCE, READER_STATE_JOIN, UNREAD_COUNT
@@ -76,7 +75,7 @@ _SELECT_CONVERSATIONS = (
         func.coalesce(Project.name, Conversation.name).label("name"),
         func.coalesce(Project.is_private, ~Conversation.is_public_channel).label("is_private"),
         ConversationUserState.is_muted.is_(True).label("is_muted"),
-        _MEMBER_IDS.label("member_ids"),
+        func.to_json(_MEMBER_IDS).label("member_ids"),
         _HAS_GUESTS.label("has_guests"),
         IS_MEMBER.label("is_member"),
         CAN_POST.label("can_post"),
@@ -95,14 +94,14 @@ _SELECT_BY_WORKSPACE = _SELECT_CONVERSATIONS.where(
 _SELECT_BY_ID = _SELECT_CONVERSATIONS.where(Conversation.id == bindparam("conversation_id"))
 
 
-def list_conversations(user_id: UUID, workspace_id: UUID) -> list[ConversationSchema]:
+def list_conversations(user_id: UUID, workspace_id: UUID) -> ConversationList:
     rows = load_rows(_SELECT_BY_WORKSPACE, user_id=user_id, workspace_id=workspace_id)
-    return [_build_schema(row) for row in rows]
+    return ConversationList(items=[_nest_columns(row) for row in rows])
 
 
 def get_conversation(user_id: UUID, conversation_id: UUID) -> ConversationSchema:
     (row,) = load_rows(_SELECT_BY_ID, user_id=user_id, conversation_id=conversation_id)
-    return _build_schema(row)
+    return ConversationSchema.model_validate(_nest_columns(row))
 
 
 def list_restricted_channels(user_id: UUID, workspace_id: UUID) -> list[RestrictedChannel]:
@@ -118,19 +117,17 @@ def list_restricted_channels(user_id: UUID, workspace_id: UUID) -> list[Restrict
     return [RestrictedChannel.model_validate(channel) for channel in channels]
 
 
-def _build_schema(row: Row) -> ConversationSchema:
+def _nest_columns(row: Row) -> Row:
     last_message = None
     if row["last_message_at"]:
-        last_message = LastMessage(
-            sender_id=row["sender_id"],
-            text=build_excerpt(row["text"]),
-            has_attachments=row["has_attachments"],
-        )
-    permissions = ConversationPermissions(
-        can_post=row["can_post"],
-        can_manage=row["can_manage"],
-        can_leave=row["kind"] is ConversationKind.CHANNEL and row["is_member"],
-    )
-    return ConversationSchema.model_validate(
-        {**row, "last_message": last_message, "permissions": permissions}
-    )
+        last_message = {
+            "sender_id": row["sender_id"],
+            "text": build_excerpt(row["text"]),
+            "has_attachments": row["has_attachments"],
+        }
+    permissions = {
+        "can_post": row["can_post"],
+        "can_manage": row["can_manage"],
+        "can_leave": row["kind"] is ConversationKind.CHANNEL and row["is_member"],
+    }
+    return {**row, "last_message": last_message, "permissions": permissions}

@@ -32,8 +32,7 @@ blueprint = Blueprint("conversations", __name__)
 def list_conversations(query: WorkspaceQuery) -> ConversationList:
     """List the conversations that the caller may read."""
     membership = load_membership(get_current_user_id(), query.workspace_id)
-    items = queries.list_conversations(membership.user_id, query.workspace_id)
-    return ConversationList(items=items)
+    return queries.list_conversations(membership.user_id, query.workspace_id)
 
 
 @blueprint.get("/conversations/restricted")

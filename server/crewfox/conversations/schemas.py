@@ -7,6 +7,7 @@ from pydantic import MISSING, BeforeValidator, Field
 
 from crewfox.conversations.models import ConversationKind
 from crewfox.realtime.registry import register_server_event
+from crewfox.rows import UuidText
 from crewfox.schemas import Schema, Text, TrimmedText
 
 MAX_CHANNEL_NAME_LENGTH = 40
@@ -50,7 +51,7 @@ class ConversationSchema(Schema):
     name: str | None
     topic: str
     project_id: UUID | None
-    member_ids: list[UUID]
+    member_ids: list[UuidText]
     is_private: bool
     is_member: bool
     is_muted: bool

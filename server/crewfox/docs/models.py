@@ -37,6 +37,7 @@ class DocPage(Base):
     title: Mapped[str]
     # The content without its structure, for search.
     plain_text: Mapped[str] = mapped_column(deferred=True)
+    # These two and `title` have STORAGE MAIN, which saves search a TOAST lookup for each page.
     search_title: Mapped[str] = build_search_column("title")
     search_text: Mapped[str] = build_search_column("title", "plain_text")
     # Counts saves, and so does not change with a move. `revision` changes with every write.

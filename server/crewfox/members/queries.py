@@ -2,7 +2,7 @@ from sqlalchemy import func, select
 
 from crewfox.auth.models import User
 from crewfox.extensions import db
-from crewfox.members.schemas import MemberSchema
+from crewfox.members.schemas import MemberList
 from crewfox.members.visibility import (
     build_viewer_parameters,
     build_visibility_condition,
@@ -14,7 +14,7 @@ from crewfox.tasks.models import Task
 from crewfox.workspaces.models import Membership
 
 
-def list_members(viewer: Membership) -> list[MemberSchema]:
+def list_members(viewer: Membership) -> MemberList:
     statement = (
         select(
             Membership.user_id,
@@ -28,8 +28,7 @@ def list_members(viewer: Membership) -> list[MemberSchema]:
         .where(build_visibility_condition(viewer.role))
         .order_by(User.search_text, User.id)
     )
-    rows = load_rows(statement, **build_viewer_parameters(viewer))
-    return [MemberSchema.model_validate(row) for row in rows]
+    return MemberList(items=load_rows(statement, **build_viewer_parameters(viewer)))
 
 
 def count_open_tasks(membership: Membership) -> int:

@@ -19,7 +19,7 @@ blueprint = Blueprint("members", __name__)
 def list_members(query: WorkspaceQuery) -> MemberList:
     """List the members of a workspace who are visible to the caller."""
     viewer = load_membership(get_current_user_id(), query.workspace_id)
-    return MemberList(items=queries.list_members(viewer))
+    return queries.list_members(viewer)
 
 
 @blueprint.patch("/workspaces/<uuid:workspace_id>/members/<uuid:user_id>")

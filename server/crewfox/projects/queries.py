@@ -1,12 +1,11 @@
-from collections.abc import Sequence
 from uuid import UUID
 
 from sqlalchemy import Executable, bindparam, column, func, select, true
 
 from crewfox.projects.models import Project, ProjectMember, Status
 from crewfox.projects.permissions import PROJECT_READ_CONDITION, can_manage_project
-from crewfox.projects.schemas import ProjectPermissions, ProjectSchema
-from crewfox.rows import Row, load_rows
+from crewfox.projects.schemas import ProjectList, ProjectSchema
+from crewfox.rows import Row, UuidText, load_rows
 from crewfox.tasks.models import Task
 from crewfox.workspaces.models import Membership, Role
 from crewfox.workspaces.permissions import list_member_ids, load_membership
@@ -34,7 +33,7 @@ TASK_COUNTS = (
 _SELECT_PROJECTS = (
     select(
         *(column for column in Project.__table__.c if column.name in ProjectSchema.model_fields),
-        PROJECT_MEMBER_IDS.label("member_ids"),
+        func.to_json(PROJECT_MEMBER_IDS).label("member_ids"),
         STATUSES.label("statuses"),
         TASK_COUNTS,
     )
@@ -49,38 +48,38 @@ _SELECT_PROJECTS = (
 _SELECT_PROJECT = _SELECT_PROJECTS.where(Project.id == bindparam("project_id"))
 
 
-def list_projects(viewer: Membership) -> list[ProjectSchema]:
+def list_projects(viewer: Membership) -> ProjectList:
     """Return the projects that `viewer` may read, the most recently changed first."""
-    return _load_projects(_SELECT_PROJECTS, viewer)
+    return ProjectList(items=_load_project_rows(_SELECT_PROJECTS, viewer))
 
 
 def serialize_project(project: Project, user_id: UUID) -> ProjectSchema:
     """Return `project` as listed for `user_id`, who is known to have read access."""
     viewer = load_membership(user_id, project.workspace_id)
-    (schema,) = _load_projects(_SELECT_PROJECT, viewer, project_id=project.id)
-    return schema
+    (row,) = _load_project_rows(_SELECT_PROJECT, viewer, project_id=project.id)
+    return ProjectSchema.model_validate(row)
 
 
-def _load_projects(
+def _load_project_rows(
     statement: Executable, viewer: Membership, **parameters: object
-) -> list[ProjectSchema]:
+) -> list[Row]:
     rows = load_rows(
         statement, user_id=viewer.user_id, workspace_id=viewer.workspace_id, **parameters
     )
+    admin_ids = _list_visible_admin_ids(viewer)
+    for row in rows:
+        row["assignable_user_ids"] = (
+            sorted({*row["member_ids"], *admin_ids}) if row["is_private"] else None
+        )
+        row["permissions"] = {
+            "can_manage": can_manage_project(row["created_by"], viewer.user_id, viewer.role),
+            "can_edit_tasks": not row["archived"],
+        }
+    return rows
+
+
+def _list_visible_admin_ids(viewer: Membership) -> list[UuidText]:
     # A guest sees only the people who take part in their projects.
-    is_guest = viewer.role is Role.GUEST
-    admin_ids = [] if is_guest else list_member_ids(viewer.workspace_id, Role.ADMIN)
-    return [_build_schema(row, viewer, admin_ids) for row in rows]
-
-
-def _build_schema(row: Row, viewer: Membership, admin_ids: Sequence[UUID]) -> ProjectSchema:
-    assignable_user_ids = None
-    if row["is_private"]:
-        assignable_user_ids = sorted({*row["member_ids"], *admin_ids}, key=int)
-    permissions = ProjectPermissions(
-        can_manage=can_manage_project(row["created_by"], viewer.user_id, viewer.role),
-        can_edit_tasks=not row["archived"],
-    )
-    return ProjectSchema.model_validate(
-        {**row, "assignable_user_ids": assignable_user_ids, "permissions": permissions}
-    )
+    if viewer.role is Role.GUEST:
+        return []
+    return [str(user_id) for user_id in list_member_ids(viewer.workspace_id, Role.ADMIN)]

@@ -26,7 +26,7 @@ blueprint = Blueprint("projects", __name__)
 def list_projects(query: WorkspaceQuery) -> ProjectList:
     """List the projects that the caller may read, archived ones included."""
     viewer = load_membership(get_current_user_id(), query.workspace_id)
-    return ProjectList(items=queries.list_projects(viewer))
+    return queries.list_projects(viewer)
 
 
 @blueprint.post("/projects")

@@ -5,6 +5,7 @@ from uuid import UUID
 from pydantic import MISSING, Field
 
 from crewfox.projects.models import ProjectView, StatusColor
+from crewfox.rows import UuidText
 from crewfox.schemas import Counter, Name, Schema, TrimmedText
 
 ProjectDescription = Annotated[TrimmedText, Field(max_length=500)]
@@ -45,8 +46,8 @@ class ProjectSchema(Schema):
     name: str
     description: str
     is_private: bool
-    member_ids: list[UUID]
-    assignable_user_ids: list[UUID] | None = Field(
+    member_ids: list[UuidText]
+    assignable_user_ids: list[UuidText] | None = Field(
         description="Null in a public project, where it is every non-guest plus memberIds."
     )
     statuses: list[StatusSchema]
