@@ -66,7 +66,7 @@ def test_message_outlives_account_of_sender(create_client, fetch_message, channe
     create_client(member).delete("/me")
 
     item = fetch_message(message)
-    assert (item["senderId"], item["text"]) == (None, "Goodbye")
+    assert (item["senderId"], item["text"]) == (str(member.id), "Goodbye")
 
 
 @pytest.fixture

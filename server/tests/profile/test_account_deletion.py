@@ -55,14 +55,12 @@ def test_owner_of_shared_workspace_cannot_delete_account(create_client, owner):
     assert (response.status_code, response.json["code"]) == (409, "owns_shared_workspace")
 
 
-def test_deletion_leaves_messages_unchanged(create_client, owner_client, workspace, member):
-    path = create_content(workspace, member, "Hello")["message"]
-    expected_text = owner_client.get(path).json["text"]
+def test_deletion_keeps_message_with_sender_id(create_client, workspace, owner, member):
+    paths = create_content(workspace, member, "Hello")
 
-    create_client(member).delete("/me")
+    assert create_client(member).delete("/me").status_code == 204
 
-    message = owner_client.get(path).json
-    assert (message["text"], message["senderId"]) == (expected_text, str(member.id))
+    assert create_client(owner).get(paths["message"]).json["senderId"] == str(member.id)
 
 
 def test_deletion_succeeds_with_content_in_own_workspace(owner_client, workspace, owner):
