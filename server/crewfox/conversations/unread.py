@@ -51,7 +51,8 @@ _UNREAD_MESSAGES = (
     .correlate_except(Message)
     # The order makes PostgreSQL walk the sequence index, and stop at the limit.
     .order_by(Message.sequence.desc())
-    .limit(MAX_UNREAD_COUNT)
+    # Hidden from the planner, which ignores a limit above the size of an average conversation.
+    .limit(select(literal(MAX_UNREAD_COUNT)).scalar_subquery())
     .subquery()
 )
 
