@@ -10,6 +10,7 @@ from crewfox.conversations.permissions import ConversationAccess, require_post_p
 from crewfox.errors import ConflictError, ValidationFailedError
 from crewfox.extensions import db
 from crewfox.messages import signals
+from crewfox.messages.mention_access import replace_disallowed_mentions
 from crewfox.messages.models import Message, MessageKind
 from crewfox.messages.schemas import SendEvent
 from crewfox.messages.service import record_chat_participants, require_content
@@ -61,7 +62,7 @@ def _insert_user_message(access: ConversationAccess, event: SendEvent) -> Messag
     message = Message(
         id=event.client_id,
         sender_id=access.user_id,
-        text=event.text,
+        text=replace_disallowed_mentions(access, event.text),
         parent_id=event.parent_id,
         has_attachments=bool(event.attachment_handles),
         task_references=resolve_task_references(access, event.task_references),
