@@ -65,6 +65,7 @@ export const chat = {
     remaining_other: '{{count}} characters left',
     tooLong_one: '{{count}} character over the limit of {{limit, number}}',
     tooLong_other: '{{count, number}} characters over the limit of {{limit, number}}',
+    withMentionLength: '{{text}} (each @mention counts as {{length}})',
     lastParticipantNotice: 'Everyone else has left this conversation',
     guestNotice: 'Guests can read this',
     readOnly: 'This project is archived, so its chat is read-only.',

@@ -102,6 +102,16 @@ describe('length limit', () => {
     expect(screen.getByRole('button', { name: 'Send' })).toBeEnabled();
   });
 
+  it('says how much a mention counts when it exceeds the limit', async () => {
+    await renderConversation();
+
+    await typeMessage(`@Jonas Lind ${'a'.repeat(3961)}`);
+
+    expect(
+      screen.getByText('1 character over the limit of 4,000 (each @mention counts as 39)'),
+    ).toBeOnTheScreen();
+  });
+
   it('refuses 4,001 emoji and names the limit', async () => {
     await renderConversation();
 

@@ -1,6 +1,7 @@
 import { escapeRegExp, sortBy } from 'es-toolkit';
 
 export const MENTION_PATTERN = /<@([0-9a-f-]{36})>/;
+export const ENCODED_MENTION_LENGTH = 39;
 
 const MAX_QUERY_LENGTH = 40;
 /** Code spans and fences, in which "@name" is literal text. */

@@ -11,7 +11,7 @@ import { radius, sizes, spacing, typography, useTheme } from '../../../../theme'
 import { countCodePoints } from '../../../../utils/text';
 import { useRecipients } from '../../hooks/useRecipients';
 import { useTextEditing } from '../../hooks/useTextEditing';
-import { encodeMentions, type EditableText } from '../../services/mentions';
+import { encodeMentions, MENTION_PATTERN, type EditableText } from '../../services/mentions';
 import { addTypedMentions } from '../../services/mentionSuggestions';
 import { MAX_MESSAGE_LENGTH } from '../../services/messageRules';
 import { EmojiPicker } from '../EmojiPicker';
@@ -71,7 +71,10 @@ export function ComposerInput(props: ComposerInputProps): ReactNode {
   return (
     <>
       <MentionSuggestions members={editing.suggestions} onSelect={insertMention} />
-      <LengthCounter remainingLength={remainingLength} />
+      <LengthCounter
+        remainingLength={remainingLength}
+        hasMentions={MENTION_PATTERN.test(encodedText)}
+      />
       <View style={[styles.frame, { backgroundColor, borderColor }]}>
         {props.header}
         <View style={styles.row}>
