@@ -3,7 +3,7 @@
 from datetime import datetime
 from enum import StrEnum
 from types import MappingProxyType
-from typing import Annotated, Any
+from typing import Annotated, Any, ClassVar
 from uuid import UUID, uuid4
 
 from sqlalchemy import (
@@ -16,6 +16,7 @@ from sqlalchemy import (
     MetaData,
     ScalarSelect,
     Select,
+    Table,
     Text,
     Uuid,
     bindparam,
@@ -42,6 +43,8 @@ UuidOrParameter = UUID | BindParameter[UUID]
 
 
 class Base(DeclarativeBase):
+    # Frequent writes use this. The ORM copies a model's INSERT or UPDATE at each execution.
+    __table__: ClassVar[Table]
     # By default, an INSERT would return the generated search text, which only SQL reads.
     __mapper_args__ = MappingProxyType({"eager_defaults": False})
 

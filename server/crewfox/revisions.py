@@ -8,6 +8,7 @@ from sqlalchemy import (
     Executable,
     ForeignKey,
     Text,
+    Update,
     bindparam,
     case,
     cast,
@@ -16,7 +17,7 @@ from sqlalchemy import (
     update,
 )
 from sqlalchemy.ext.hybrid import hybrid_property
-from sqlalchemy.orm import Mapped, mapped_column
+from sqlalchemy.orm import Mapped, aliased, mapped_column
 
 from crewfox.errors import NotFoundError
 from crewfox.extensions import db
@@ -59,7 +60,7 @@ def increment_revision(scope: Scope, event_type: str) -> int:
     """
     model = type(scope)
     reloaded_scope = db.session.scalar(
-        _build_increment_statement(model), {"scope_id": scope.id, "event_type": event_type}
+        _select_incremented_scope(model), {"scope_id": scope.id, "event_type": event_type}
     )
     if reloaded_scope is None:
         raise NotFoundError(f"{model.__name__} {scope.id} does not exist.")
@@ -79,8 +80,8 @@ def lock_scope(scope: Scope) -> None:
         raise NotFoundError(f"{model.__name__} {scope.id} does not exist.")
 
 
-@cache
-def _build_increment_statement(model: type[Scope]) -> Executable:
+def build_revision_increment(model: type[Scope]) -> Update:
+    """Return the UPDATE of `increment_revision`, with parameters `scope_id` and `event_type`."""
     # A transaction id alone can recur after a restore into another cluster.
     transaction = func.concat(func.pg_current_xact_id(), "@", func.transaction_timestamp())
     payload = func.json_build_array(cast(bindparam("event_type"), Text), model.id, model.revision)
@@ -95,6 +96,12 @@ def _build_increment_statement(model: type[Scope]) -> Executable:
             revision_transaction=transaction,
         )
         # PostgreSQL delivers identical notifications of one transaction once.
-        .returning(model, func.pg_notify(SCOPE_CHANNEL, cast(payload, Text)))
-        .execution_options(populate_existing=True, synchronize_session=False)
+        .returning(model.__table__, func.pg_notify(SCOPE_CHANNEL, cast(payload, Text)))
     )
+
+
+@cache
+def _select_incremented_scope(model: type[Scope]) -> Executable:
+    # The ORM copies a top-level UPDATE at each execution, which nearly doubles its CPU time.
+    incremented_scope = aliased(model, build_revision_increment(model).cte())
+    return select(incremented_scope).execution_options(populate_existing=True)

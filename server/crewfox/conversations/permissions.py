@@ -24,7 +24,7 @@ from crewfox.models import UuidOrParameter, select_id_parameter
 from crewfox.projects.models import Project
 from crewfox.projects.permissions import IS_PROJECT_MEMBER, PROJECT_READ_CONDITION
 from crewfox.workspaces.models import ADMIN_ROLES, Membership, Role
-from crewfox.workspaces.permissions import IS_IN_USER_IDS
+from crewfox.workspaces.permissions import IS_IN_USER_IDS, build_role_condition
 
 IS_CHANNEL = Conversation.kind == ConversationKind.CHANNEL
 IS_PROJECT = Conversation.kind == ConversationKind.PROJECT
@@ -54,7 +54,7 @@ CAN_POST = Project.archived.is_not(True)
 CAN_MANAGE = and_(
     or_(IS_CHANNEL, IS_PROJECT),
     or_(
-        Membership.role.in_(ADMIN_ROLES),
+        build_role_condition(Role.ADMIN),
         and_(
             Membership.role == Role.MEMBER,
             Membership.user_id.in_([Conversation.created_by, Project.created_by]),

@@ -3,7 +3,7 @@
 from collections.abc import Collection, Iterator
 from uuid import UUID
 
-from sqlalchemy import and_, exists, func, literal, or_, select
+from sqlalchemy import and_, exists, func, literal, literal_column, or_, select
 
 from crewfox.conversations.models import Conversation, ConversationUserState
 from crewfox.conversations.permissions import IS_IN_CONVERSATION_IDS, IS_MEMBER, READER_JOIN
@@ -44,7 +44,7 @@ _UNREAD_MESSAGES = (
         Message.sequence > LAST_READ_SEQUENCE,
         Message.sender_id.is_distinct_from(Membership.user_id),
         # As a parameter, it makes a generic plan expect one row and sort all unread messages.
-        Message.kind != literal(MessageKind.DISCUSSION.value, literal_execute=True),
+        Message.kind != literal_column(f"'{MessageKind.DISCUSSION}'"),
         ~Message.deleted,
         or_(Message.parent_id.is_(None), ~_IS_READ_IN_THREAD),
     )

@@ -98,10 +98,8 @@ def _build_insert_statement(kind: NotificationKind) -> Executable:
     if kind not in KINDS_EXEMPT_FROM_MUTE:
         rows = rows.where(ConversationUserState.is_muted.is_not(True))
     return (
-        insert(Notification)
+        insert(Notification.__table__)
         .from_select(rows.selected_columns.keys(), rows)
         .on_conflict_do_nothing()
-        .returning(Notification.user_id)
-        # Otherwise the parameters would be read as a row to insert.
-        .execution_options(dml_strategy="raw")
+        .returning(Notification.__table__.c.user_id)
     )

@@ -13,7 +13,7 @@ from crewfox.workspaces.permissions import IS_IN_USER_IDS
 
 # Every write to a project's tasks or chat runs this statement, so it is built once.
 _INSERT_PARTICIPANTS = (
-    insert(ProjectParticipant)
+    insert(ProjectParticipant.__table__)
     .from_select(
         ["project_id", "user_id"],
         select(Project.id, Membership.user_id)
@@ -24,9 +24,7 @@ _INSERT_PARTICIPANTS = (
         ),
     )
     .on_conflict_do_nothing()
-    .returning(ProjectParticipant.user_id)
-    # Otherwise the parameters would be read as a row to insert.
-    .execution_options(dml_strategy="raw")
+    .returning(ProjectParticipant.__table__.c.user_id)
 )
 _SELECT_PARTICIPANT = select(ProjectParticipant.user_id).filter_by(
     project_id=bindparam("project_id"), user_id=bindparam("user_id")

@@ -18,7 +18,7 @@ from crewfox.extensions import db
 from crewfox.models import Base, UuidOrParameter
 from crewfox.projects.models import Project, ProjectMember
 from crewfox.workspaces.models import ADMIN_ROLES, Membership, Role
-from crewfox.workspaces.permissions import IS_IN_USER_IDS
+from crewfox.workspaces.permissions import IS_IN_USER_IDS, build_role_condition
 
 
 class ProjectResource(NamedTuple):
@@ -39,7 +39,7 @@ IS_PROJECT_MEMBER = (
 PROJECT_READ_CONDITION = and_(
     Membership.workspace_id == Project.workspace_id,
     or_(
-        Membership.role.in_(ADMIN_ROLES),
+        build_role_condition(Role.ADMIN),
         and_(Membership.role == Role.MEMBER, ~Project.is_private),
         IS_PROJECT_MEMBER,
     ),

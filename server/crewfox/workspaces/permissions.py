@@ -2,7 +2,7 @@ from collections.abc import Collection, Sequence
 from functools import cache
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Select, bindparam, select
+from sqlalchemy import ColumnElement, Select, bindparam, or_, select
 
 from crewfox.errors import ForbiddenError
 from crewfox.extensions import db
@@ -57,7 +57,8 @@ def filter_member_ids(
 
 
 def build_role_condition(minimum_role: Role) -> ColumnElement[bool]:
-    return Membership.role.in_([role for role in Role if role.is_at_least(minimum_role)])
+    # With `in_`, SQLAlchemy would rewrite the statement's SQL at each execution.
+    return or_(*(Membership.role == role for role in Role if role.is_at_least(minimum_role)))
 
 
 @cache
