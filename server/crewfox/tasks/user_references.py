@@ -3,7 +3,7 @@
 from collections.abc import Collection, Sequence, Set
 from uuid import UUID
 
-from sqlalchemy import Text, cast, func, select, update
+from sqlalchemy import Select, Text, cast, func, select, update
 
 from crewfox.extensions import db
 from crewfox.fields.models import FieldDef, FieldType
@@ -15,6 +15,8 @@ from crewfox.projects.signals import project_access_revoked, project_member_remo
 from crewfox.realtime.publishing import notify_list_changed
 from crewfox.signals import member_access_changed, user_deleted
 from crewfox.tasks.models import Task
+
+ProjectIds = Collection[UUID] | Select[UUID]
 
 
 @project_member_removed.connect
@@ -31,7 +33,8 @@ def clear_revoked_person_values(project: Project, *, user_ids: Set[UUID]) -> Non
 @member_access_changed.connect
 def remove_from_unreadable_projects(workspace_id: UUID, *, user_id: UUID, **_: object) -> None:
     is_unreadable = Project.id.not_in(select_readable_project_ids(user_id))
-    if project_ids := lock_projects(workspace_id, is_unreadable):
+    if lock_projects(workspace_id, is_unreadable):
+        project_ids = select(Project.id).where(Project.workspace_id == workspace_id, is_unreadable)
         _remove_assignments(project_ids, user_id)
         _clear_person_values(project_ids, [user_id])
 
@@ -51,7 +54,7 @@ def clear_task_creator(user_id: UUID) -> None:
         )
 
 
-def _remove_assignments(project_ids: Sequence[UUID], user_id: UUID) -> None:
+def _remove_assignments(project_ids: ProjectIds, user_id: UUID) -> None:
     tasks = db.session.scalars(
         select(Task).where(Task.project_id.in_(project_ids), Task.assignee_ids.contains([user_id]))
     ).all()
@@ -60,7 +63,7 @@ def _remove_assignments(project_ids: Sequence[UUID], user_id: UUID) -> None:
         task.assignee_ids = [other_id for other_id in task.assignee_ids if other_id != user_id]
 
 
-def _clear_person_values(project_ids: Sequence[UUID], user_ids: Collection[UUID]) -> None:
+def _clear_person_values(project_ids: ProjectIds, user_ids: Collection[UUID]) -> None:
     # A person value makes its user a participant, so the tasks of other projects need no scan.
     participated_ids = select(ProjectParticipant.project_id).where(
         ProjectParticipant.project_id.in_(project_ids), ProjectParticipant.user_id.in_(user_ids)
