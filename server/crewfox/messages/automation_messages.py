@@ -1,18 +1,16 @@
 from crewfox.conversations.models import Conversation
 from crewfox.extensions import db
-from crewfox.messages.models import Message, MessageKind
-from crewfox.messages.sending import append_message
+from crewfox.messages.appending import NewMessage, append_message
+from crewfox.messages.models import MessageKind
 from crewfox.messages.task_references import build_task_reference
 from crewfox.projects.models import Project
-from crewfox.revisions import increment_revision
 from crewfox.tasks.models import Task
 
 
 def post_automation_message(project: Project, task: Task, text: str) -> None:
     """Post `text` with a reference to `task` in the conversation of the locked `project`."""
     conversation = db.session.get_one(Conversation, project.conversation_id)
-    increment_revision(conversation, "message.new")
-    message = Message(
+    message = NewMessage(
         kind=MessageKind.AUTOMATION,
         text=text,
         task_references=[build_task_reference(project.id, task.id)],

@@ -44,7 +44,7 @@ UNREAD_EVENT_TYPES = ("message.new", "message.delete")
 
 @register_client_event_handler(SendEvent)
 def handle_send(user_id: UUID, event: SendEvent) -> int:
-    return send_message(load_conversation_access(user_id, event.conversation_id), event).revision
+    return send_message(load_conversation_access(user_id, event.conversation_id), event)
 
 
 @register_client_event_handler(ReadEvent)

@@ -13,6 +13,7 @@ from crewfox.errors import ConflictError, ValidationFailedError
 from crewfox.extensions import db
 from crewfox.mentions import find_mentioned_user_ids
 from crewfox.messages import signals
+from crewfox.messages.appending import NewMessage
 from crewfox.messages.mention_access import replace_disallowed_mentions
 from crewfox.messages.models import Message
 from crewfox.messages.threads import lock_discussed_task, update_thread_summary
@@ -94,7 +95,7 @@ def record_chat_participants(access: ConversationAccess, text: str = "") -> None
         record_participants(project_id, {access.user_id, *find_mentioned_user_ids(text)})
 
 
-def require_content(message: Message) -> None:
+def require_content(message: Message | NewMessage) -> None:
     if not (message.text or message.has_attachments or message.task_references):
         raise ValidationFailedError(
             "text may be empty only with an attachment or a task reference.", code="message_empty"

@@ -2,8 +2,8 @@
 
 from blinker import Signal
 
-# (message: Message, *, access: ConversationAccess, parent: Message | None, task: Task | None),
-# after a user's message is flushed. `task` is set for a reply in a task's discussion.
+# (message: NewMessage, *, access: ConversationAccess, parent: Message | None, task: Task | None),
+# after a user's message is inserted. `task` is set for a reply in a task's discussion.
 message_sent = Signal()
 
 # (message: Message, *, access: ConversationAccess, previous_text: str)

@@ -9,6 +9,7 @@ from crewfox.conversations.models import Conversation
 from crewfox.conversations.permissions import ConversationAccess
 from crewfox.extensions import db
 from crewfox.mentions import find_mentioned_user_ids
+from crewfox.messages.appending import NewMessage
 from crewfox.messages.models import Message
 from crewfox.messages.signals import message_deleted, message_edited, message_sent, messages_read
 from crewfox.notifications.models import Notification, NotificationKind
@@ -28,7 +29,7 @@ from crewfox.workspaces.models import Role
 
 @message_sent.connect
 def notify_message_recipients(
-    message: Message, *, access: ConversationAccess, parent: Message | None, task: Task | None
+    message: NewMessage, *, access: ConversationAccess, parent: Message | None, task: Task | None
 ) -> None:
     user_ids_by_kind: dict[NotificationKind, Collection[UUID]] = {
         NotificationKind.MENTION: find_mentioned_user_ids(message.text),

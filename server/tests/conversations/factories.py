@@ -9,6 +9,7 @@ from crewfox.conversations.models import Conversation
 from crewfox.conversations.permissions import load_conversation_access
 from crewfox.conversations.schemas import ChannelCreate
 from crewfox.extensions import db
+from crewfox.messages.models import Message
 from crewfox.messages.schemas import SendEvent
 from crewfox.messages.sending import send_message
 
@@ -55,9 +56,9 @@ def build_read_event(message, **values):
 
 def create_message(conversation, sender, text="Hello", **values):
     event = SendEvent(**build_send_event(conversation, text, **values))
-    message = send_message(load_conversation_access(sender.id, conversation.id), event)
+    send_message(load_conversation_access(sender.id, conversation.id), event)
     db.session.commit()
-    return message
+    return db.session.get_one(Message, event.client_id)
 
 
 def create_messages(conversation, sender, count, **values):
