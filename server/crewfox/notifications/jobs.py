@@ -39,10 +39,13 @@ def _claim_due_notifications() -> dict[UUID, list[UUID]]:
 
     A user's newer notifications join the due ones, which limits mail to one per delay.
     """
-    due_user_ids = select(Notification.user_id).where(
-        Notification.is_email_pending,
-        Notification.created_at <= get_current_time() - UNREAD_MAIL_DELAY,
-    )
+    cutoff_time = get_current_time() - UNREAD_MAIL_DELAY
+    # Not a subquery: the planner expects few pending rows, and would scan them once for each.
+    due_user_ids = db.session.scalars(
+        select(Notification.user_id)
+        .distinct()
+        .where(Notification.is_email_pending, Notification.created_at <= cutoff_time)
+    ).all()
     rows = db.session.execute(
         update(Notification)
         .where(Notification.is_email_pending, Notification.user_id.in_(due_user_ids))
