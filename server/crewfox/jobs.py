@@ -1,7 +1,7 @@
 """Periodic jobs. Every server process runs all of them."""
 
 from collections.abc import Callable
-from datetime import UTC, timedelta
+from datetime import UTC, datetime, timedelta
 
 from apscheduler.schedulers.background import BackgroundScheduler
 from flask import Flask
@@ -10,6 +10,8 @@ from crewfox.clock import get_current_time
 from crewfox.extensions import db
 
 Job = Callable[[], None]
+
+UNIX_EPOCH = datetime.fromtimestamp(0, UTC)
 
 _job_intervals: dict[Job, timedelta] = {}
 
@@ -37,15 +39,16 @@ def run_job(app: Flask, job: Job) -> None:
 def start_scheduler(app: Flask) -> BackgroundScheduler:
     # The default grace time of one second would skip a run when the process is busy.
     scheduler = BackgroundScheduler(timezone=UTC, job_defaults={"misfire_grace_time": None})
+    now = get_current_time()
     for job, interval in _job_intervals.items():
-        options = {"args": (app, job), "name": job.__name__}
-        scheduler.add_job(run_job, "date", run_date=get_current_time(), **options)
         scheduler.add_job(
             run_job,
             "interval",
+            args=(app, job),
+            name=job.__name__,
             seconds=interval.total_seconds(),
-            start_date="2000-01-01",
-            **options,
+            # The latest multiple of `interval`. It is overdue, so the job also runs at start-up.
+            next_run_time=now - (now - UNIX_EPOCH) % interval,
         )
     scheduler.start()
     return scheduler
