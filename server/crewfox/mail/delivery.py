@@ -3,6 +3,7 @@
 import logging
 import smtplib
 import ssl
+from contextlib import closing, suppress
 from datetime import timedelta
 
 from flask import current_app
@@ -38,6 +39,12 @@ class SmtpConnection(Connection):
         if settings.mail_username and settings.mail_password:
             host.login(settings.mail_username, settings.mail_password)
         return host
+
+    def __exit__(self, *_exception_details: object) -> None:
+        """Ignore a failed QUIT, which would otherwise cause an accepted mail to be sent again."""
+        if self.host:
+            with closing(self.host), suppress(OSError):
+                self.host.quit()
 
 
 @register_job(interval=timedelta(seconds=1))

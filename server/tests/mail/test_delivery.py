@@ -47,6 +47,16 @@ def test_refused_mail_is_retried(receive_mail, smtp_server, advance_time):
     assert len(receive_mail()) == 1
 
 
+def test_accepted_mail_is_not_resent_when_quit_fails(receive_mail, smtp_server, advance_time):
+    smtp_server.handler.disconnects_on_quit = True
+    enqueue_text()
+    receive_mail()
+
+    advance_time(timedelta(minutes=1))
+
+    assert len(receive_mail()) == 1
+
+
 def test_mail_stays_queued_when_server_does_not_respond(receive_mail, settings, monkeypatch):
     enqueue_text()
     with socket.create_server(("127.0.0.1", 0)) as unresponsive_socket:
