@@ -41,10 +41,7 @@ class StrictFlaskPlugin(FlaskPlugin):
         try:
             FlaskPlugin.request_validation(self, request, query, None, form, headers, cookies)
             if json:
-                request.max_content_length = MAX_JSON_BODY_BYTES
-                request.context = request.context._replace(
-                    json=parse_json(json, request.get_data())
-                )
+                request.context = request.context._replace(json=parse_json(json, _read_json_body()))
         except ValidationError as error:
             raise convert_validation_error(error) from error
         except RequestEntityTooLarge as error:
@@ -121,6 +118,15 @@ def disable_caching(response: Response) -> Response:
     """A device's HTTP cache would keep a team's data on disk after sign-out."""
     response.headers.setdefault("Cache-Control", "no-store")
     return response
+
+
+def _read_json_body() -> bytes:
+    # Werkzeug truncates a chunked body at this length without an error. One more byte reveals it.
+    request.max_content_length = MAX_JSON_BODY_BYTES + 1
+    body = request.get_data()
+    if len(body) > MAX_JSON_BODY_BYTES:
+        raise RequestEntityTooLarge
+    return body
 
 
 def _build_response(result: Schema | Response | None, status: int) -> Response:

@@ -4,10 +4,11 @@ import logging
 from http import HTTPStatus
 from typing import Self, TypeVar
 
+from gunicorn.http.errors import ParseException
 from pydantic import MISSING, BaseModel, ValidationError
 from sqlalchemy.exc import OperationalError
 from sqlalchemy.exc import TimeoutError as PoolTimeoutError
-from werkzeug.exceptions import HTTPException
+from werkzeug.exceptions import BadRequest, HTTPException
 
 from crewfox.schemas import NO_NUL_PATTERN, Schema
 
@@ -118,9 +119,13 @@ def convert_exception(error: Exception) -> ApiError:
         return error
     if isinstance(error, HTTPException):
         return _convert_http_exception(error)
-    logger.error("Unhandled exception", exc_info=error)
+    if isinstance(error, ParseException):
+        return _convert_http_exception(BadRequest("The body's chunked encoding is malformed."))
     if isinstance(error, OperationalError | PoolTimeoutError):
+        # Without a traceback, because an outage or overload fails every request.
+        logger.error("The database is unavailable or busy: %s", error)
         return ServiceUnavailableError("The database is unavailable or busy. Retry the request.")
+    logger.error("Unhandled exception", exc_info=error)
     return ApiError("The server failed to process the request.")
 
 

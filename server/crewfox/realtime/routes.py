@@ -2,11 +2,15 @@ from socket import socket
 from threading import Thread
 from typing import cast
 
-from flask import Blueprint, request
+from flask import Blueprint, Response, request
 from simple_websocket import Server
+from werkzeug.exceptions import BadRequest
+from wsproto.frame_protocol import CloseReason
+from wsproto.utilities import RemoteProtocolError
 
+from crewfox.api import build_error_response
 from crewfox.caller import get_caller
-from crewfox.config import get_settings
+from crewfox.config import MAX_SOCKET_FRAME_BYTES, get_settings
 from crewfox.errors import ServiceUnavailableError
 from crewfox.extensions import sock
 from crewfox.realtime.connections import Connection, connection_registry
@@ -24,6 +28,11 @@ def prepare_handshake() -> None:
     request.environ.pop("HTTP_SEC_WEBSOCKET_EXTENSIONS", None)
 
 
+@blueprint.errorhandler(RemoteProtocolError)
+def handle_invalid_handshake(error: RemoteProtocolError) -> Response:
+    return build_error_response(BadRequest(f"The WebSocket handshake is invalid: {error}."))
+
+
 def serve_socket(websocket: Server) -> None:
     caller = get_caller()
     send_timeout_seconds = get_settings().socket_ping_interval_seconds
@@ -32,12 +41,22 @@ def serve_socket(websocket: Server) -> None:
     connection_registry.add_connection(connection)
     try:
         Thread(target=connection.write_frames, daemon=True).start()
-        while (frame := websocket.receive()) is not None:
+        while (frame := _receive_frame(websocket)) is not None:
             if reply := dispatch_frame(caller.user_id, frame):
                 connection.enqueue_frame(reply.model_dump_json())
     finally:
         connection_registry.remove_connection(connection)
         connection.close()
+
+
+def _receive_frame(websocket: Server) -> bytes | None:
+    """Enforce the size limit in bytes. For a text frame, `max_message_size` counts characters."""
+    frame = websocket.receive()
+    payload = frame.encode() if isinstance(frame, str) else frame
+    if payload and len(payload) > MAX_SOCKET_FRAME_BYTES:
+        websocket.close(CloseReason.MESSAGE_TOO_BIG, "Message is too big")
+        return None
+    return payload
 
 
 sock.route("/socket", bp=blueprint)(serve_socket)
