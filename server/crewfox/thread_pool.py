@@ -2,6 +2,7 @@ from collections.abc import Callable
 from typing import ParamSpec, TypeVar, cast
 
 import gevent
+from gevent.util import wrap_errors
 
 P = ParamSpec("P")
 R = TypeVar("R")
@@ -12,4 +13,8 @@ def run_in_thread_pool(function: Callable[P, R], *args: P.args, **kwargs: P.kwar
 
     `function` has no app context and no database session.
     """
-    return cast(R, gevent.get_hub().threadpool.apply(function, args, kwargs))
+    # gevent would print an exception that leaves the thread, even one that the caller handles.
+    result = gevent.get_hub().threadpool.apply(wrap_errors(Exception, function), args, kwargs)
+    if isinstance(result, Exception):
+        raise result
+    return cast(R, result)

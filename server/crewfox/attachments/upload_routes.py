@@ -18,6 +18,9 @@ from crewfox.errors import ApiError
 from crewfox.extensions import db
 
 MAX_FORM_PART_COUNT = 10
+MAX_IN_MEMORY_BYTES = MEBIBYTE
+# A full file system, an exceeded quota, and the file size limit of the process or file system.
+STORAGE_FULL_ERRNOS = (errno.ENOSPC, errno.EDQUOT, errno.EFBIG)
 
 logger = logging.getLogger(__name__)
 blueprint = Blueprint("uploads", __name__)
@@ -46,7 +49,7 @@ class UploadParser(FormDataParser):
 def _create_spool_file(**_part_details: object) -> IO[bytes]:
     upload_directory = get_settings().upload_directory
     upload_directory.mkdir(parents=True, exist_ok=True)
-    return CooperativeTemporaryFile(max_size=MEBIBYTE, dir=str(upload_directory))
+    return CooperativeTemporaryFile(max_size=MAX_IN_MEMORY_BYTES, dir=str(upload_directory))
 
 
 @blueprint.before_request
@@ -59,7 +62,7 @@ def prepare_upload() -> None:
 
 @blueprint.errorhandler(OSError)
 def handle_os_error(error: OSError) -> Response:
-    if error.errno not in (errno.ENOSPC, errno.EDQUOT):
+    if error.errno not in STORAGE_FULL_ERRNOS:
         return build_error_response(error)
     logger.error("An upload failed because UPLOAD_DIRECTORY is full")
     return build_error_response(StorageFullError("The upload directory has no free space."))
