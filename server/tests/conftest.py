@@ -22,6 +22,7 @@ def settings(tmp_path_factory, smtp_server):
     with create_temporary_database() as database_url:
         yield Settings(
             database_url=database_url,
+            database_pool_size=4,
             public_url="https://crewfox.example.com",
             upload_directory=tmp_path_factory.mktemp("uploads"),
             mail_server=smtp_server.hostname,

@@ -1,5 +1,6 @@
 import subprocess
-from contextlib import contextmanager
+from contextlib import closing, contextmanager
+from http.client import HTTPConnection
 
 import pytest
 
@@ -8,7 +9,9 @@ from tests.conversations.factories import create_channel, create_message
 from tests.docs.factories import create_page, create_space
 from tests.projects.factories import create_automation, create_field
 from tests.projects.fixtures import *  # noqa: F403
-from tests.support.live_server import run_live_server
+from tests.support.api_client import build_authorization_header
+from tests.support.factories import create_token
+from tests.support.live_server import TIMEOUT_SECONDS, run_live_server
 
 
 @pytest.fixture(scope="module")
@@ -22,7 +25,7 @@ def run_server(app, settings, server_log_path):
 
     @contextmanager
     def run(worker_count, **values):
-        server_settings = settings.model_copy(update={"database_pool_size": 4} | values)
+        server_settings = settings.model_copy(update=values)
         with (
             server_log_path.open("w") as log_file,
             run_live_server(
@@ -32,6 +35,44 @@ def run_server(app, settings, server_log_path):
             yield server
 
     return run
+
+
+@pytest.fixture(scope="module")
+def server(run_server):
+    with run_server(worker_count=1) as server:
+        yield server
+
+
+@pytest.fixture
+def assert_no_logged_exception(server, server_log_path):
+    """Fail the test if the server logs an exception, which a client does not always notice."""
+    start_offset = server_log_path.stat().st_size
+    yield
+    log = server_log_path.read_bytes()[start_offset:].decode()
+    assert "Traceback" not in log, log[log.find("Traceback") :]
+
+
+@pytest.fixture
+def token(owner):
+    return create_token(owner)
+
+
+@pytest.fixture
+def http_client(server, token):
+    with server.create_client(token) as http_client:
+        yield http_client
+
+
+@pytest.fixture
+def send_raw_request(server, token):
+    """Return a function that POSTs `body` as it is, whatever framing `headers` declare."""
+
+    def send(path, headers, body=None):
+        connection.request("POST", path, body, headers | build_authorization_header(token))
+        return connection.getresponse()
+
+    with closing(HTTPConnection("127.0.0.1", server.port, TIMEOUT_SECONDS)) as connection:
+        yield send
 
 
 @pytest.fixture

@@ -3,16 +3,20 @@
 import json
 import os
 from pathlib import Path
+from uuid import uuid4
 
 import hypothesis
 import pytest
+import requests
 import schemathesis
 from hypothesis import strategies
 
-from crewfox.realtime.dispatch import dispatch_frame
 from tests.docs.factories import build_text_content_json
 from tests.support.api_client import build_authorization_header
-from tests.support.database import isolate_session
+from tests.support.factories import create_token
+from tests.support.live_server import TIMEOUT_SECONDS
+
+pytestmark = pytest.mark.usefixtures("assert_no_logged_exception")
 
 EXAMPLE_COUNT = int(os.environ.get("FUZZ_EXAMPLE_COUNT", "6"))
 PARENT_ID_NAMES = {"workspaceId", "projectId", "conversationId", "spaceId"}
@@ -70,17 +74,42 @@ def valid_values(resource_ids):
 
 
 @pytest.fixture
-def send_case(app, client):
+def send_case(server, token, member):
     def send(case, replacements):
         case.path_parameters = replace_strings(case.path_parameters, replacements)
         case.query = replace_strings(case.query, replacements)
         case.body = replace_strings(case.body, replacements)
-        with isolate_session():
-            response = case.call(app=app, headers=build_authorization_header(client.token))
+        headers = build_authorization_header(token)
+        response = case.call(server.url, session, headers=headers, timeout=TIMEOUT_SECONDS)
         assert response.status_code < 500, (case.formatted_path, case.query, case.body)
         return response.status_code
 
-    return send
+    # With a socket open, the server also builds the event for each write.
+    with (
+        requests.Session() as session,
+        server.open_socket(create_token(member), max_queue=None),
+    ):
+        session.trust_env = False
+        yield send
+
+
+@pytest.fixture
+def send_frame(server, token):
+    """Return a function that sends a frame and returns its `ack` or `error` event, if any."""
+
+    def send(frame):
+        websocket.send(frame)
+        # Replies are in order, so the error for this unknown type follows any reply to `frame`.
+        barrier_id = str(uuid4())
+        websocket.send(json.dumps({"type": "barrier", "clientId": barrier_id}))
+        reply = None
+        while (event := json.loads(websocket.recv(TIMEOUT_SECONDS))).get("clientId") != barrier_id:
+            if event["type"] in ("ack", "error"):
+                reply = event
+        return reply
+
+    with server.open_socket(token) as websocket:
+        yield send
 
 
 @pytest.mark.parametrize(
@@ -111,23 +140,23 @@ def test_unknown_ids_cause_no_server_error(send_case):
             run_examples(operation.as_strategy(), check_case, 1)
 
 
-def test_generated_event_causes_no_server_error(owner, valid_values):
+def test_generated_event_causes_no_server_error(send_frame, valid_values):
     reply_types = set()
 
     def check_case(case):
         event = replace_strings(case.body, valid_values)
         frame = event if isinstance(event, bytes) else json.dumps(event)
-        if reply := dispatch_frame(owner.id, frame):
-            assert reply.type != "error" or reply.status < 500, frame
-            reply_types.add(reply.type)
+        if reply := send_frame(frame):
+            assert reply["type"] != "error" or reply["status"] < 500, frame
+            reply_types.add(reply["type"])
 
     run_cases(SCHEMA["/socket"]["POST"], check_case, 10 * EXAMPLE_COUNT)
 
     assert {"ack", "error"} <= reply_types
 
 
-def test_arbitrary_frame_gets_validation_error(owner):
+def test_arbitrary_frame_gets_validation_error(send_frame):
     def check_frame(frame):
-        assert dispatch_frame(owner.id, frame).status == 422
+        assert send_frame(frame)["status"] == 422
 
     run_examples(strategies.text() | strategies.binary(), check_frame, 10 * EXAMPLE_COUNT)

@@ -7,7 +7,6 @@ from uuid import uuid4
 import httpx
 from websockets import WebSocketException
 
-from tests.support.api_client import build_authorization_header
 from tests.support.live_server import TIMEOUT_SECONDS, wait_until
 
 
@@ -41,12 +40,7 @@ class WritingClient:
         self._open_socket = lambda: server.open_socket(token, max_queue=None, ping_interval=None)
         self._websocket = None
         self._socket_context = ExitStack()
-        self._http_client = httpx.Client(
-            base_url=server.url,
-            headers=build_authorization_header(token),
-            timeout=TIMEOUT_SECONDS,
-            trust_env=False,
-        )
+        self._http_client = server.create_client(token)
 
     def send_message(self):
         message_id = str(uuid4())

@@ -29,16 +29,22 @@ class LiveServer:
     def socket_url(self):
         return f"ws://127.0.0.1:{self.port}/socket"
 
-    def request(self, method, path, token=None, headers=None, **options):
-        headers = build_authorization_header(token) | (headers or {})
-        return httpx.request(
-            method,
-            self.url + path,
-            headers=headers,
+    def list_worker_ids(self):
+        output = subprocess.check_output(["ps", "-A", "-o", "pid=", "-o", "ppid="], text=True)
+        parent_ids = dict(map(int, line.split()) for line in output.splitlines())
+        return [pid for pid, parent_id in parent_ids.items() if parent_id == self.process.pid]
+
+    def create_client(self, token=None):
+        return httpx.Client(
+            base_url=self.url,
+            headers=build_authorization_header(token),
             timeout=TIMEOUT_SECONDS,
             trust_env=False,
-            **options,
         )
+
+    def request(self, method, path, token=None, headers=None, **options):
+        with self.create_client(token) as http_client:
+            return http_client.request(method, path, headers=headers, **options)
 
     def open_socket(self, token, **options):
         return connect(
