@@ -20,6 +20,7 @@ export class FaultyNetwork {
   /** For each socket, the number of replies that the server owes, its handshake included. */
   private readonly owedReplyCounts = new Map<WebSocket, number>();
   private readonly socketsWithLostEvents = new Set<WebSocket>();
+  private readonly halfOpenSockets = new Set<WebSocket>();
 
   setFaults(faults: Fault[]) {
     this.faults = [...faults];
@@ -37,6 +38,12 @@ export class FaultyNetwork {
 
   closeSockets() {
     this.owedReplyCounts.forEach((_count, socket) => socket.terminate());
+  }
+
+  /** Ends the open connections without telling the device, as an expired NAT mapping does. */
+  makeSocketsHalfOpen() {
+    this.owedReplyCounts.forEach((_count, socket) => this.halfOpenSockets.add(socket));
+    this.closeSockets();
   }
 
   /** The fake clock stands still while the server works, so a slow machine causes no timeout. */
@@ -100,7 +107,7 @@ export class FaultyNetwork {
     socket.on('error', noop);
     socket.on('close', () => {
       this.owedReplyCounts.delete(socket);
-      deviceSocket.onclose?.();
+      if (!this.halfOpenSockets.has(socket)) deviceSocket.onclose?.();
     });
     return deviceSocket;
   };

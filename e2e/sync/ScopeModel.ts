@@ -37,6 +37,10 @@ export class ScopeModel {
     this.revision += 1;
   }
 
+  getTexts(): string[] {
+    return this.rows.map(({ text }) => text);
+  }
+
   /** Each write increments the revision, so a lost or repeated one shows there. */
   expectToMatch({ revision, items }, textKey: string) {
     const texts = items.filter(({ deleted }) => !deleted).map((item) => [item.id, item[textKey]]);

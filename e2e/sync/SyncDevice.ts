@@ -10,6 +10,7 @@ import { setCredentials, setServerUrl } from '../../src/api/httpClient';
 import { SyncClient } from '../../src/sync/SyncClient';
 import { getTestEnvironment } from '../support/environment';
 import type { TestUser } from '../support/users';
+import { DeviceStorage, type StorageSnapshot } from './DeviceStorage';
 import { FaultyNetwork } from './FaultyNetwork';
 
 const MAX_POLL_COUNT = 200;
@@ -20,6 +21,7 @@ const REAL_POLL_INTERVAL_MS = 50;
 /** One installation of the app's `SyncClient`. Its modules hold globals, so one runs at a time. */
 export class SyncDevice {
   readonly network = new FaultyNetwork();
+  readonly storage = new DeviceStorage();
   queryClient;
   client;
   private userId;
@@ -42,9 +44,12 @@ export class SyncDevice {
 
   /** Discards whatever the app has not written yet, as the death of its process would. */
   async killAndRestart() {
-    const storedEntries = await AsyncStorage.multiGet(await AsyncStorage.getAllKeys());
+    await this.restartFromSnapshot(await this.storage.takeSnapshot());
+  }
+
+  async restartFromSnapshot(snapshot: StorageSnapshot) {
     await this.uninstall();
-    await AsyncStorage.multiSet(storedEntries);
+    await this.storage.restoreSnapshot(snapshot);
     await this.startApp();
   }
 
@@ -56,6 +61,18 @@ export class SyncDevice {
   async enqueueMutation(workspaceId: string, mutation) {
     this.client.outbox.enqueueMutation(workspaceId, mutation);
     await this.client.outbox.entries.flush();
+  }
+
+  /** Presses Retry on the entries that ran out of attempts. Any other failure stays, and fails. */
+  drainOutbox() {
+    const { outbox } = this.client;
+    return this.waitFor(() => {
+      outbox
+        .getEntries()
+        .filter(({ error }) => error?.code === 'network_error')
+        .forEach(({ id }) => outbox.requeueEntry(id));
+      expect(outbox.getEntries()).toEqual([]);
+    });
   }
 
   /** Advances the app's clock until `assertState` passes. */

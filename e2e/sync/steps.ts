@@ -3,7 +3,7 @@
  * the last three are `ScopeModel`s, and a random index that selects a row or a value.
  */
 
-function buildPageValues(text: string) {
+export function buildPageValues(text: string) {
   const paragraph = { type: 'paragraph', content: [{ type: 'text', text }] };
   return { title: text, contentJson: JSON.stringify({ type: 'doc', content: [paragraph] }) };
 }

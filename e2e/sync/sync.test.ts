@@ -1,15 +1,9 @@
 import * as fc from 'fast-check';
 
 import { TestServer } from '../support/TestServer';
-import { ScopeModel } from './ScopeModel';
+import { runWithDevice } from './runWithDevice';
 import { COLLEAGUE_STEPS, DEVICE_STEPS, ENVIRONMENT_STEPS } from './steps';
-import { SyncDevice } from './SyncDevice';
-import {
-  createWorkspace,
-  fetchServerState,
-  readDeviceState,
-  waitForConvergence,
-} from './workspaceState';
+import { readDeviceState, waitForConvergence } from './workspaceState';
 
 const STEP_GROUPS = [DEVICE_STEPS, COLLEAGUE_STEPS, ENVIRONMENT_STEPS];
 const STEPS = Object.assign({}, ...STEP_GROUPS);
@@ -30,38 +24,6 @@ beforeAll(async () => {
 
 afterAll(() => server.destroy());
 
-async function runWithDevice(runTest) {
-  const workspace = await createWorkspace();
-  const { tasks, messages, pages } = await fetchServerState(workspace);
-  const device = new SyncDevice();
-  await device.signIn(workspace.owner);
-  try {
-    await runTest({
-      device,
-      workspace,
-      tasks: new ScopeModel(tasks),
-      messages: new ScopeModel(messages),
-      pages: new ScopeModel(pages),
-    });
-  } finally {
-    await device.uninstall();
-    await device.network.waitUntilIdle();
-    jest.clearAllTimers();
-  }
-}
-
-/** Presses Retry on the entries that ran out of attempts. Any other failure stays, and fails. */
-function drainOutbox(device: SyncDevice) {
-  const { outbox } = device.client;
-  return device.waitFor(() => {
-    outbox
-      .getEntries()
-      .filter(({ error }) => error?.code === 'network_error')
-      .forEach(({ id }) => outbox.requeueEntry(id));
-    expect(outbox.getEntries()).toEqual([]);
-  });
-}
-
 it('applies every mutation once and converges, whatever the network does', async () => {
   const property = fc.asyncProperty(stepList, faultList, (steps, faults) =>
     runWithDevice(async (context) => {
@@ -73,7 +35,7 @@ it('applies every mutation once and converges, whatever the network does', async
 
       device.network.endFaults();
       device.setOnline(true);
-      await drainOutbox(device);
+      await device.drainOutbox();
 
       const serverState = await waitForConvergence(device, workspace);
       context.tasks.expectToMatch(serverState.tasks, 'title');
@@ -103,7 +65,7 @@ it('shows the restored data and receives new changes after a restore from a back
       await STEPS.createTask(context);
       await STEPS.sendRemoteMessage(context);
       await STEPS.createRemotePage(context);
-      await drainOutbox(device);
+      await device.drainOutbox();
       return waitForConvergence(device, workspace);
     }
     const backedUpState = await writeToEveryScope();

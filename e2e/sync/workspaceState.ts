@@ -1,5 +1,9 @@
 import { pick, sortBy } from 'es-toolkit';
 
+import { applyPendingMessageMutations } from '../../src/sync/pending/pendingMessages';
+import { applyPendingPageMutations } from '../../src/sync/pending/pendingPages';
+import { isEntryUnapplied } from '../../src/sync/pending/PendingRows';
+import { applyPendingTaskMutations } from '../../src/sync/pending/pendingTasks';
 import { getListQueryKey } from '../../src/sync/queryKeys';
 import { createTeam } from '../support/users';
 import type { SyncDevice } from './SyncDevice';
@@ -43,6 +47,42 @@ export async function readDeviceState(
     myTasks: queryClient.getQueryData(getListQueryKey('myTasks', workspaceId)),
     conversations: queryClient.getQueryData(getListQueryKey('conversations', workspaceId)),
   });
+}
+
+/** Reads what the screens show: each cached scope with the outbox replayed over it. */
+export async function readShownTexts(
+  { client }: SyncDevice,
+  { workspaceId, projectId, conversationId, spaceId, statuses },
+) {
+  const replica = client.account.getWorkspaceReplica(workspaceId);
+  async function readTexts(collection, scopeId: string, applyEntries) {
+    const { items, revision } = await collection.getReplica(scopeId).loadState();
+    const entries = client.outbox
+      .getEntries()
+      .filter((entry) => isEntryUnapplied(entry, scopeId, revision));
+    return applyEntries(items, entries).map((row) => row.title ?? row.text);
+  }
+  return {
+    tasks: await readTexts(replica.tasks, projectId, (tasks, entries) =>
+      applyPendingTaskMutations(tasks, statuses, entries),
+    ),
+    messages: await readTexts(replica.messages, conversationId, applyPendingMessageMutations),
+    pages: await readTexts(replica.pages, spaceId, applyPendingPageMutations),
+  };
+}
+
+/** Opens each scope as its screen does, which fetches one that storage cannot supply. */
+export async function openEveryScope(
+  { client }: SyncDevice,
+  { workspaceId, projectId, conversationId, spaceId },
+) {
+  const replica = client.account.getWorkspaceReplica(workspaceId);
+  await replica.tasks.getReplica(projectId).openState();
+  await replica.messages.getReplica(conversationId).openState();
+  const pages = await replica.pages.getReplica(spaceId).openState();
+  for (const { id } of pages.items) {
+    await replica.getPageContents(spaceId).getReplica(id).openState();
+  }
 }
 
 export async function waitForConvergence(device: SyncDevice, workspace) {
