@@ -4,10 +4,11 @@ import {
   buildWorkspaceMenuSteps,
   getSeededLinkPaths,
   OPEN_AUTOMATIONS_STEPS,
+  listSceneVariants,
   performSteps,
   type Scene,
 } from '../support/scenes';
-import { captureScreenshots, expect, SIZE_GROUPS, test } from '../support/screenshots';
+import { captureScreenshots, expect, test } from '../support/screenshots';
 
 /** The dialogs that open on seeded content without any typing. */
 const DIALOG_SCENES: Scene[] = [
@@ -82,16 +83,12 @@ const DIALOG_SCENES: Scene[] = [
   },
 ];
 
-for (const sizes of SIZE_GROUPS) {
-  const [size] = sizes;
-
-  for (const scene of DIALOG_SCENES) {
-    test(`${scene.name}, ${size}`, async ({ jonas, openDevice }) => {
-      const path = (await getSeededLinkPaths(jonas))[scene.link];
-      const page = await openDevice(jonas, { size, path });
-      await performSteps(page, scene);
-      await expect(page.getByRole('dialog').last()).toBeVisible();
-      await captureScreenshots(page, `dialog-${scene.name}`, sizes);
-    });
-  }
+for (const { scene, size, sizes } of listSceneVariants(DIALOG_SCENES)) {
+  test(`${scene.name}, ${size}`, async ({ jonas, openDevice }) => {
+    const path = (await getSeededLinkPaths(jonas))[scene.link];
+    const page = await openDevice(jonas, { size, path });
+    await performSteps(page, scene);
+    await expect(page.getByRole('dialog').last()).toBeVisible();
+    await captureScreenshots(page, `dialog-${scene.name}`, sizes);
+  });
 }

@@ -9,6 +9,7 @@ import {
   buildWorkspaceMenuSteps,
   getSeededLinkPaths,
   OPEN_FIELDS_STEPS,
+  listSceneVariants,
   performSteps,
   type Scene,
 } from '../support/scenes';
@@ -93,33 +94,33 @@ const FORM_SCENES: FormScene[] = [
   },
 ];
 
+for (const { scene, size, sizes } of listSceneVariants(FORM_SCENES)) {
+  const { name, fieldName = 'Name', text = 'Client review', submitName } = scene;
+
+  test(`${name} form, ${size}`, async ({ jonas, openDevice }) => {
+    const path = (await getSeededLinkPaths(jonas))[scene.link];
+    const page = await openDevice(jonas, { size, path });
+    await performSteps(page, scene);
+    const dialog = page.getByRole('dialog').last();
+    await dialog.getByRole('textbox', { name: fieldName, exact: true }).fill(text);
+    await saveScreenshots(page, `form-${name}-keyboard`, sizes, KEYBOARD_VIEWPORTS);
+
+    const { addRoutes, failRequests } = createRequestInterceptor(/./);
+    await addRoutes(page.context());
+    await dialog.getByRole('button', { name: submitName, exact: true }).click();
+    await saveScreenshots(page, `form-${name}-saving`, sizes);
+
+    failRequests();
+    await expect(dialog.getByRole('alert')).toBeVisible();
+    await captureScreenshots(page, `form-${name}-error`, sizes);
+
+    await setOffline(page, true);
+    await captureScreenshots(page, `form-${name}-offline`, sizes);
+  });
+}
+
 for (const sizes of SIZE_GROUPS) {
   const [size] = sizes;
-
-  for (const scene of FORM_SCENES) {
-    const { name, fieldName = 'Name', text = 'Client review', submitName } = scene;
-
-    test(`${name} form, ${size}`, async ({ jonas, openDevice }) => {
-      const path = (await getSeededLinkPaths(jonas))[scene.link];
-      const page = await openDevice(jonas, { size, path });
-      await performSteps(page, scene);
-      const dialog = page.getByRole('dialog').last();
-      await dialog.getByRole('textbox', { name: fieldName, exact: true }).fill(text);
-      await saveScreenshots(page, `form-${name}-keyboard`, sizes, KEYBOARD_VIEWPORTS);
-
-      const { addRoutes, failRequests } = createRequestInterceptor(/./);
-      await addRoutes(page.context());
-      await dialog.getByRole('button', { name: submitName, exact: true }).click();
-      await saveScreenshots(page, `form-${name}-saving`, sizes);
-
-      failRequests();
-      await expect(dialog.getByRole('alert')).toBeVisible();
-      await captureScreenshots(page, `form-${name}-error`, sizes);
-
-      await setOffline(page, true);
-      await captureScreenshots(page, `form-${name}-offline`, sizes);
-    });
-  }
 
   test(`composers with a keyboard, ${size}`, async ({ jonas, openDevice }) => {
     const linkPaths = await getSeededLinkPaths(jonas);

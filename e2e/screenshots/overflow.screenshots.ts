@@ -3,11 +3,12 @@ import { createOverflowWorkspace } from '../support/overflowWorkspace';
 import {
   buildChannelDetailsSteps,
   buildProjectMenuSteps,
+  listSceneVariants,
   performSteps,
   SCREEN_SCENES,
   type Scene,
 } from '../support/scenes';
-import { captureScreenshots, expect, SIZE_GROUPS, test as baseTest } from '../support/screenshots';
+import { captureScreenshots, expect, test as baseTest } from '../support/screenshots';
 
 const test = baseTest.extend({
   workspace: [async ({}, use) => use(await createOverflowWorkspace()), { scope: 'worker' }],
@@ -35,16 +36,12 @@ const DIALOG_SCENES: Scene[] = [
   },
 ];
 
-for (const sizes of SIZE_GROUPS) {
-  const [size] = sizes;
-
-  for (const scene of [...SCREEN_SCENES, ...DIALOG_SCENES]) {
-    test(`${scene.name}, ${size}`, async ({ workspace: { user, linkPaths }, openDevice }) => {
-      const page = await openDevice(user, { size, path: linkPaths[scene.link] });
-      await performSteps(page, scene);
-      await captureScreenshots(page, `overflow-${scene.name}`, sizes);
-    });
-  }
+for (const { scene, size, sizes } of listSceneVariants([...SCREEN_SCENES, ...DIALOG_SCENES])) {
+  test(`${scene.name}, ${size}`, async ({ workspace: { user, linkPaths }, openDevice }) => {
+    const page = await openDevice(user, { size, path: linkPaths[scene.link] });
+    await performSteps(page, scene);
+    await captureScreenshots(page, `overflow-${scene.name}`, sizes);
+  });
 }
 
 test('project views', async ({ workspace: { user, linkPaths }, openDevice }) => {

@@ -2,7 +2,12 @@ import { randomUUID } from 'node:crypto';
 
 import { setOffline } from '../support';
 import { createRequestInterceptor } from '../support/requestInterceptor';
-import { getSeededLinkPaths, performSteps, SCREEN_SCENES } from '../support/scenes';
+import {
+  getSeededLinkPaths,
+  listSceneVariants,
+  performSteps,
+  SCREEN_SCENES,
+} from '../support/scenes';
 import {
   captureScreenshots,
   expect,
@@ -12,6 +17,8 @@ import {
   waitForContent,
   waitForSkeleton,
 } from '../support/screenshots';
+
+const LOADING_SCENES = SCREEN_SCENES.filter(({ requestPath }) => requestPath);
 
 const UNKNOWN_LINK_PATHS = {
   task: `projects/${randomUUID()}/tasks/${randomUUID()}`,
@@ -28,32 +35,32 @@ async function captureLoadingAndError(page, name, failRequests, sizes?) {
   await captureScreenshots(page, `error-${name}`, sizes);
 }
 
+for (const { scene, size, sizes } of listSceneVariants(LOADING_SCENES)) {
+  test(`${scene.name} without its data, ${size}`, async ({ jonas, openDevice }) => {
+    const { addRoutes, failRequests } = createRequestInterceptor(scene.requestPath);
+    const path = (await getSeededLinkPaths(jonas))[scene.link];
+    const page = await openDevice(jonas, { size, path, addRoutes });
+    await performSteps(page, scene);
+    await captureLoadingAndError(page, scene.name, failRequests, sizes);
+
+    await setOffline(page, true);
+    await captureScreenshots(page, `uncached-${scene.name}`, sizes);
+  });
+}
+
+for (const { scene, size, sizes } of listSceneVariants(SCREEN_SCENES)) {
+  test(`${scene.name} offline, ${size}`, async ({ jonas, openDevice }) => {
+    const path = (await getSeededLinkPaths(jonas))[scene.link];
+    const page = await openDevice(jonas, { size, path });
+    await performSteps(page, scene);
+    await waitForContent(page);
+    await setOffline(page, true);
+    await captureScreenshots(page, `offline-${scene.name}`, sizes);
+  });
+}
+
 for (const sizes of SIZE_GROUPS) {
   const [size] = sizes;
-
-  for (const scene of SCREEN_SCENES.filter(({ requestPath }) => requestPath)) {
-    test(`${scene.name} without its data, ${size}`, async ({ jonas, openDevice }) => {
-      const { addRoutes, failRequests } = createRequestInterceptor(scene.requestPath);
-      const path = (await getSeededLinkPaths(jonas))[scene.link];
-      const page = await openDevice(jonas, { size, path, addRoutes });
-      await performSteps(page, scene);
-      await captureLoadingAndError(page, scene.name, failRequests, sizes);
-
-      await setOffline(page, true);
-      await captureScreenshots(page, `uncached-${scene.name}`, sizes);
-    });
-  }
-
-  for (const scene of SCREEN_SCENES) {
-    test(`${scene.name} offline, ${size}`, async ({ jonas, openDevice }) => {
-      const path = (await getSeededLinkPaths(jonas))[scene.link];
-      const page = await openDevice(jonas, { size, path });
-      await performSteps(page, scene);
-      await waitForContent(page);
-      await setOffline(page, true);
-      await captureScreenshots(page, `offline-${scene.name}`, sizes);
-    });
-  }
 
   for (const [name, path] of Object.entries(UNKNOWN_LINK_PATHS)) {
     test(`${name} without access, ${size}`, async ({ jonas, openDevice }) => {

@@ -1,6 +1,7 @@
 import type { Page } from '@playwright/test';
 
-import { findSeededItem } from './screenshots';
+import type { DeviceSize } from './device';
+import { findSeededItem, SIZE_GROUPS } from './screenshots';
 import type { TestUser } from './users';
 
 /** A control to press: its role, and its accessible name or a part of it. */
@@ -140,6 +141,19 @@ export const SCREEN_SCENES: Scene[] = [
   { name: 'workspace-picker', steps: buildWorkspaceMenuSteps('All workspaces') },
   { name: 'profile', steps: [['button', 'Profile']] },
 ];
+
+/** These open as a pane on a tablet and as a route on a phone. */
+const PANE_LINKS: Scene['link'][] = ['task', 'channel', 'page'];
+
+/** Pairs each scene with each group of sizes that one app start can capture. */
+export function listSceneVariants<SceneType extends Scene>(scenes: SceneType[]) {
+  return scenes.flatMap((scene) => {
+    const sizeGroups: DeviceSize[][] = PANE_LINKS.includes(scene.link)
+      ? SIZE_GROUPS
+      : [SIZE_GROUPS.flat()];
+    return sizeGroups.map((sizes) => ({ scene, sizes, size: sizes[0] }));
+  });
+}
 
 export async function performSteps(page: Page, { steps = [] }: Scene): Promise<void> {
   for (const [role, name] of steps) await page.getByRole(role, { name }).click();

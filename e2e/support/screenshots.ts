@@ -1,6 +1,6 @@
 import path from 'node:path';
 
-import { expect, type Locator, type Page } from '@playwright/test';
+import { expect, type BrowserContext, type Locator, type Page } from '@playwright/test';
 
 import { PROJECT_DIRECTORY } from '../../dev/runner/processes';
 import { VIEWPORTS, type DeviceSize } from './device';
@@ -32,6 +32,11 @@ function getSceneTimeZone(): string {
   return `Etc/GMT${hoursBehindUtc < 0 ? '' : '+'}${hoursBehindUtc}`;
 }
 
+/** On a loaded machine, capturing a pending request takes longer than the app's timeout. */
+function disableRequestTimeout(): void {
+  Object.defineProperty(XMLHttpRequest.prototype, 'timeout', { set() {} });
+}
+
 /**
  * The end-to-end fixtures, plus the seeded workspace's owner `maya` and its admin `jonas`.
  * A scene that opens #general uses `jonas`, so that Maya's unread badges stay in the other scenes.
@@ -43,7 +48,13 @@ export const test = baseTest.extend<object, { maya: TestUser; jonas: TestUser }>
   // With the System theme, captureScreenshots switches themes without changing the app's state.
   openDevice: async ({ openDevice }, use) => {
     const timeZone = getSceneTimeZone();
-    await use((user, options) => openDevice(user, { theme: 'system', timeZone, ...options }));
+    await use((user, options) => {
+      const addRoutes = async (context: BrowserContext) => {
+        await context.addInitScript(disableRequestTimeout);
+        await options?.addRoutes?.(context);
+      };
+      return openDevice(user, { theme: 'system', timeZone, ...options, addRoutes });
+    });
   },
 });
 
