@@ -4,10 +4,11 @@ import { StyleSheet, View } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { SafeAreaView } from 'react-native-safe-area-context';
 
-import { spacing, useTheme } from '../theme';
+import { radius, sizes, spacing, useLayout, useTheme } from '../theme';
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
 import { Logo } from './Logo';
+import { SurfaceContext } from './SurfaceContext';
 
 /** Keeps the submit button below the focused field visible above the keyboard. */
 const KEYBOARD_OFFSET = 120;
@@ -16,6 +17,8 @@ interface EntryScreenProps {
   title: string;
   titleVariant?: 'display' | 'title';
   hint?: string;
+  /** Pass false to omit the card that frames the content on a tablet. */
+  isFramed?: boolean;
   onBack?: () => void;
   children: ReactNode;
 }
@@ -25,11 +28,15 @@ export function EntryScreen({
   title,
   titleVariant = 'title',
   hint,
+  isFramed = true,
   onBack,
   children,
 }: EntryScreenProps): ReactNode {
   const { t } = useTranslation();
   const { colors } = useTheme();
+  const { isCompact, isShort } = useLayout();
+  const hasCard = isFramed && !isCompact && !isShort;
+  const cardStyle = [styles.card, { backgroundColor: colors.surface, borderColor: colors.divider }];
   return (
     <SafeAreaView style={[styles.screen, { backgroundColor: colors.background }]}>
       {onBack && (
@@ -40,7 +47,7 @@ export function EntryScreen({
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.content}
       >
-        <View style={styles.column}>
+        <View style={[styles.column, hasCard && cardStyle]}>
           <View style={styles.introduction}>
             <Logo size={92} />
             <AppText role="heading" variant={titleVariant} align="center">
@@ -52,7 +59,7 @@ export function EntryScreen({
               </AppText>
             )}
           </View>
-          {children}
+          <SurfaceContext value={hasCard ? 'surface' : 'background'}>{children}</SurfaceContext>
         </View>
       </KeyboardAwareScrollView>
     </SafeAreaView>
@@ -64,5 +71,6 @@ const styles = StyleSheet.create({
   back: { margin: spacing.sm },
   content: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', padding: spacing.xxl },
   column: { gap: spacing.lg, width: '100%', maxWidth: 400 },
+  card: { maxWidth: sizes.formWidth, padding: 40, borderRadius: radius.dialog, borderWidth: 1 },
   introduction: { alignItems: 'center', gap: spacing.sm, marginBottom: spacing.lg },
 });

@@ -10,7 +10,7 @@ export function ProgressScreen({ title }: { title: string }): ReactNode {
   const { t } = useTranslation();
   const { colors } = useTheme();
   return (
-    <EntryScreen title={title}>
+    <EntryScreen title={title} isFramed={false}>
       <ActivityIndicator accessible accessibilityLabel={t('loading')} color={colors.accent} />
     </EntryScreen>
   );

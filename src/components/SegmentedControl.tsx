@@ -29,8 +29,10 @@ export function SegmentedControl<Value extends string>({
   onChange,
   style,
 }: SegmentedControlProps<Value>): ReactNode {
-  const { colors } = useTheme();
-  const backgroundColor = useControlFillColor();
+  const { colors, isDark } = useTheme();
+  const controlFillColor = useControlFillColor();
+  // The light theme's selected segment is white, so its track is gray on every container.
+  const backgroundColor = isDark ? controlFillColor : colors.divider;
   // Large text takes its extra width from the padding before it truncates.
   const paddingHorizontal = spacing.md / useWindowDimensions().fontScale;
   return (

@@ -2,10 +2,11 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useLayout, useTheme } from '../theme';
+import { ContentThemeProvider } from '../theme/ThemeContext';
 
 /** Shows `list` beside `detail`, or `list` alone when the layout is compact. */
 export function SplitLayout({ list, detail }: { list: ReactNode; detail: ReactNode }): ReactNode {
-  const { colors } = useTheme();
+  const { colors, contentColors } = useTheme();
   const { isCompact } = useLayout();
   return (
     <View style={styles.row}>
@@ -14,7 +15,11 @@ export function SplitLayout({ list, detail }: { list: ReactNode; detail: ReactNo
       >
         {list}
       </View>
-      {!isCompact && <View style={styles.fill}>{detail}</View>}
+      {!isCompact && (
+        <View style={[styles.fill, { backgroundColor: contentColors.background }]}>
+          <ContentThemeProvider>{detail}</ContentThemeProvider>
+        </View>
+      )}
     </View>
   );
 }

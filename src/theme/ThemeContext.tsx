@@ -15,6 +15,12 @@ export function ThemeProvider({ children }: PropsWithChildren): ReactNode {
   );
 }
 
+/** Gives `children` the theme's `contentColors` as their `colors`. */
+export function ContentThemeProvider({ children }: PropsWithChildren): ReactNode {
+  const theme = useTheme();
+  return <ThemeContext value={{ ...theme, colors: theme.contentColors }}>{children}</ThemeContext>;
+}
+
 export function useTheme(): Theme {
   return use(ThemeContext);
 }

@@ -45,7 +45,7 @@ export const lightColors: Colors = {
   divider: '#E7E4E0',
   cardDivider: '#E7E4E0',
   fill: '#E2DFDA',
-  selectedSegment: '#E2DFDA',
+  selectedSegment: '#FFFFFF',
   text: '#191919',
   textBody: '#33312E',
   textMuted: '#63605C',

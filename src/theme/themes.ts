@@ -7,7 +7,7 @@ export type Tone = 'gray' | 'blue' | 'yellow' | 'green' | 'red' | 'orange' | 'pu
 export interface Theme {
   isDark: boolean;
   colors: Colors;
-  /** For pages and tables, which in the light theme are white with gray insets. */
+  /** For pages, tables and detail panes, which in the light theme are white with gray insets. */
   contentColors: Colors;
   /** A text `color`, the translucent `tint` that goes behind it, and the `hue` of a dot. */
   tones: Record<Tone, { color: string; tint: string; hue: string }>;

@@ -4,7 +4,7 @@ export const docs = {
   untitled: 'Untitled',
   empty: {
     noSpacesTitle: 'Start your team’s wiki',
-    noSpacesHint: 'A space holds the pages on one subject, like a handbook.',
+    noSpacesHint: 'A space holds the pages on one subject.',
     noPagesTitle: 'A blank page awaits',
     noPagesHint: 'Write down what your team keeps asking.',
     createPage: 'Create page',
@@ -57,7 +57,7 @@ export const docs = {
     title: 'Drafts',
     open: 'Continue draft {{title}}',
     discard: 'Discard draft {{title}}',
-    notice: 'You have a draft of this page that isn’t saved yet.',
+    notice: 'You have an unsaved draft.',
     continue: 'Continue editing',
     discardTitle: 'Discard this draft?',
     discardMessage: 'Your unsaved changes to “{{title}}” will be lost.',

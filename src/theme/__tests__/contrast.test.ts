@@ -51,6 +51,7 @@ describe.each([
   it.each([
     ['textBody', 'fill'],
     ['text', 'selectedSegment'],
+    ['textMuted', 'divider'],
   ])('keeps %s legible on %s', (name, fill) => {
     expect(getContrast(colors[name], colors[fill])).toBeGreaterThanOrEqual(MIN_CONTRAST);
   });

@@ -20,14 +20,13 @@ export function SignInLinkScreen({ route }: StaticScreenProps<{ token: string }>
   useEffect(() => signIn({ token }), [signIn, token]);
 
   if (!errorText) return <ProgressScreen title={t('link.verifying')} />;
+  const canRetry = error instanceof ApiError && error.isTransient;
   return (
     <EntryScreen title={t('link.failed')} hint={errorText}>
-      {error instanceof ApiError && error.isTransient && (
-        <Button size="large" label={t('retry')} onPress={() => signIn({ token })} />
-      )}
+      {canRetry && <Button size="large" label={t('retry')} onPress={() => signIn({ token })} />}
       <Button
         size="large"
-        variant="secondary"
+        variant={canRetry ? 'secondary' : 'primary'}
         label={t('link.backToSignIn')}
         onPress={() => navigation.goBack()}
       />

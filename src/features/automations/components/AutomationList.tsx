@@ -52,7 +52,7 @@ export function AutomationList({
             size={canConfigure ? 'small' : 'regular'}
             title={t('emptyTitle')}
             hint={t('emptyHint')}
-            action={canConfigure ? emptyAction : undefined}
+            action={canConfigure ? { ...emptyAction, variant: 'secondary' } : undefined}
           />
         )}
       </View>

@@ -1,13 +1,12 @@
 import { CommonActions, useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
 import type { DocSpace } from '../../../api/generated';
 import { EmptyView } from '../../../components/EmptyView';
 import { QueryView } from '../../../components/QueryView';
 import { SplitLayout } from '../../../components/SplitLayout';
-import { useLayout, useTheme } from '../../../theme';
+import { useLayout } from '../../../theme';
 import { usePageNavigation } from '../hooks/usePageNavigation';
 import { useSpaceTrees, type SpaceTreeResult } from '../hooks/useSpaceTrees';
 import type { PageParams } from '../services/pageTree';
@@ -30,11 +29,12 @@ function findFirstPage(spaceTrees: SpaceTreeResult[]): PageParams | undefined {
 /** The tree of all spaces, beside the selected page when the window is wide enough. */
 export function DocsBrowser({ spaces, requestedPage, onCreateSpace }: DocsBrowserProps): ReactNode {
   const navigation = useNavigation();
-  const colors = useTheme().contentColors;
   const { isCompact } = useLayout();
   const spaceTrees = useSpaceTrees(spaces);
   const [firstSpaceTree] = spaceTrees;
   const selectedPage = requestedPage ?? (isCompact ? undefined : findFirstPage(spaceTrees));
+  const hasNoPages = spaceTrees.every(({ tree }) => tree?.size === 0);
+  const noPagesView = firstSpaceTree && <NoPagesView {...firstSpaceTree} />;
   const clearSelection = () => navigation.dispatch(CommonActions.setParams({ pageId: undefined }));
 
   return (
@@ -43,18 +43,19 @@ export function DocsBrowser({ spaces, requestedPage, onCreateSpace }: DocsBrowse
         <DocsSidebar
           spaceTrees={spaceTrees}
           selectedPageId={selectedPage?.pageId ?? null}
+          emptyView={isCompact && hasNoPages && noPagesView}
           onSelectionDeleted={clearSelection}
           onCreateSpace={onCreateSpace}
         />
       }
       detail={
         selectedPage ? (
-          <View style={[styles.page, { backgroundColor: colors.background }]}>
+          <>
             <PageToolbar {...selectedPage} onDeleted={clearSelection} />
             <PageBody {...selectedPage} onLeave={clearSelection} />
-          </View>
+          </>
         ) : (
-          firstSpaceTree && <NoPagesView {...firstSpaceTree} />
+          noPagesView
         )
       }
     />
@@ -77,7 +78,3 @@ function NoPagesView({ space, tree, error, refetch }: SpaceTreeResult) {
     </QueryView>
   );
 }
-
-const styles = StyleSheet.create({
-  page: { flex: 1 },
-});

@@ -18,10 +18,12 @@ export function DocsScreen({ route }: DocsScreenProps): ReactNode {
   const query = useWorkspaceList('docSpaces');
   const [isCreatingSpace, setIsCreatingSpace] = useState(false);
   const { spaceId, pageId } = route.params ?? {};
+  const hasSidebar = query.isLoading || Boolean(query.data?.length);
   const openSpaceDialog = () => setIsCreatingSpace(true);
 
   return (
-    <Screen>
+    // The sidebar, and its skeleton, take the place of the screen's title.
+    <Screen title={hasSidebar ? undefined : t('title')}>
       <QueryView query={query} skeleton={<PageSkeleton hasSidebar />}>
         {(spaces) =>
           spaces.length > 0 ? (

@@ -1,18 +1,17 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
 import { UserPatchSchema } from '../../../api/generated/schemas.gen';
-import { AppText } from '../../../components/AppText';
 import { Avatar } from '../../../components/Avatar';
+import { IdentityHeader } from '../../../components/IdentityHeader';
 import { ListRow } from '../../../components/ListRow';
 import { ListSection } from '../../../components/ListSection';
 import { Screen } from '../../../components/Screen';
 import { TextInputDialog } from '../../../components/TextInputDialog';
 import { useUser } from '../../../contexts/SessionContext';
 import { useWorkspaceSelection } from '../../../contexts/WorkspaceContext';
-import { sizes, spacing } from '../../../theme';
+import { sizes } from '../../../theme';
 import { AvatarEditor } from '../../attachments/components/AvatarEditor';
 import { DeleteAccountDialog } from '../components/DeleteAccountDialog';
 import { PasswordDialog } from '../components/PasswordDialog';
@@ -34,21 +33,17 @@ export function ProfileScreen(): ReactNode {
 
   return (
     <Screen title={t('title')} maxWidth={sizes.listWidth} isScrollable>
-      <View style={styles.identity}>
-        {workspace ? (
-          <AvatarEditor />
-        ) : (
-          <Avatar name={user.displayName} avatarUrl={user.avatarUrl} size={88} />
-        )}
-        <View style={styles.names}>
-          <AppText variant="heading" numberOfLines={2}>
-            {user.displayName}
-          </AppText>
-          <AppText color="textMuted" numberOfLines={1}>
-            {user.email}
-          </AppText>
-        </View>
-      </View>
+      <IdentityHeader
+        avatar={
+          workspace ? (
+            <AvatarEditor />
+          ) : (
+            <Avatar name={user.displayName} avatarUrl={user.avatarUrl} size={88} />
+          )
+        }
+        name={user.displayName}
+        detail={user.email}
+      />
       <ListSection title={t('account')}>
         <ListRow
           icon="person-outline"
@@ -108,13 +103,3 @@ export function ProfileScreen(): ReactNode {
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  identity: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.lg,
-    paddingVertical: spacing.xs,
-  },
-  names: { flex: 1 },
-});

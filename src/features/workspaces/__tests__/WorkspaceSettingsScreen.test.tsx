@@ -26,7 +26,7 @@ it('shows the new name after a rename', async () => {
   await pressButton(/Name/);
   await fillField('Name', 'Acme Studio');
   await pressButton('Save');
-  expect(screen.getByText('Acme Studio')).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: /Name/ })).toHaveTextContent(/Acme Studio/);
 });
 
 it('shows the new time zone after a change', async () => {

@@ -3,7 +3,9 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { WorkspacePatchSchema } from '../../../api/generated/schemas.gen';
+import { Avatar } from '../../../components/Avatar';
 import { ConfirmDialog } from '../../../components/ConfirmDialog';
+import { IdentityHeader } from '../../../components/IdentityHeader';
 import { ListRow } from '../../../components/ListRow';
 import { ListSection } from '../../../components/ListSection';
 import { Screen } from '../../../components/Screen';
@@ -19,9 +21,9 @@ import { formatTimeZone } from '../timeZones';
 type DialogName = 'name' | 'timeZone' | 'transfer' | 'leave' | 'deletion';
 
 export function WorkspaceSettingsScreen(): ReactNode {
-  const { t } = useTranslation('workspaces');
+  const { t } = useTranslation(['workspaces', 'members']);
   const navigation = useNavigation();
-  const { name, timeZone, memberCount, permissions } = useWorkspace();
+  const { name, role, timeZone, memberCount, permissions } = useWorkspace();
   const { updateWorkspace, leaveWorkspace, deleteWorkspace } = useWorkspaceActions();
   const [dialogName, setDialogName] = useState<DialogName | null>(null);
   const closeDialog = () => setDialogName(null);
@@ -35,6 +37,11 @@ export function WorkspaceSettingsScreen(): ReactNode {
 
   return (
     <Screen title={t('settings.title')} maxWidth={sizes.listWidth} isScrollable>
+      <IdentityHeader
+        avatar={<Avatar name={name} shape="square" size={64} />}
+        name={name}
+        detail={t('picker.summary', { role: t(`members:roles.${role}`), count: memberCount })}
+      />
       <ListSection>
         <ListRow
           icon="business-outline"

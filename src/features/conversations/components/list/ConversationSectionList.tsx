@@ -11,6 +11,7 @@ import { useRefreshList } from '../../../../sync';
 import { spacing, useLayout } from '../../../../theme';
 import type { ConversationSection } from '../../services/conversationSections';
 import { ConversationListItem } from '../ConversationListItem';
+import { NoConversationView } from '../NoConversationView';
 import { BrowseChannelsRow } from './BrowseChannelsRow';
 import { ConversationSidebarItem } from './ConversationSidebarItem';
 
@@ -35,6 +36,7 @@ export function ConversationSectionList({
   const { canCreateProjects } = useWorkspace().permissions;
   const refreshList = useRefreshList();
   const refreshControl = useRefreshControl(() => refreshList('conversations'));
+  const isEmpty = sections.length > 0 && sections.every(({ data }) => data.length === 0);
 
   function renderHeader({ key: kind, data }: ConversationSection) {
     const canCreate = kind !== 'project' || (data.length === 0 && canCreateProjects);
@@ -80,6 +82,10 @@ export function ConversationSectionList({
       keyboardShouldPersistTaps="handled"
       refreshControl={refreshControl}
       contentContainerStyle={[styles.content, { paddingHorizontal: gutter }]}
+      // A wider layout shows this view beside the list.
+      ListFooterComponent={
+        isCompact && isEmpty ? <NoConversationView onCreated={onSelect} /> : null
+      }
       renderSectionHeader={({ section }) => renderHeader(section)}
       renderSectionFooter={({ section }) => renderFooter(section)}
       renderItem={({ item }) =>

@@ -7,7 +7,7 @@ import { AppText } from '../../../../components/AppText';
 import { PendingMark } from '../../../../components/PendingMark';
 import { useRefreshControl } from '../../../../components/useRefreshControl';
 import type { PendingState } from '../../../../sync';
-import { sizes, spacing, useTheme } from '../../../../theme';
+import { sizes, spacing, useLayout, useTheme } from '../../../../theme';
 import { formatRelativeTime } from '../../../../utils/dates';
 import { MemberAvatar } from '../../../members/components/MemberAvatar';
 import { useMemberLookup } from '../../../members/hooks/useMemberLookup';
@@ -37,6 +37,9 @@ export function PageContent({
   onCheckItem,
 }: PageContentProps): ReactNode {
   const colors = useTheme().contentColors;
+  const { isCompact } = useLayout();
+  const paddingHorizontal = isCompact ? pageMetrics.horizontalPadding : spacing.xxxl;
+  const maxWidth = sizes.pageWidth + 2 * paddingHorizontal;
   const refreshControl = useRefreshControl(onRefresh);
   const blocks = parseBlocks(page.contentJson);
   const isBlank = blocks.every((node) => node.type === 'paragraph' && !node.content?.length);
@@ -50,7 +53,7 @@ export function PageContent({
         removeClippedSubviews={false}
         refreshControl={refreshControl}
         style={{ backgroundColor: colors.background }}
-        contentContainerStyle={styles.column}
+        contentContainerStyle={[styles.column, { maxWidth, paddingHorizontal }]}
         ListHeaderComponent={<PageHeading page={page} />}
         ListEmptyComponent={
           <AppText variant="page" color="textMuted" style={styles.block}>
@@ -94,8 +97,6 @@ const styles = StyleSheet.create({
   column: {
     alignSelf: 'center',
     width: '100%',
-    maxWidth: sizes.pageWidth + 2 * pageMetrics.horizontalPadding,
-    paddingHorizontal: pageMetrics.horizontalPadding,
     paddingTop: pageMetrics.topPadding,
     paddingBottom: pageMetrics.bottomPadding,
   },

@@ -5,10 +5,11 @@ import { StyleSheet, View } from 'react-native';
 
 import type { PageVersionSummary } from '../../../../api/generated';
 import { AppText } from '../../../../components/AppText';
+import { Icon } from '../../../../components/Icon';
 import { Pill } from '../../../../components/Pill';
 import { Touchable } from '../../../../components/Touchable';
 import { useRefreshControl } from '../../../../components/useRefreshControl';
-import { radius, spacing, useTheme } from '../../../../theme';
+import { radius, spacing, useLayout, useTheme } from '../../../../theme';
 import { formatDateTime } from '../../../../utils/dates';
 import { MemberAvatar } from '../../../members/components/MemberAvatar';
 import { useMemberLookup } from '../../../members/hooks/useMemberLookup';
@@ -59,6 +60,7 @@ interface VersionRowProps {
 function VersionRow({ summary, isCurrent, isSelected, onPress }: VersionRowProps) {
   const { t } = useTranslation('docs');
   const { colors } = useTheme();
+  const { isCompact } = useLayout();
   const getMember = useMemberLookup();
   return (
     <Touchable
@@ -78,6 +80,7 @@ function VersionRow({ summary, isCurrent, isSelected, onPress }: VersionRowProps
           {isCurrent && <Pill tone="green" label={t('history.current')} style={styles.pill} />}
         </View>
       </View>
+      {isCompact && <Icon name="chevron-forward" size={18} color="textMuted" />}
     </Touchable>
   );
 }

@@ -12,10 +12,16 @@ import { ActionRow } from './ActionRow';
 import { PageTreeList, type PageTreeListProps } from './PageTreeList';
 
 interface DocsSidebarProps extends Omit<PageTreeListProps, 'footer'> {
+  /** Displayed below the tree. */
+  emptyView?: ReactNode;
   onCreateSpace: () => void;
 }
 
-export function DocsSidebar({ onCreateSpace, ...treeProps }: DocsSidebarProps): ReactNode {
+export function DocsSidebar({
+  emptyView,
+  onCreateSpace,
+  ...treeProps
+}: DocsSidebarProps): ReactNode {
   const { t } = useTranslation('docs');
   const { openPage } = usePageNavigation();
   const [query, setQuery] = useState('');
@@ -42,12 +48,15 @@ export function DocsSidebar({ onCreateSpace, ...treeProps }: DocsSidebarProps): 
         <PageTreeList
           {...treeProps}
           footer={
-            <ActionRow
-              icon="add-circle-outline"
-              label={t('space.new')}
-              onPress={onCreateSpace}
-              style={styles.footer}
-            />
+            <>
+              <ActionRow
+                icon="add-circle-outline"
+                label={t('space.new')}
+                onPress={onCreateSpace}
+                style={styles.footer}
+              />
+              {emptyView}
+            </>
           }
         />
       )}
