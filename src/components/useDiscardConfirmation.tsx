@@ -1,7 +1,12 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
-import { useState, type ReactNode } from 'react';
+import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
 
 import { DiscardDialog } from './DiscardDialog';
+
+interface FormStatus {
+  isDirty: boolean;
+  isSaving: boolean;
+}
 
 interface DiscardConfirmation {
   /** Calls `discard`, after asking when there are unsaved changes. */
@@ -9,8 +14,12 @@ interface DiscardConfirmation {
   discardDialog: ReactNode;
 }
 
-/** Asks before leaving the screen while `isDirty`. The caller renders `discardDialog`. */
-export function useDiscardConfirmation(isDirty: boolean): DiscardConfirmation {
+/**
+ * Asks before leaving the screen while `isDirty`. While `isSaving` it waits, then leaves if the
+ * save succeeded and asks if it failed. The caller renders `discardDialog`.
+ */
+export function useDiscardConfirmation(status: FormStatus): DiscardConfirmation {
+  const { isDirty } = status;
   const navigation = useNavigation();
   const [request, setRequest] = useState<{ discard: () => void } | null>(null);
   const confirmDiscard = (discard: () => void) => (isDirty ? setRequest({ discard }) : discard());
@@ -19,7 +28,24 @@ export function useDiscardConfirmation(isDirty: boolean): DiscardConfirmation {
   return {
     confirmDiscard,
     discardDialog: request && (
-      <DiscardDialog onDiscard={request.discard} onClose={() => setRequest(null)} />
+      <DiscardRequest {...status} onDiscard={request.discard} onClose={() => setRequest(null)} />
     ),
   };
+}
+
+interface DiscardRequestProps extends FormStatus {
+  onDiscard: () => void;
+  onClose: () => void;
+}
+
+function DiscardRequest({ isDirty, isSaving, onDiscard, onClose }: DiscardRequestProps) {
+  const completeRequest = useEffectEvent(() => {
+    onClose();
+    onDiscard();
+  });
+  useEffect(() => {
+    if (!isDirty) completeRequest();
+  }, [isDirty]);
+
+  return isDirty && !isSaving && <DiscardDialog onDiscard={onDiscard} onClose={onClose} />;
 }

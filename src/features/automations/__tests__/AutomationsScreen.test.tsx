@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
+import { ApiError } from '../../../api/ApiError';
 import { buildProject, PROJECT_ID, renderApp } from '../../../testing';
 import { mockBackButton, pressButton, pressControl } from '../../../testing/userSteps';
 
@@ -129,5 +130,35 @@ describe('automation builder', () => {
     await selectOption('Changes to', 'Done');
     await pressBackButton();
     expect(screen.getByText('Discard changes?')).toBeOnTheScreen();
+  });
+});
+
+describe('back button during a save', () => {
+  /** Returns the API, and a function that lets the server respond. */
+  async function pressBackWhileSaving() {
+    const pressBackButton = mockBackButton();
+    const { api } = await openAutomations([]);
+    await pressButton('New automation');
+    await selectOption('Changes to', 'Done');
+    await selectOption('Action', 'Move to');
+    await selectOption('Status', 'Doing');
+    const releaseRequest = api.delayNextRequest('POST /automations');
+    await pressButton('Save automation');
+    await pressBackButton();
+    return { api, releaseRequest };
+  }
+
+  it('does not ask to discard', async () => {
+    await pressBackWhileSaving();
+    expect(screen.queryByText('Discard changes?')).toBeNull();
+  });
+
+  it('asks once the save has failed', async () => {
+    const { api, releaseRequest } = await pressBackWhileSaving();
+    api.setHandler('POST /automations', () => {
+      throw new ApiError(500, { code: 'internal_error', message: 'Injected' });
+    });
+    releaseRequest();
+    expect(await screen.findByText('Discard changes?')).toBeOnTheScreen();
   });
 });

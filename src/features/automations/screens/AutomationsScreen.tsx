@@ -11,6 +11,7 @@ import { MAX_AUTOMATION_COUNT } from '../../projects/services/projectLimits';
 import { AutomationList } from '../components/AutomationList';
 import { AutomationBuilder } from '../components/builder/AutomationBuilder';
 import { useAutomationsQuery } from '../hooks/useAutomationsQuery';
+import { useSaveAutomation } from '../hooks/useSaveAutomation';
 import {
   buildAutomationDraft,
   NEW_AUTOMATION_DRAFT,
@@ -30,11 +31,16 @@ export function AutomationsScreen({ route }: StaticScreenProps<{ projectId: stri
   const query = useAutomationsQuery(route.params.projectId);
   const [builder, setBuilder] = useState<BuilderState | null>(null);
   const isDirty = builder !== null && !isEqual(builder.draft, builder.initialDraft);
-  const { confirmDiscard, discardDialog } = useDiscardConfirmation(isDirty);
+  const saveMutation = useSaveAutomation(route.params.projectId, builder?.automation);
+  const isSaving = saveMutation.isPending;
+  const { confirmDiscard, discardDialog } = useDiscardConfirmation({ isDirty, isSaving });
 
   function openBuilder(automation?: Automation) {
     const draft = automation ? buildAutomationDraft(automation) : NEW_AUTOMATION_DRAFT;
-    confirmDiscard(() => setBuilder({ automation, initialDraft: draft, draft }));
+    confirmDiscard(() => {
+      saveMutation.reset();
+      setBuilder({ automation, initialDraft: draft, draft });
+    });
   }
 
   const closeBuilder = () => setBuilder(null);
@@ -51,9 +57,12 @@ export function AutomationsScreen({ route }: StaticScreenProps<{ projectId: stri
         context={query.data}
         automation={builder.automation}
         draft={builder.draft}
+        isSaving={isSaving}
+        saveError={saveMutation.error}
         onChange={(draft) => setBuilder({ ...builder, draft })}
+        onSave={(definition) => saveMutation.mutate(definition, { onSuccess: closeBuilder })}
         onCancel={cancelBuilder}
-        onComplete={closeBuilder}
+        onDeleted={closeBuilder}
       />
     </SidePane>
   );

@@ -23,7 +23,10 @@ export function ProjectSettings({ project }: { project: Project }): ReactNode {
   const isOnline = useIsOnline();
   const setArchived = useSetProjectArchived(project.id);
   const form = useProjectSettingsForm(project);
-  const { confirmDiscard, discardDialog } = useDiscardConfirmation(form.isDirty);
+  const { confirmDiscard, discardDialog } = useDiscardConfirmation({
+    isDirty: form.isDirty,
+    isSaving: form.isPending,
+  });
   const [dialogName, setDialogName] = useState<'private' | 'public' | 'delete' | null>(null);
   const canConfigure = canConfigureProject(project);
   const archiveKey = project.archived ? 'restore' : 'archive';

@@ -2,12 +2,11 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { createAutomation, updateAutomation, type Automation } from '../../../../api/generated';
+import type { Automation } from '../../../../api/generated';
 import { AppText } from '../../../../components/AppText';
 import { FormScrollView } from '../../../../components/FormScrollView';
 import { PaneHeader } from '../../../../components/PaneHeader';
 import { SubmitButton } from '../../../../components/SubmitButton';
-import { useListMutation } from '../../../../sync';
 import { spacing } from '../../../../theme';
 import {
   parseAutomationDraft,
@@ -15,7 +14,6 @@ import {
   type AutomationDraft,
 } from '../../services/automationDraft';
 import type { AutomationContext } from '../../services/automationProperties';
-import { isDisabledByFailures } from '../../services/runStatus';
 import { buildSentenceParts } from '../../services/sentenceParts';
 import { ActionStep } from './ActionStep';
 import { ConditionStep } from './ConditionStep';
@@ -27,38 +25,32 @@ interface AutomationBuilderProps {
   /** Without one, saving creates an automation. */
   automation?: Automation;
   draft: AutomationDraft;
+  isSaving: boolean;
+  saveError: Error | null;
   onChange: (draft: AutomationDraft) => void;
+  onSave: (definition: AutomationDefinition) => void;
   onCancel: () => void;
-  /** Called after the automation is saved or deleted. */
-  onComplete: () => void;
+  onDeleted: () => void;
 }
 
 export function AutomationBuilder({
   context,
   automation,
   draft,
+  isSaving,
+  saveError,
   onChange,
+  onSave,
   onCancel,
-  onComplete,
+  onDeleted,
 }: AutomationBuilderProps): ReactNode {
   const { t } = useTranslation('automations');
   const [isSubmitted, setIsSubmitted] = useState(false);
-  const { mutate, isPending, error } = useListMutation(
-    'automations',
-    (definition: AutomationDefinition) =>
-      automation
-        ? updateAutomation({
-            path: { automationId: automation.id },
-            // A repaired automation runs again, whereas one that a user disabled stays disabled.
-            body: isDisabledByFailures(automation) ? { ...definition, enabled: true } : definition,
-          })
-        : createAutomation({ body: { ...definition, projectId: context.project.id } }),
-  );
   const parsedDraft = parseAutomationDraft(draft, context.properties);
 
   function saveAutomation() {
     setIsSubmitted(true);
-    if (parsedDraft.definition) mutate(parsedDraft.definition, { onSuccess: onComplete });
+    if (parsedDraft.definition) onSave(parsedDraft.definition);
   }
 
   const getStepProps = <Key extends keyof AutomationDraft>(key: Key) => ({
@@ -75,7 +67,7 @@ export function AutomationBuilder({
         titleVariant="section"
         actions={
           automation && (
-            <DeleteAutomationButton automationId={automation.id} onDeleted={onComplete} />
+            <DeleteAutomationButton automationId={automation.id} onDeleted={onDeleted} />
           )
         }
         onClose={onCancel}
@@ -92,8 +84,8 @@ export function AutomationBuilder({
         <SubmitButton
           label={t('builder.save')}
           size="regular"
-          isLoading={isPending}
-          error={error}
+          isLoading={isSaving}
+          error={saveError}
           onPress={saveAutomation}
         />
       </View>
