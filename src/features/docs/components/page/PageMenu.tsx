@@ -14,18 +14,29 @@ import { RenamePageDialog } from './RenamePageDialog';
 
 interface PageMenuProps extends SpaceTree, Pick<MenuProps, 'anchorRef' | 'isVisible' | 'onClose'> {
   page: LocalPage;
-  onDeleted: () => void;
+  openPageId: string | null;
+  /** Called when the user deletes the open page or one of its ancestors. */
+  onOpenPageDeleted: () => void;
 }
 
 /** Stays mounted while hidden, because it owns the dialogs that its items open. */
-export function PageMenu({ space, tree, page, onDeleted, ...menuProps }: PageMenuProps): ReactNode {
+export function PageMenu({
+  space,
+  tree,
+  page,
+  openPageId,
+  onOpenPageDeleted,
+  ...menuProps
+}: PageMenuProps): ReactNode {
   const { t } = useTranslation('docs');
   const { copyLink } = useClipboard();
   const { openNewPageEditor } = usePageNavigation();
   const [dialog, setDialog] = useState<'rename' | 'move' | null>(null);
   const movePage = useMovePage(page);
   const descendantCount = tree.listDescendants(page.id).length;
-  const deletePage = useDeletePage(page.id, { descendantCount, onDeleted });
+  const containsOpenPage = tree.getPath(openPageId).some(({ id }) => id === page.id);
+  const closedPageId = containsOpenPage ? openPageId : null;
+  const deletePage = useDeletePage(space.id, onOpenPageDeleted);
 
   const { spaceId, parentId } = page;
   const siblings = tree.getChildren(parentId);
@@ -69,7 +80,7 @@ export function PageMenu({ space, tree, page, onDeleted, ...menuProps }: PageMen
       icon: 'trash-outline',
       isDestructive: true,
       hasDividerAbove: true,
-      onPress: deletePage,
+      onPress: () => deletePage({ pageId: page.id, descendantCount, closedPageId }),
     },
   ];
 

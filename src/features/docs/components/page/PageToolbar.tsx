@@ -56,7 +56,8 @@ export function PageToolbar({ spaceId, pageId, onBack, onDeleted }: PageToolbarP
             anchorRef={anchorRef}
             isVisible={isVisible}
             onClose={close}
-            onDeleted={onDeleted}
+            openPageId={pageId}
+            onOpenPageDeleted={onDeleted}
           />
         </>
       )}

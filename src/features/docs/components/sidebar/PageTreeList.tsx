@@ -78,7 +78,8 @@ export function PageTreeList({
         anchorRef={anchorRef}
         isVisible={isVisible}
         onClose={() => setMenuTarget({ pageId, anchorRef, isVisible: false })}
-        onDeleted={() => selectedPathIds.includes(pageId) && onSelectionDeleted()}
+        openPageId={selectedPageId}
+        onOpenPageDeleted={onSelectionDeleted}
       />
     );
   }

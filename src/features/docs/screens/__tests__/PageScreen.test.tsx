@@ -63,3 +63,18 @@ it('shows "No access" for a page that does not exist', async () => {
 
   expect(await screen.findByText('No access')).toBeOnTheScreen();
 });
+
+it('reopens a deleted page on Undo', async () => {
+  const { api, store } = await renderDocs('Page');
+  api.setHandler('DELETE /docs/{pageId}', ({ path }) => store.setRowDeleted(path.pageId, true));
+  api.setHandler('POST /docs/{pageId}/restore', ({ path }) =>
+    store.setRowDeleted(path.pageId, false),
+  );
+  await pressButton('Page options');
+  await pressControl('menuitem', 'Delete');
+  expect(screen.queryByText('Hello team')).toBeNull();
+
+  await pressButton('Undo');
+
+  expect(await screen.findByText('Hello team')).toBeOnTheScreen();
+});
