@@ -5,6 +5,17 @@ export function countCodePoints(text: string): number {
   return Array.from(text).length;
 }
 
+/** The zero of each script whose digits a number pad can produce. One to nine follow it. */
+const ZERO_CODE_POINTS = [0x660, 0x6f0, 0x966, 0x9e6, 0xe50, 0x1040, 0xff10];
+
+/** Replaces Arabic, Persian, Devanagari, Bengali, Thai, Burmese and full-width digits with 0 to 9. */
+export function normalizeDigits(text: string): string {
+  return Array.from(text, (character) => {
+    const offsets = ZERO_CODE_POINTS.map((zero) => character.charCodeAt(0) - zero);
+    return offsets.find((offset) => offset >= 0 && offset <= 9) ?? character;
+  }).join('');
+}
+
 /** Folds case, accents and smart quotes as the server does, so that "tomas" matches "Tomás". */
 export function normalizeSearchText(text: string): string {
   return deburr(text.normalize('NFKD'))

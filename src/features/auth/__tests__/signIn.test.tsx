@@ -56,15 +56,18 @@ describe('by password', () => {
 });
 
 describe('by mail', () => {
-  it('submits a pasted code without its separator', async () => {
-    const { api } = await openSignIn();
-    await pressButton('E-mail me a sign-in link');
-    await fillField('6-digit code', '123 456');
-    expect(api.getRequests('POST /auth/verify')[0].body).toEqual({
-      email: 'maya@example.com',
-      code: '123456',
-    });
-  });
+  it.each(['123 456', '١٢٣٤٥٦', '１２３４５６'])(
+    'submits the code %j as ASCII digits',
+    async (text) => {
+      const { api } = await openSignIn();
+      await pressButton('E-mail me a sign-in link');
+      await fillField('6-digit code', text);
+      expect(api.getRequests('POST /auth/verify')[0].body).toEqual({
+        email: 'maya@example.com',
+        code: '123456',
+      });
+    },
+  );
 
   it('explains a wrong code', async () => {
     const { api } = await openSignIn();

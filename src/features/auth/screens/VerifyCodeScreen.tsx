@@ -9,6 +9,7 @@ import { TextField } from '../../../components/TextField';
 import { useToast } from '../../../contexts/ToastContext';
 import { getErrorText } from '../../../i18n';
 import { fontFamilies } from '../../../theme';
+import { normalizeDigits } from '../../../utils/text';
 import { useMagicLinkRequest, useMagicLinkSignIn } from '../hooks/useSignInMutations';
 
 const CODE_LENGTH = 6;
@@ -24,7 +25,7 @@ export function VerifyCodeScreen({ route }: StaticScreenProps<{ email: string }>
 
   function changeCode(text: string) {
     // A pasted code may contain spaces or a hyphen.
-    const digits = text.replace(/\D/g, '').slice(0, CODE_LENGTH);
+    const digits = normalizeDigits(text).replace(/\D/g, '').slice(0, CODE_LENGTH);
     setCode(digits);
     if (digits.length === CODE_LENGTH && digits !== code) signIn.mutate({ email, code: digits });
   }

@@ -7,6 +7,10 @@ it.each([
   'Ana Lima <ana@example.com>, Bo <bo@example.com>',
   '"Lima, Ana" <ana@example.com>; bo@example.com',
   'ana@example.com Bo Berg <bo@example.com>',
+  '"ana@example.com","bo@example.com"',
+  '"ana@example.com" <ana@example.com>, bo@example.com',
+  'ａｎａ＠example.com，bo@example.com、',
+  'mailto:ana@example.com \u202dbo@example.com\u202c',
 ])('finds both addresses in %j', (text) => {
   expect(parseEmailList(text)).toEqual(['ana@example.com', 'bo@example.com']);
 });

@@ -1,5 +1,7 @@
 import { getLocales } from 'expo-localization';
 
+import { normalizeDigits } from '../../../utils/text';
+
 // Read once, because each call of `getLocales` blocks on the native side.
 const [DEVICE_LOCALE] = getLocales();
 const DECIMAL_SEPARATOR = DEVICE_LOCALE.decimalSeparator === ',' ? ',' : '.';
@@ -26,12 +28,13 @@ export function parseNumber(text: string, decimalSeparator = DECIMAL_SEPARATOR):
   const groupedInteger = new RegExp(
     `^[+-]?[1-9]\\d{0,2}([${groupSeparator}]\\d{3})+(?=[${decimalSeparator}]|$)`,
   );
-  const normalizedText = text
+  // U+066B and U+066C are the Arabic decimal and thousands separators.
+  const normalizedText = normalizeDigits(text)
     .normalize('NFKC')
-    .replace(/[\s'’]/g, '')
+    .replace(/[\s'’\u066c]/g, '')
     .replace('−', '-')
     .replace(groupedInteger, (integer) => integer.replaceAll(groupSeparator, ''))
-    .replace(',', '.');
+    .replace(/[,\u066b]/, '.');
   const isNumeric = /^[+-]?(\d+\.?\d*|\.\d+)(e[+-]?\d+)?$/i.test(normalizedText);
   const value = Number(normalizedText);
   return isNumeric && Number.isFinite(value) ? value : null;
