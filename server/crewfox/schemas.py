@@ -1,5 +1,6 @@
 """The base of all request, response and event schemas, and their text types."""
 
+import re
 from typing import Annotated
 
 from pydantic import AfterValidator, BaseModel, ConfigDict, EmailStr, Field, StringConstraints
@@ -12,7 +13,9 @@ NO_NUL_PATTERN = r"^[^\x00]*$"
 
 Text = Annotated[str, StringConstraints(pattern=NO_NUL_PATTERN)]
 TrimmedText = Annotated[Text, StringConstraints(strip_whitespace=True)]
-Name = Annotated[TrimmedText, Field(min_length=1, max_length=MAX_NAME_LENGTH)]
+# Turns a doubled space, a tab or a pasted line break into one space.
+COLLAPSE_WHITESPACE = AfterValidator(lambda text: re.sub(r"\s+", " ", text, flags=re.ASCII))
+Name = Annotated[TrimmedText, Field(min_length=1, max_length=MAX_NAME_LENGTH), COLLAPSE_WHITESPACE]
 EmailAddress = Annotated[EmailStr, AfterValidator(str.lower)]
 # A revision, sequence or version from a client; the bound keeps it inside an INTEGER column.
 Counter = Annotated[int, Field(ge=0, le=MAX_POSTGRESQL_INTEGER)]

@@ -4,7 +4,7 @@ from uuid import UUID
 from pydantic import MISSING, AfterValidator, Field, StrictBool, StrictFloat
 
 from crewfox.fields.models import FieldType
-from crewfox.schemas import Counter, Name, Schema, TrimmedText
+from crewfox.schemas import MAX_NAME_LENGTH, Counter, Name, Schema, TrimmedText
 
 MAX_OPTION_COUNT = 200
 MAX_TEXT_VALUE_LENGTH = 2000
@@ -16,8 +16,10 @@ def require_distinct_options(options: list[str]) -> list[str]:
     return options
 
 
+# Unlike a `Name`, it keeps its inner whitespace, because tasks store the text as their value.
+OptionText = Annotated[TrimmedText, Field(min_length=1, max_length=MAX_NAME_LENGTH)]
 Options = Annotated[
-    list[Name], Field(max_length=MAX_OPTION_COUNT), AfterValidator(require_distinct_options)
+    list[OptionText], Field(max_length=MAX_OPTION_COUNT), AfterValidator(require_distinct_options)
 ]
 CustomValueInput = (
     Annotated[TrimmedText, Field(max_length=MAX_TEXT_VALUE_LENGTH)] | StrictFloat | StrictBool
@@ -48,7 +50,7 @@ class FieldPatch(Schema):
     name: Name | MISSING = MISSING
     order: Counter | MISSING = MISSING
     options: Options | MISSING = MISSING
-    renamed_options: dict[str, Name] = Field(
+    renamed_options: dict[str, OptionText] = Field(
         default_factory=dict,
         max_length=MAX_OPTION_COUNT,
         description="Maps an existing option to the entry of `options` that keeps its values.",

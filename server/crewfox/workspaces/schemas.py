@@ -4,12 +4,12 @@ from uuid import UUID
 
 from pydantic import MISSING, AfterValidator, Field
 
-from crewfox.schemas import Schema, TrimmedText
+from crewfox.schemas import COLLAPSE_WHITESPACE, Schema, TrimmedText
 from crewfox.workspaces.models import Role
 from crewfox.workspaces.time_zones import normalize_time_zone
 
 AssignableRole = Literal[Role.ADMIN, Role.MEMBER, Role.GUEST]
-WorkspaceName = Annotated[TrimmedText, Field(min_length=2, max_length=50)]
+WorkspaceName = Annotated[TrimmedText, Field(min_length=2, max_length=50), COLLAPSE_WHITESPACE]
 TimeZoneName = Annotated[TrimmedText, AfterValidator(normalize_time_zone)]
 
 

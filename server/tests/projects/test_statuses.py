@@ -26,6 +26,12 @@ def test_status_name_is_unique_ignoring_case(client, project):
     assert response.json["code"] == "status_name_taken"
 
 
+def test_status_name_is_unique_ignoring_repeated_whitespace(client, project):
+    response = client.post("/statuses", {"projectId": project.id, "name": "To \n do"})
+
+    assert response.json["code"] == "status_name_taken"
+
+
 def test_status_over_limit_is_refused(client, project):
     for index in range(len(project.statuses), MAX_STATUS_COUNT):
         create_status(project, f"Status {index}", "gray")
