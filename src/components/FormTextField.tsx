@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useController, type Control, type FieldPath, type FieldValues } from 'react-hook-form';
 
 import { getLengthError, type TextSchema } from '../utils/validation';
@@ -45,15 +45,24 @@ export function FormTextField<Values extends FieldValues>({
     },
   });
 
+  const serverError = useErrorUntilEdited(error, value);
+
   return (
     <TextField
       ref={ref}
       value={value}
       onChangeText={(text) => onChange(transform ? transform(text) : text)}
       onBlur={onBlur}
-      error={fieldState.error?.message ?? error}
+      error={fieldState.error?.message ?? serverError}
       characterLimit={isPassword ? undefined : schema.maxLength}
       {...fieldProps}
     />
   );
+}
+
+/** Returns `error` only while `text` is the text that the server rejected. */
+function useErrorUntilEdited(error: TextFieldProps['error'], text: string) {
+  const [rejection, setRejection] = useState({ error, text });
+  if (error !== rejection.error) setRejection({ error, text });
+  return text === rejection.text ? error : null;
 }

@@ -44,6 +44,17 @@ describe('fields', () => {
     expect(api.getRequests('POST /fields')[0].body.options).toEqual(['Small']);
   });
 
+  it('drops the error of a taken name once the name changes', async () => {
+    const { api } = await openFields([]);
+    api.failNextRequest('POST /fields', 422, 'field_name_taken', { name: 'taken' });
+    await pressButton('Add a field');
+    await fillField('Name', 'Format');
+    await pressButton('Create field');
+    expect(screen.getByText(/already has a field/)).toBeOnTheScreen();
+    await fillField('Name', 'Size');
+    expect(screen.queryByText(/already has a field/)).toBeNull();
+  });
+
   it('requires one option for a select field', async () => {
     await openFields([]);
     await startSelectField();
