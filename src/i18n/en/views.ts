@@ -23,7 +23,12 @@ export const views = {
     noMatches: 'No matching tasks',
     noMatchesHint: 'Try a different filter, or clear it.',
   },
-  quickAdd: { label: 'New task title', placeholder: 'What needs doing?' },
+  quickAdd: {
+    label: 'New task title',
+    placeholder: 'What needs doing?',
+    lineHint: 'Adds {{count}} tasks, one for each line.',
+    tooMany: 'Add at most {{limit}} tasks at a time.',
+  },
   newTask: {
     title: 'New task',
     titleLabel: 'Title',

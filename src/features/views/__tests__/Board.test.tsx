@@ -1,4 +1,4 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
@@ -158,6 +158,27 @@ describe('quick add', () => {
 
     expect(screen.getByText('Use at most 200 characters.')).toBeOnTheScreen();
     expect(screen.getByLabelText('New task title')).toHaveDisplayValue('x'.repeat(201));
+  });
+
+  it('adds the lines of a pasted list in order', async () => {
+    const { api } = await renderProject();
+    await pressByLabel('Add task to Doing');
+
+    await submitQuickAdd('- Book venue\n- Order flyers');
+
+    await waitFor(() => expect(api.getRequests('POST /tasks')).toHaveLength(2));
+    const [first, second] = api.getRequests('POST /tasks').map(({ body }) => body);
+    expect(first.title).toBe('Book venue');
+    expect(second).toMatchObject({ title: 'Order flyers', position: { previousTaskId: first.id } });
+  });
+
+  it('refuses a list of more than 50 lines', async () => {
+    await renderProject();
+    await pressByLabel('Add task to Doing');
+
+    await submitQuickAdd('Task\n'.repeat(51));
+
+    expect(screen.getByText('Add at most 50 tasks at a time.')).toBeOnTheScreen();
   });
 });
 

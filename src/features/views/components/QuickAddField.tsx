@@ -1,54 +1,70 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { StyleProp, ViewStyle } from 'react-native';
+import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 
 import { TaskCreateSchema } from '../../../api/generated/schemas.gen';
 import { IconButton } from '../../../components/IconButton';
 import { TextField } from '../../../components/TextField';
 import { useDraft } from '../../../sync';
 import { useBackHandler } from '../../../utils/useBackHandler';
+import { sizes } from '../../../theme';
 import { getLengthError } from '../../../utils/validation';
 import { useProjectView } from '../hooks/ProjectViewContext';
+import { parseTaskTitles } from '../services/parseTaskTitles';
+
+const MAX_TITLE_COUNT = 50;
 
 interface QuickAddFieldProps {
   /** The column or group. Its unsubmitted title is kept as a draft. */
   groupId: string;
-  onAdd: (title: string) => void;
+  onAdd: (titles: string[]) => void;
   onClose: () => void;
   style?: StyleProp<ViewStyle>;
 }
 
-/** Adds a task on each submit and keeps the focus, so that several can be typed in a row. */
+/** Adds a task for each line on submit, and keeps the focus for the next one. */
 export function QuickAddField({ groupId, onAdd, onClose, style }: QuickAddFieldProps): ReactNode {
   const { t } = useTranslation('views');
   const { projectId } = useProjectView();
   const [text = '', setText, clearText] = useDraft<string>(`quickAdd/${projectId}/${groupId}`);
-  const title = text.trim();
-  const error = title === '' ? undefined : getLengthError(title, TaskCreateSchema.properties.title);
+  const titles = parseTaskTitles(text);
+  const error =
+    titles.length > MAX_TITLE_COUNT
+      ? t('quickAdd.tooMany', { limit: MAX_TITLE_COUNT })
+      : titles
+          .map((title) => getLengthError(title, TaskCreateSchema.properties.title))
+          .find(Boolean);
   useBackHandler(true, onClose);
 
-  const submitTitle = () => {
+  const submitTitles = () => {
     if (error) return;
     clearText();
-    if (title === '') onClose();
-    else onAdd(title);
+    if (titles.length === 0) onClose();
+    else onAdd(titles);
   };
+
+  // In a multiline input, some keyboards insert a line break instead of submitting.
+  const changeText = (newText: string) =>
+    newText === `${text}\n` ? submitTitles() : setText(newText);
 
   return (
     <TextField
       autoFocus
+      multiline
       label={t('quickAdd.label')}
       isLabelHidden
       placeholder={t('quickAdd.placeholder')}
       value={text}
       error={error}
-      onChangeText={setText}
-      onSubmitEditing={submitTitle}
-      blurOnSubmit={false}
+      hint={titles.length > 1 ? t('quickAdd.lineHint', { count: titles.length }) : undefined}
+      onChangeText={changeText}
+      onSubmitEditing={submitTitles}
+      submitBehavior="submit"
       returnKeyType="done"
+      style={styles.input}
       containerStyle={style}
       trailing={
-        title === '' ? (
+        titles.length === 0 ? (
           <IconButton
             icon="close"
             size={20}
@@ -62,10 +78,14 @@ export function QuickAddField({ groupId, onAdd, onClose, style }: QuickAddFieldP
             size={26}
             color="accent"
             label={t('add')}
-            onPress={submitTitle}
+            onPress={submitTitles}
           />
         )
       }
     />
   );
 }
+
+const styles = StyleSheet.create({
+  input: { minHeight: sizes.touchTarget },
+});

@@ -17,7 +17,8 @@ interface ProjectViewContextValue {
   getMember: (userId: string) => MemberIdentity;
   taskActions: TaskActions;
   openTask: (taskId: string) => void;
-  addTask: (values: NewTaskValues) => void;
+  /** Returns the new task's id. */
+  addTask: (values: NewTaskValues) => string;
 }
 
 export const ProjectViewContext = createContext<ProjectViewContextValue | null>(null);

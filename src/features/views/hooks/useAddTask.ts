@@ -10,7 +10,7 @@ import { useTaskFilter } from './useTaskFilter';
 export function useAddTask(
   projectId: string,
   visibleTasks: LocalTask[],
-): (values: NewTaskValues) => void {
+): (values: NewTaskValues) => string {
   const { t } = useTranslation('views');
   const { showToast } = useToast();
   const { createTask } = useTaskActions(projectId);
@@ -28,5 +28,12 @@ export function useAddTask(
   }, [addedTaskId]);
 
   // It is part of the context that every row reads, so it must not change with `visibleTasks`.
-  return useCallback((values) => setAddedTaskId(createTask(values)), [createTask]);
+  return useCallback(
+    (values) => {
+      const taskId = createTask(values);
+      setAddedTaskId(taskId);
+      return taskId;
+    },
+    [createTask],
+  );
 }

@@ -48,6 +48,15 @@ export function BoardColumn({
     listRef.current?.scrollToTop();
   };
 
+  const insertTasks = (titles: string[], insertionIndex: number) => {
+    let values = getColumnValues(column, insertionIndex);
+    for (const title of titles) {
+      const previousTaskId = addTask({ title, ...values });
+      values = { ...values, position: { previousTaskId } };
+    }
+    setQuickAddIndex(insertionIndex + titles.length);
+  };
+
   const renderCard = useCallback(
     ({ item }: { item: LocalTask }) => (
       <BoardCard
@@ -67,10 +76,7 @@ export function BoardColumn({
       {canEdit && quickAddIndex !== null && (
         <QuickAddField
           groupId={columnId}
-          onAdd={(title) => {
-            addTask({ title, ...getColumnValues(column, quickAddIndex) });
-            setQuickAddIndex(quickAddIndex + 1);
-          }}
+          onAdd={(titles) => insertTasks(titles, quickAddIndex)}
           onClose={() => setQuickAddIndex(null)}
           style={styles.quickAdd}
         />

@@ -29,7 +29,7 @@ export function ListGroupFooter({
       {isAdding ? (
         <QuickAddField
           groupId={status.id}
-          onAdd={(title) => addTask({ title, statusId: status.id })}
+          onAdd={(titles) => titles.forEach((title) => addTask({ title, statusId: status.id }))}
           onClose={() => onAddingChange(false)}
           style={styles.field}
         />
