@@ -18,6 +18,14 @@ async function savePage(page: Page, text: string) {
   await getButton(page, 'Save').click();
 }
 
+function pasteHtml(page: Page, html: string): Promise<void> {
+  return getEditor(page).evaluate((editor, pastedHtml) => {
+    const clipboardData = new DataTransfer();
+    clipboardData.setData('text/html', pastedHtml);
+    editor.dispatchEvent(new ClipboardEvent('paste', { clipboardData }));
+  }, html);
+}
+
 test('the second of two devices to save gets the conflict dialog', async ({ team, openDevice }) => {
   const createPage = await createSpace(team);
   const { path } = await createPage('Welcome');
@@ -101,16 +109,33 @@ test('pasted HTML is saved with all of its text', async ({ team, openDevice }) =
     <p><img src="chart.png" alt="Growth chart"></p><ol start="x"><li>Step</li></ol>`;
 
   await editPage(page, '');
-  await getEditor(page).evaluate((editor, pastedHtml) => {
-    const clipboardData = new DataTransfer();
-    clipboardData.setData('text/html', pastedHtml);
-    editor.dispatchEvent(new ClipboardEvent('paste', { clipboardData }));
-  }, html);
+  await pasteHtml(page, html);
   await getButton(page, 'Save').click();
 
   await expect
     .poll(async () => (await team.owner.api.get(apiPath)).contentJson)
     .toMatch(/heading.*Prices.*Team \| .*bold.*12.*Terms Archive.*Growth chart.*Step/);
+});
+
+test('a pasted table becomes one line for each row', async ({ team, openDevice }) => {
+  const createPage = await createSpace(team);
+  const { path } = await createPage('Prices');
+  const page = await openDevice(team.owner, { path });
+  await editPage(page, '');
+  await getEditor(page).clear();
+
+  await pasteHtml(
+    page,
+    `<table><thead><tr><th>Plan</th><th>Price</th></tr></thead>
+    <tr><td>Team</td><td>12</td></tr>
+    <tr><td><p>Pro</p></td><td><p>20</p><p>a month</p></td></tr></table>`,
+  );
+
+  await expect(getEditor(page).locator('p')).toHaveText([
+    'Plan | Price',
+    'Team | 12',
+    'Pro | 20 a month',
+  ]);
 });
 
 test('every block has the same position in the view and the editor', async ({

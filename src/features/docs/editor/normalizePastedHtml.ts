@@ -16,6 +16,18 @@ function replaceImageWithLink(image: HTMLImageElement): void {
   image.replaceWith(link);
 }
 
+/** Puts the cells on one line. Word processors wrap each cell's text in paragraphs. */
+function joinRowCells(row: Element): void {
+  for (const paragraph of row.querySelectorAll('p, div')) {
+    if (paragraph.nextElementSibling) paragraph.append(' ');
+    changeTag(paragraph, 'span');
+  }
+  for (const cell of [...row.children]) {
+    if (cell.previousElementSibling) cell.prepend(CELL_SEPARATOR);
+    changeTag(cell, 'span');
+  }
+}
+
 /** Rewrites the elements that a page cannot hold, whose text ProseMirror would drop or join. */
 export function normalizePastedHtml(html: string): string {
   const { body } = new DOMParser().parseFromString(html, 'text/html');
@@ -25,7 +37,9 @@ export function normalizePastedHtml(html: string): string {
     .querySelectorAll<HTMLImageElement>(`img:not([src^="${IMAGE_PATH_PREFIX}"])`)
     .forEach(replaceImageWithLink);
   selectAll('h4, h5, h6').forEach((heading) => changeTag(heading, 'h3'));
-  selectAll('tr > :not(:first-child)').forEach((cell) => cell.prepend(CELL_SEPARATOR));
-  selectAll('tr, caption, dt, summary').forEach((element) => changeTag(element, 'p'));
+  selectAll('tr').forEach(joinRowCells);
+  selectAll('caption, dt, summary').forEach((element) => changeTag(element, 'p'));
+  // Inside a remaining <table>, the next parse would move the text out of its rows.
+  selectAll('tr, thead, tbody, tfoot, table').forEach((element) => changeTag(element, 'div'));
   return body.innerHTML;
 }
