@@ -26,6 +26,26 @@ describe('addTypedMentions', () => {
     ]);
   });
 
+  it.each([
+    ['@maya okafor can you check?', 'maya okafor'],
+    ['Thanks @Maya!', 'Maya'],
+    ['@maya, and again @maya', 'maya'],
+  ])('mentions the member in %j', (text, label) => {
+    expect(addTypedMentions({ text, mentions: [] }, [TOMAS, MAYA]).mentions).toEqual([
+      { userId: 'maya', label },
+    ]);
+  });
+
+  it.each(['@maya.design', '@Mayan art', '@Maya Smith'])('mentions nobody in %j', (text) => {
+    expect(addTypedMentions({ text, mentions: [] }, [MAYA]).mentions).toEqual([]);
+  });
+
+  it('mentions nobody when two members have the typed first name', () => {
+    const members = [MAYA, { userId: 'other', displayName: 'Maya Smith' }];
+
+    expect(addTypedMentions({ text: '@maya', mentions: [] }, members).mentions).toEqual([]);
+  });
+
   it('mentions nobody when two members have the typed name', () => {
     const members = [MAYA, { ...MAYA, userId: 'other' }];
 
