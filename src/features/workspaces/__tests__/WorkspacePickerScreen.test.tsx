@@ -57,6 +57,20 @@ it('explains the link of an expired invite', async () => {
   expect(screen.getByText(/That invite has expired/)).toBeOnTheScreen();
 });
 
+it('opens the workspace from the link of an accepted invite', async () => {
+  const { api } = await renderApp();
+  api.setHandler('GET /invites/{inviteId}', () => buildInvite({ status: 'accepted' }));
+  await receiveUrl('crewfox://invites/invite-1');
+  expect(await findSwitcher('Acme Design')).toBeOnTheScreen();
+});
+
+it('explains the link of an accepted invite to someone who has since left', async () => {
+  const { api } = await renderApp({ store: { workspaces: [] } });
+  api.setHandler('GET /invites/{inviteId}', () => buildInvite({ status: 'accepted' }));
+  await receiveUrl('crewfox://invites/invite-1');
+  expect(await screen.findByText('That invite was already accepted.')).toBeOnTheScreen();
+});
+
 it('switches workspace from the app bar', async () => {
   await renderApp({
     store: {
