@@ -40,6 +40,16 @@ describe('new channel', () => {
     expect(await screen.findByLabelText('Message #leads')).toBeOnTheScreen();
   });
 
+  it('ignores a space at the end of the name', async () => {
+    const backend = await openDialog('New channel');
+    respondWithConversation(backend, 'POST /conversations', buildChannel('design-review'));
+
+    await fillField('Name', 'Design Review ');
+    await pressButton('Create channel');
+
+    expect(backend.api.getRequests('POST /conversations')[0].body.name).toBe('design-review');
+  });
+
   it('keeps a name that is taken, and says so', async () => {
     const { api } = await openDialog('New channel');
     api.failNextRequest('POST /conversations', 409, 'channel_name_taken');

@@ -3,6 +3,7 @@ import { useForm, type Control } from 'react-hook-form';
 import { ApiError } from '../../../api/ApiError';
 import { getErrorText } from '../../../i18n';
 import { useListMutation } from '../../../sync';
+import { trimChannelName } from '../services/channelName';
 
 export interface ChannelValues {
   name: string;
@@ -40,7 +41,8 @@ export function useChannelForm<Result>({
     if (isNameError(requestError)) setError('name', { message: getErrorText(requestError) });
   }
 
-  const submitValues = handleSubmit((values) => {
+  const submitValues = handleSubmit(({ name, topic }) => {
+    const values = { name: trimChannelName(name), topic };
     if (!isPending) mutate(values, { onSuccess, onError: showNameError });
   });
 

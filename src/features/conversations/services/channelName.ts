@@ -5,3 +5,8 @@ export function normalizeChannelName(text: string): string {
     .replace(/-?\s+/g, '-')
     .toLowerCase();
 }
+
+/** Removes the hyphen that a final space became, such as the one after a keyboard suggestion. */
+export function trimChannelName(name: string): string {
+  return name.replace(/([^-])-$/, '$1');
+}
