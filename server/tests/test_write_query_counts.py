@@ -65,3 +65,15 @@ def test_task_move_takes_12_statements(owner_client, workspace):
     body = {"statusId": neighbor.status_id, "position": {"previousTaskId": neighbor.id}}
 
     assert len(record_request_statements(owner_client, "PATCH", f"/tasks/{task.id}", body)) == 12
+
+
+def test_task_delivery_takes_6_statements(connect_socket, workspace, owner):
+    project = create_project(workspace)
+    create_task(project)
+    socket = connect_socket(owner)
+    create_task(project)
+
+    with record_queries() as statements:
+        assert socket.receive_events("task.updated")
+
+    assert len(statements) == 6

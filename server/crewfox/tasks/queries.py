@@ -1,7 +1,7 @@
 from collections.abc import Iterator, Sequence, Set
 from uuid import UUID
 
-from sqlalchemy import Select, select
+from sqlalchemy import Select, bindparam, select
 
 from crewfox.attachments.models import OwnerKind
 from crewfox.attachments.service import load_attachments
@@ -22,26 +22,26 @@ from crewfox.tasks.schemas import (
 )
 
 COLUMNS = [column for column in Task.__table__.c if column.name in DeletedTaskSchema.model_fields]
+# Each process with a connected reader runs this after each task write, so it is built once.
+_SELECT_CHANGED_TASKS = select(*COLUMNS).where(
+    Task.project_id == bindparam("project_id"), Task.revision > bindparam("revision")
+)
 
 
 def load_change_set(project: Project, since_revision: int) -> TaskChangeSet:
     """Return the changes after `since_revision`. `project` must be loaded before this call."""
-    changed_ids = select(Task.id).where(
-        Task.project_id == project.id, Task.revision > since_revision
-    )
-    items = _load_task_rows(changed_ids.where(Task.deleted_at.is_(None)))
-    # A client at revision 0 has no task to remove.
-    deleted_ids = (
-        db.session.scalars(changed_ids.where(Task.deleted_at.is_not(None))).all()
-        if since_revision
-        else []
-    )
+    if since_revision:
+        tasks = load_rows(_SELECT_CHANGED_TASKS, project_id=project.id, revision=since_revision)
+        _add_attachments(tasks, [task["id"] for task in tasks])
+    else:
+        # A client at revision 0 has no task to remove.
+        tasks = _load_task_rows(select(Task.id).filter_by(project_id=project.id, deleted_at=None))
     return TaskChangeSet(
         scope_id=project.id,
         since_revision=since_revision,
         revision=project.revision,
-        items=items,
-        deleted_ids=deleted_ids,
+        items=[task for task in tasks if not task["deleted_at"]],
+        deleted_ids=[task["id"] for task in tasks if task["deleted_at"]],
         # These load after the tasks, so that a task never arrives before its status.
         statuses=project.statuses,
         fields=project.fields,
@@ -83,7 +83,11 @@ def list_deleted_tasks(project: Project) -> DeletedTaskList:
 
 def _load_task_rows(task_ids: Select[UUID]) -> list[Row]:
     tasks = load_rows(task_ids.with_only_columns(*COLUMNS))
+    _add_attachments(tasks, task_ids)
+    return tasks
+
+
+def _add_attachments(tasks: list[Row], task_ids: list[UUID] | Select[UUID]) -> None:
     attachments = load_attachments(OwnerKind.TASK, task_ids)
     for task in tasks:
         task["attachments"] = attachments.get(task["id"], [])
-    return tasks
