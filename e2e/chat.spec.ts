@@ -110,8 +110,7 @@ test('a draft keeps its mention, emoji and file across a restart', async ({ team
   await page.getByRole('menuitem', { name: 'Jonas Lind' }).click();
   await page.getByRole('button', { name: 'Add emoji' }).click();
   await page.getByPlaceholder('Search emoji').fill('fox');
-  // The glyph ignores pointer events; its cell has no role or label to find it by.
-  await page.getByText('🦊').locator('../..').click();
+  await page.getByRole('button', { name: 'fox', exact: true }).click();
   await openAttachSheet(page);
   await pickFiles(page, {
     name: 'Brief.txt',
