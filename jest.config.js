@@ -35,7 +35,7 @@ module.exports = {
       ...sharedOptions,
       displayName: 'android',
       preset: 'jest-expo/android',
-      testMatch: ['**/device/__tests__/*.test.ts?(x)', '**/allScreens.test.tsx'],
+      testMatch: ['**/device/__tests__/*.test.ts?(x)', '**/{allScreens,screenReader}.test.tsx'],
       testPathIgnorePatterns: ['IosDatePicker'],
     },
   ],

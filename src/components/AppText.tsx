@@ -1,7 +1,14 @@
-import type { ReactNode } from 'react';
+import type { ReactNode, Ref } from 'react';
 import { Text, type TextProps } from 'react-native';
 
-import { fontFamilies, typography, useTheme, type ColorName } from '../theme';
+import {
+  fontFamilies,
+  MAX_FONT_SCALE,
+  typography,
+  useIsLargeText,
+  useTheme,
+  type ColorName,
+} from '../theme';
 
 const DEFAULT_COLORS = {
   display: 'text',
@@ -18,10 +25,13 @@ const DEFAULT_COLORS = {
 } as const;
 
 export interface AppTextProps extends TextProps {
+  ref?: Ref<Text>;
   variant?: keyof typeof DEFAULT_COLORS;
   color?: ColorName;
   weight?: keyof typeof fontFamilies;
   align?: 'left' | 'center' | 'right';
+  /** Doubles when text is large, unless `maxFontSizeMultiplier` fits the text to a bar or a pill. */
+  numberOfLines?: number;
 }
 
 export function AppText({
@@ -29,13 +39,17 @@ export function AppText({
   color,
   weight,
   align,
+  numberOfLines,
+  maxFontSizeMultiplier,
   style,
   ...textProps
 }: AppTextProps): ReactNode {
   const { colors } = useTheme();
+  const lineCountFactor = useIsLargeText() && maxFontSizeMultiplier === undefined ? 2 : 1;
   return (
     <Text
-      maxFontSizeMultiplier={2}
+      maxFontSizeMultiplier={maxFontSizeMultiplier ?? MAX_FONT_SCALE}
+      numberOfLines={numberOfLines && numberOfLines * lineCountFactor}
       style={[
         typography[variant],
         { color: colors[color ?? DEFAULT_COLORS[variant]] },

@@ -60,7 +60,12 @@ export function Chip({
 }
 
 const styles = StyleSheet.create({
-  target: { justifyContent: 'center', maxWidth: '100%', minHeight: sizes.touchTarget },
+  target: {
+    justifyContent: 'center',
+    minWidth: sizes.touchTarget,
+    maxWidth: '100%',
+    minHeight: sizes.touchTarget,
+  },
   chip: {
     flexDirection: 'row',
     alignItems: 'center',

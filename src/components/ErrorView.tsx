@@ -16,7 +16,7 @@ export function ErrorView({
 }): ReactNode {
   const { t } = useTranslation();
   const errorText = getErrorText(error);
-  useAnnouncement(errorText);
+  useAnnouncement(errorText, 'high');
   return (
     <EmptyView
       size={size}

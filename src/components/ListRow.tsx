@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { useIsOnline } from '../sync';
-import { spacing } from '../theme';
+import { spacing, useIsLargeText } from '../theme';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { IconTile } from './IconTile';
@@ -13,11 +13,16 @@ interface ListRowProps {
   title: string;
   subtitle?: string | null;
   subtitleLineCount?: number;
+  /** Decorative, and omitted when text is large. */
   icon?: IconName;
   leading?: ReactNode;
+  /** Such as a Pill. It follows the texts, or is below them when text is large. */
+  detail?: ReactNode;
   /** Rendered outside the pressable area, so it may hold controls of its own. */
   trailing?: ReactNode;
   onPress?: () => void;
+  /** Keeps large text from wrapping, for a row of a ReorderableList. */
+  hasFixedHeight?: boolean;
   hasChevron?: boolean;
   isDestructive?: boolean;
   isDisabled?: boolean;
@@ -32,8 +37,10 @@ export function ListRow({
   subtitleLineCount = 3,
   icon,
   leading,
+  detail,
   trailing,
   onPress,
+  hasFixedHeight = false,
   hasChevron = false,
   isDestructive = false,
   isDisabled = false,
@@ -41,23 +48,36 @@ export function ListRow({
   style,
 }: ListRowProps): ReactNode {
   const { t } = useTranslation();
+  const isLargeText = useIsLargeText();
+  const maxFontSizeMultiplier = hasFixedHeight ? 1.5 : undefined;
   const isUnavailable = !useIsOnline() && requiresConnection;
   const description = isUnavailable ? t('connection.requiredShort') : subtitle;
 
   const content = (
     <>
-      {icon && <IconTile icon={icon} tone={isDestructive ? 'red' : undefined} />}
+      {icon && !isLargeText && <IconTile icon={icon} tone={isDestructive ? 'red' : undefined} />}
       {leading}
       <View style={styles.texts}>
-        <AppText variant="bodyStrong" color={isDestructive ? 'danger' : 'text'} numberOfLines={1}>
+        <AppText
+          variant="bodyStrong"
+          color={isDestructive ? 'danger' : 'text'}
+          numberOfLines={1}
+          maxFontSizeMultiplier={maxFontSizeMultiplier}
+        >
           {title}
         </AppText>
         {description ? (
-          <AppText variant="secondary" numberOfLines={subtitleLineCount}>
+          <AppText
+            variant="secondary"
+            numberOfLines={subtitleLineCount}
+            maxFontSizeMultiplier={maxFontSizeMultiplier}
+          >
             {description}
           </AppText>
         ) : null}
+        {isLargeText && detail && <View style={styles.stackedDetail}>{detail}</View>}
       </View>
+      {!isLargeText && detail}
       {hasChevron && <Icon name="chevron-forward" size={18} color="textMuted" />}
     </>
   );
@@ -91,4 +111,5 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.md,
   },
   texts: { flex: 1 },
+  stackedDetail: { flexDirection: 'row', marginTop: spacing.xs },
 });

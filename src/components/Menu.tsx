@@ -37,6 +37,7 @@ export function Menu({ items, header, ...popoverProps }: MenuProps): ReactNode {
             {item.hasDividerAbove && index > 0 && <Divider style={styles.divider} />}
             <MenuRow
               item={item.requiresConnection && !isOnline ? { ...item, ...offlineState } : item}
+              aria-selected={item.isSelected}
               isSelected={item.isSelected}
               onPress={() => {
                 popoverProps.onClose();

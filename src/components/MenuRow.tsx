@@ -17,7 +17,10 @@ export interface MenuRowContent {
   isDisabled?: boolean;
 }
 
-interface MenuRowProps extends Pick<TouchableProps, 'role' | 'aria-checked' | 'onPress'> {
+interface MenuRowProps extends Pick<
+  TouchableProps,
+  'role' | 'aria-checked' | 'aria-selected' | 'onPress'
+> {
   item: MenuRowContent;
   isSelected?: boolean;
 }
@@ -41,7 +44,11 @@ export function MenuRow({ item, isSelected = false, ...touchableProps }: MenuRow
             {item.label}
           </AppText>
         )}
-        {item.description ? <AppText variant="secondary">{item.description}</AppText> : null}
+        {item.description ? (
+          <AppText variant="secondary" style={styles.description}>
+            {item.description}
+          </AppText>
+        ) : null}
       </View>
       {isSelected && <Icon name={isCheckbox ? 'checkbox' : 'checkmark'} color="accentText" />}
       {!isSelected && isCheckbox && <Icon name="square-outline" color="textMuted" />}
@@ -60,4 +67,5 @@ const styles = StyleSheet.create({
     borderRadius: radius.control,
   },
   texts: { flex: 1, alignItems: 'flex-start' },
+  description: { alignSelf: 'stretch' },
 });

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { sizes, spacing, useTheme } from '../theme';
+import { FocusHeading } from './accessibility/FocusScope';
 import { AppText, type AppTextProps } from './AppText';
 import { IconButton } from './IconButton';
 
@@ -39,15 +40,14 @@ export function PaneHeader({
       )}
       <View style={styles.texts}>
         <View style={styles.titleRow}>
-          <AppText
-            role="heading"
+          <FocusHeading
             variant={titleVariant}
             numberOfLines={1}
             maxFontSizeMultiplier={1.5}
             style={styles.title}
           >
             {title}
-          </AppText>
+          </FocusHeading>
           {titleAccessory}
         </View>
         {subtitle ? (

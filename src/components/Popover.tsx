@@ -1,9 +1,10 @@
 import { useLayoutEffect, useState, type ReactNode, type RefObject } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View, type LayoutRectangle } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { radius, spacing, useLayout, useTheme } from '../theme';
-import { useAnnouncement } from '../utils/useAnnouncement';
+import { radius, sizes, spacing, useLayout, useTheme } from '../theme';
+import { HiddenFocusHeading } from './accessibility/FocusScope';
 import { getPopoverPosition } from './overlay/getPopoverPosition';
 import { Overlay } from './overlay/Overlay';
 import { Sheet } from './Sheet';
@@ -16,6 +17,7 @@ export interface PopoverProps {
   anchorRef?: RefObject<View | null>;
   /** The sheet's title, and the popover's accessible name. */
   title?: string;
+  /** At the default text size. */
   width?: number;
   onClose: () => void;
   children: ReactNode;
@@ -38,21 +40,28 @@ export function Popover({ isVisible = true, ...props }: PopoverProps): ReactNode
   );
 }
 
-function PopoverFrame({ anchorRef, title, width = 300, children }: PopoverProps): ReactNode {
+function PopoverFrame({
+  anchorRef,
+  title,
+  width: baseWidth = 300,
+  children,
+}: PopoverProps): ReactNode {
+  const { t } = useTranslation();
   const { colors, shadows } = useTheme();
   const insets = useSafeAreaInsets();
   const windowSize = useWindowDimensions();
-  useAnnouncement(title);
+  const { fontScale } = useLayout();
   const [anchor, setAnchor] = useState<LayoutRectangle | null>(null);
   const [height, setHeight] = useState(0);
   // The keyboard shrinks the container.
   const [containerHeight, setContainerHeight] = useState(windowSize.height);
 
+  // After a rotation, the anchor is in its new position only once the container has been laid out.
   useLayoutEffect(() => {
     anchorRef?.current?.measureInWindow((x, y, anchorWidth, anchorHeight) =>
       setAnchor({ x, y, width: anchorWidth, height: anchorHeight }),
     );
-  }, [anchorRef, windowSize.width]);
+  }, [anchorRef, windowSize.width, containerHeight]);
 
   const bounds = {
     x: insets.left + WINDOW_MARGIN,
@@ -60,6 +69,7 @@ function PopoverFrame({ anchorRef, title, width = 300, children }: PopoverProps)
     width: windowSize.width - insets.left - insets.right - 2 * WINDOW_MARGIN,
     height: containerHeight - insets.top - insets.bottom - 2 * WINDOW_MARGIN,
   };
+  const width = Math.min(baseWidth * fontScale, sizes.pickerWidth);
 
   return (
     <View
@@ -81,6 +91,7 @@ function PopoverFrame({ anchorRef, title, width = 300, children }: PopoverProps)
           },
         ]}
       >
+        <HiddenFocusHeading title={title ?? t('menu')} />
         {children}
       </View>
     </View>

@@ -1,5 +1,5 @@
 import { NavigationContext } from '@react-navigation/native';
-import { createContext, use, useRef, useState, type ReactNode } from 'react';
+import { createContext, use, useReducer, useRef, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -8,6 +8,7 @@ import { spacing, useLayout, useTheme } from '../theme';
 import { FormScrollView } from './FormScrollView';
 import { OfflineBanner } from './OfflineBanner';
 import { PaneHeader, type PaneHeaderProps } from './PaneHeader';
+import { FloatingPaneContext } from './SidePane';
 import { SurfaceContext } from './SurfaceContext';
 import { useRefreshControl } from './useRefreshControl';
 
@@ -59,6 +60,10 @@ export function Screen({
   // KeyboardAvoidingView's `automaticOffset` measures the native view, and so fails for a screen
   // that is laid out while detached: during a push, or on rotation in a hidden tab.
   const [windowOffset, setWindowOffset] = useState(0);
+  const [floatingPaneCount, addFloatingPaneCount] = useReducer(
+    (count: number, increment: number) => count + increment,
+    0,
+  );
 
   const goBack = onBack ?? (isTabRoot ? undefined : () => navigation?.goBack());
   const hasTitleBar = title !== undefined && isCompact && !isTabRoot;
@@ -98,7 +103,7 @@ export function Screen({
         style={[styles.fill, sideInsets]}
       >
         <View style={styles.panes}>
-          <View style={styles.fill}>
+          <View aria-hidden={floatingPaneCount > 0} collapsable={false} style={styles.fill}>
             {hasLargeTitle && (
               <PaneHeader
                 {...headerProps}
@@ -127,7 +132,7 @@ export function Screen({
               <View style={[styles.fill, columnStyle]}>{children}</View>
             )}
           </View>
-          {pane}
+          <FloatingPaneContext value={addFloatingPaneCount}>{pane}</FloatingPaneContext>
         </View>
       </KeyboardAvoidingView>
     </View>

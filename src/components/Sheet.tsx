@@ -6,9 +6,8 @@ import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-na
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { scheduleOnRN } from 'react-native-worklets';
 
-import { durations, radius, spacing, useTheme } from '../theme';
-import { useAnnouncement } from '../utils/useAnnouncement';
-import { AppText } from './AppText';
+import { durations, radius, sizes, spacing, useTheme } from '../theme';
+import { FocusHeading, HiddenFocusHeading } from './accessibility/FocusScope';
 import { IconButton } from './IconButton';
 import { Overlay } from './overlay/Overlay';
 
@@ -17,8 +16,6 @@ const TIMING = { duration: durations.fast };
 
 interface SheetFrameProps {
   title?: string;
-  /** Spans the window on a tablet too, as a keyboard does. */
-  isFullWidth?: boolean;
   onClose: () => void;
   children: ReactNode;
 }
@@ -36,11 +33,10 @@ export function Sheet({
   );
 }
 
-function SheetFrame({ title, isFullWidth = false, onClose, children }: SheetFrameProps): ReactNode {
+function SheetFrame({ title, onClose, children }: SheetFrameProps): ReactNode {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
-  useAnnouncement(title);
   const dragOffset = useSharedValue(0);
   const dragStyle = useAnimatedStyle(() => ({ transform: [{ translateY: dragOffset.get() }] }));
   const dismissGesture = Gesture.Pan()
@@ -63,7 +59,6 @@ function SheetFrame({ title, isFullWidth = false, onClose, children }: SheetFram
         aria-label={title}
         style={[
           styles.sheet,
-          !isFullWidth && styles.limitedWidth,
           { backgroundColor: colors.surface, paddingBottom: insets.bottom + spacing.sm },
           dragStyle,
         ]}
@@ -71,11 +66,13 @@ function SheetFrame({ title, isFullWidth = false, onClose, children }: SheetFram
         <GestureDetector gesture={dismissGesture}>
           <View collapsable={false}>
             <View style={[styles.handle, { backgroundColor: colors.border }]} />
-            {title !== undefined && (
+            {title === undefined ? (
+              <HiddenFocusHeading title={t('menu')} />
+            ) : (
               <View style={styles.titleRow}>
-                <AppText role="heading" variant="section" numberOfLines={1} style={styles.title}>
+                <FocusHeading variant="section" numberOfLines={1} style={styles.title}>
                   {title}
-                </AppText>
+                </FocusHeading>
                 <IconButton icon="close" label={t('close')} onPress={onClose} />
               </View>
             )}
@@ -97,10 +94,10 @@ const styles = StyleSheet.create({
   sheet: {
     flexShrink: 1,
     width: '100%',
+    maxWidth: sizes.pickerWidth,
     borderTopLeftRadius: radius.dialog,
     borderTopRightRadius: radius.dialog,
   },
-  limitedWidth: { maxWidth: 560 },
   handle: {
     alignSelf: 'center',
     width: 36,

@@ -9,7 +9,7 @@ import {
   type ViewStyle,
 } from 'react-native';
 
-import { radius, sizes, spacing, typography, useTheme } from '../theme';
+import { MAX_FONT_SCALE, radius, sizes, spacing, typography, useTheme } from '../theme';
 import { countCodePoints } from '../utils/text';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
@@ -85,12 +85,13 @@ export function TextField({
         {icon && <Icon name={icon} size={18} color="textMuted" style={styles.icon} />}
         <TextInput
           aria-label={label}
+          accessibilityHint={error ?? hint}
           secureTextEntry={secureTextEntry && !isRevealed}
           {...(secureTextEntry && { autoCapitalize: 'none', autoCorrect: false })}
           placeholderTextColor={colors.textMuted}
           cursorColor={colors.accent}
           keyboardAppearance={isDark ? 'dark' : 'light'}
-          maxFontSizeMultiplier={2}
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
           value={typedText ?? value}
           onChangeText={(text) => {
             setTypedText(text);

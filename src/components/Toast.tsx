@@ -32,7 +32,10 @@ export function Toast({
   const { t } = useTranslation();
   const { colors, shadows } = useTheme();
   const insets = useSafeAreaInsets();
-  useAnnouncement(message);
+  useAnnouncement(
+    action ? t('toastWithAction', { message, action: action.label }) : message,
+    'high',
+  );
 
   return (
     <View

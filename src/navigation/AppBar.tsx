@@ -55,7 +55,12 @@ function SearchButton(): ReactNode {
       style={[styles.search, { backgroundColor: colors.background, borderColor: colors.border }]}
     >
       <Icon name="search" size={18} color="textMuted" />
-      <AppText color="textMuted" numberOfLines={1} style={styles.searchLabel}>
+      <AppText
+        color="textMuted"
+        numberOfLines={1}
+        maxFontSizeMultiplier={1.5}
+        style={styles.searchLabel}
+      >
         {label}
       </AppText>
     </Touchable>

@@ -10,7 +10,7 @@ import { ToastProvider } from '../contexts/ToastContext';
 import type { DeviceServices } from '../device/DeviceServices';
 import { DeviceServicesProvider } from '../device/DeviceServicesContext';
 import { i18n } from '../i18n';
-import { ThemeProvider } from '../theme';
+import { LargeTextProvider, ThemeProvider } from '../theme';
 import { ErrorBoundary } from './ErrorBoundary';
 import { SystemAppearance } from './SystemAppearance';
 
@@ -32,15 +32,17 @@ export function AppProviders({
           <I18nextProvider i18n={i18n}>
             <ThemeProvider>
               <SystemAppearance />
-              <ErrorBoundary crashReporter={deviceServices.crashReporter}>
-                <DeviceServicesProvider services={deviceServices}>
-                  <ToastProvider>
-                    <LinkProvider>
-                      <SessionProvider serverUrl={serverUrl}>{children}</SessionProvider>
-                    </LinkProvider>
-                  </ToastProvider>
-                </DeviceServicesProvider>
-              </ErrorBoundary>
+              <LargeTextProvider>
+                <ErrorBoundary crashReporter={deviceServices.crashReporter}>
+                  <DeviceServicesProvider services={deviceServices}>
+                    <ToastProvider>
+                      <LinkProvider>
+                        <SessionProvider serverUrl={serverUrl}>{children}</SessionProvider>
+                      </LinkProvider>
+                    </ToastProvider>
+                  </DeviceServicesProvider>
+                </ErrorBoundary>
+              </LargeTextProvider>
             </ThemeProvider>
           </I18nextProvider>
         </KeyboardProvider>

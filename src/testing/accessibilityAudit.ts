@@ -24,3 +24,13 @@ export function findUnlabelledControls() {
     .map((element) => ({ role: getRole(element), name: getAccessibleName(element) }))
     .filter(({ role, name }) => !role || !name);
 }
+
+/** Returns the names of the reachable controls inside containers such as a `menu` or `tablist`. */
+export function listControlNames(containerRole) {
+  return screen.container
+    .queryAll(
+      (element) => getRole(element) === containerRole && !isHiddenFromAccessibility(element),
+    )
+    .flatMap((container) => container.queryAll(isControl))
+    .map(getAccessibleName);
+}

@@ -1,7 +1,13 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { onlineManager } from '@tanstack/react-query';
 import { act } from '@testing-library/react-native';
-import { AppState, type AppStateStatus, DeviceEventEmitter, Dimensions } from 'react-native';
+import {
+  AccessibilityInfo,
+  AppState,
+  type AppStateStatus,
+  DeviceEventEmitter,
+  Dimensions,
+} from 'react-native';
 
 import { ACCOUNT_KEY, getAreaKeyPrefix } from '../sync/storage/storageKeys';
 import { createFakeBackend } from './createFakeBackend';
@@ -19,6 +25,8 @@ const FLUSH_COUNT = 5;
 export interface DeviceOptions {
   store?: Partial<FakeStore>;
   size?: keyof typeof WINDOW_SIZES;
+  fontScale?: number;
+  isScreenReaderEnabled?: boolean;
   isSignedIn?: boolean;
   isFirstRun?: boolean;
 }
@@ -27,12 +35,15 @@ export interface DeviceOptions {
 export async function prepareDevice({
   store,
   size = 'phone',
+  fontScale = 1,
+  isScreenReaderEnabled = false,
   isSignedIn = true,
   isFirstRun = false,
 }: DeviceOptions) {
   const backend = createFakeBackend(store);
   const { user, workspaces } = backend.store;
-  Dimensions.set({ window: { ...WINDOW_SIZES[size], scale: 2, fontScale: 1 } });
+  Dimensions.set({ window: { ...WINDOW_SIZES[size], scale: 2, fontScale } });
+  jest.mocked(AccessibilityInfo.isScreenReaderEnabled).mockResolvedValue(isScreenReaderEnabled);
   if (!isFirstRun) {
     await AsyncStorage.setItem('device:hasSeenOnboarding', 'true');
   }

@@ -1,10 +1,11 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { BackHandler, Dimensions, Linking } from 'react-native';
 
+import { getPlatformRole } from '../components/accessibility/getPlatformRole';
 import { flushUpdates } from './prepareDevice';
 
 export async function pressControl(role: string, name: string | RegExp) {
-  await fireEvent.press(await screen.findByRole(role, { name }));
+  await fireEvent.press(await screen.findByRole(getPlatformRole(role), { name }));
   await flushUpdates();
 }
 

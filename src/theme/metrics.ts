@@ -7,6 +7,8 @@ export const sizes = {
   headerHeight: 60,
   railWidth: 80,
   formWidth: 480,
+  /** The maximum width of a sheet or a popover. */
+  pickerWidth: 560,
   pageWidth: 680,
   listWidth: 720,
   /** The bottom padding that lets a list scroll clear of the floating action button. */

@@ -1,5 +1,8 @@
 import { Platform, type TextStyle } from 'react-native';
 
+/** The largest factor by which the system's text size enlarges text. */
+export const MAX_FONT_SCALE = 2;
+
 /** Each weight is its own family: Android ignores `fontWeight` on a font loaded at run time. */
 export const fontFamilies = {
   regular: 'Inter_400Regular',

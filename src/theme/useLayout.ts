@@ -1,6 +1,8 @@
+import { clamp } from 'es-toolkit';
 import { useWindowDimensions } from 'react-native';
 
 import { spacing } from './metrics';
+import { MAX_FONT_SCALE } from './typography';
 
 const MEDIUM_MIN_WIDTH = 700;
 const EXPANDED_MIN_WIDTH = 1000;
@@ -15,10 +17,12 @@ interface Layout {
   gutter: number;
   /** The number of cards in a row of a grid. */
   gridColumnCount: number;
+  /** The factor, from 1 to MAX_FONT_SCALE, by which to enlarge a fixed size that holds text. */
+  fontScale: number;
 }
 
 export function useLayout(): Layout {
-  const { width, height } = useWindowDimensions();
+  const { width, height, fontScale } = useWindowDimensions();
   const isCompact = width < MEDIUM_MIN_WIDTH;
   const isExpanded = width >= EXPANDED_MIN_WIDTH;
   const tabletColumnCount = isExpanded ? 3 : 2;
@@ -28,5 +32,6 @@ export function useLayout(): Layout {
     isShort: height < REGULAR_MIN_HEIGHT,
     gutter: isCompact ? spacing.lg : spacing.xl,
     gridColumnCount: isCompact ? 1 : tabletColumnCount,
+    fontScale: clamp(fontScale, 1, MAX_FONT_SCALE),
   };
 }

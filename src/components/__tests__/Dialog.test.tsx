@@ -1,6 +1,5 @@
 import { screen } from '@testing-library/react-native';
 import { useState } from 'react';
-import { AccessibilityInfo } from 'react-native';
 
 import { ApiError } from '../../api/ApiError';
 import { useToast } from '../../contexts/ToastContext';
@@ -55,11 +54,6 @@ it('opens from a menu item', async () => {
 it('hides the screen behind it from screen readers', async () => {
   await openRenameDialog();
   expect(screen.queryByRole('button', { name: 'More' })).toBeNull();
-});
-
-it('announces its title', async () => {
-  await openRenameDialog();
-  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith('Rename');
 });
 
 it('hides its backdrop from screen readers', async () => {

@@ -4,8 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 
 import { radius, sizes, spacing, useLayout, useTheme } from '../../theme';
-import { useAnnouncement } from '../../utils/useAnnouncement';
-import { AppText } from '../AppText';
+import { FocusHeading } from '../accessibility/FocusScope';
 import { FormScrollView } from '../FormScrollView';
 import { IconButton } from '../IconButton';
 
@@ -29,15 +28,19 @@ export function DialogFrame({
   const { t } = useTranslation();
   const { colors, shadows } = useTheme();
   const { isShort } = useLayout();
-  useAnnouncement(title);
 
   // In a short window, pinned bars would leave no room for a field above the keyboard.
   const areBarsPinned = !isShort || !isScrollable;
   const titleBar = (
     <View style={styles.titleRow}>
-      <AppText role="heading" variant="heading" numberOfLines={3} style={styles.title}>
+      <FocusHeading
+        variant="heading"
+        numberOfLines={3}
+        maxFontSizeMultiplier={1.5}
+        style={styles.title}
+      >
         {title}
-      </AppText>
+      </FocusHeading>
       <IconButton icon="close" label={t('close')} onPress={onClose} />
     </View>
   );

@@ -5,6 +5,7 @@ import { ReactNativeModal } from 'react-native-modal';
 import { useReducedMotion } from 'react-native-reanimated';
 
 import { durations, useTheme } from '../../theme';
+import { FocusScope } from '../accessibility/FocusScope';
 import { SurfaceContext } from '../SurfaceContext';
 
 const TRANSITIONS = {
@@ -78,7 +79,9 @@ export function OverlayLayer({
       >
         <KeyboardAvoidingView behavior="padding" pointerEvents="box-none" style={styles.fill}>
           <View pointerEvents="box-none" style={styles.fill}>
-            <SurfaceContext value="surface">{children}</SurfaceContext>
+            <SurfaceContext value="surface">
+              <FocusScope>{children}</FocusScope>
+            </SurfaceContext>
           </View>
         </KeyboardAvoidingView>
       </ReactNativeModal>

@@ -1,8 +1,9 @@
 import { ImpactFeedbackStyle, impactAsync } from 'expo-haptics';
 import { useEffect, useState, type ReactNode } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import { useSharedValue } from 'react-native-reanimated';
 
+import { useLayout } from '../../theme';
 import { ReorderableRow } from './ReorderableRow';
 
 /** Fits a ListRow with a subtitle. */
@@ -24,7 +25,7 @@ export function ReorderableList<Item extends { id: string }>({
   onMove,
   isDisabled = false,
 }: ReorderableListProps<Item>): ReactNode {
-  const rowHeight = BASE_ROW_HEIGHT * Math.max(1, useWindowDimensions().fontScale);
+  const rowHeight = BASE_ROW_HEIGHT * useLayout().fontScale;
   const displayedIds = useSharedValue(items.map(({ id }) => id));
   const [isMoving, setIsMoving] = useState(false);
 

@@ -14,6 +14,7 @@ export interface MessageInteraction {
 /** Every message row reads this value, so it must keep its identity when a message arrives. */
 interface ChatContextValue {
   canPost: boolean;
+  isScreenReaderEnabled: boolean;
   /** Undefined inside a thread. */
   openThread: ((parentId: string) => void) | undefined;
   startInteraction: (interaction: MessageInteraction) => void;

@@ -16,6 +16,7 @@ export const common = {
   loading: 'Loading',
   memberCount_one: '1 member',
   memberCount_other: '{{count, number}} members',
+  menu: 'Menu',
   moreActions: 'More actions',
   moveDown: 'Move down',
   moveUp: 'Move up',
@@ -27,6 +28,7 @@ export const common = {
   search: 'Search',
   seeAll: 'See all',
   textCopied: 'Text copied',
+  toastWithAction: '{{message}}. {{action}} is available at the top of the screen.',
   undo: 'Undo',
   navigation: {
     HomeTab: 'Home',

@@ -1,6 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
 
 import { buildConversation, buildGuestWorkspace, CONVERSATION_ID, renderApp } from '../../testing';
+import { listControlNames } from '../../testing/accessibilityAudit';
 import { fillField, pressButton, pressControl, resizeWindow } from '../../testing/userSteps';
 import { navigationRef } from '../navigationRef';
 
@@ -12,18 +13,17 @@ const CONVERSATION_OPTIONS = {
 
 it('gives a guest no Docs tab', async () => {
   await renderApp({ store: { workspaces: [buildGuestWorkspace()] } });
-  expect(screen.getAllByRole('tab')).toHaveLength(3);
-  expect(screen.queryByRole('tab', { name: 'Docs' })).toBeNull();
+  expect(listControlNames('tablist')).toEqual(['Home', 'Projects', 'Chat']);
 });
 
 it('hides the tabs in a conversation on a phone', async () => {
   await renderApp(CONVERSATION_OPTIONS);
-  expect(screen.queryAllByRole('tab')).toHaveLength(0);
+  expect(listControlNames('tablist')).toHaveLength(0);
 });
 
 it('keeps the tabs in a conversation on a tablet', async () => {
   await renderApp({ ...CONVERSATION_OPTIONS, size: 'tablet' });
-  expect(screen.getAllByRole('tab')).toHaveLength(4);
+  expect(listControlNames('tablist')).toHaveLength(4);
 });
 
 it('keeps a screen’s state when the tabs become a rail', async () => {
@@ -36,7 +36,7 @@ it('keeps a screen’s state when the tabs become a rail', async () => {
 it('selects the tab whose root route is opened from another tab', async () => {
   await renderApp();
   await act(() => navigationRef.navigate('Projects'));
-  expect(screen.getByRole('tab', { name: 'Projects' })).toBeSelected();
+  expect(screen.getByRole('button', { name: 'Projects' })).toBeSelected();
 });
 
 it('closes Profile when the user changes tab', async () => {
@@ -49,5 +49,5 @@ it('closes Profile when the user changes tab', async () => {
 
 it('labels the Chat tab with the unread count', async () => {
   await renderApp({ store: { conversations: [buildConversation({ unreadCount: 7 })] } });
-  expect(screen.getByRole('tab', { name: 'Chat, 7 unread' })).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Chat, 7 unread' })).toBeOnTheScreen();
 });

@@ -6,6 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 
 import type { Attachment } from '../../../api/generated';
+import { FocusHeading } from '../../../components/accessibility/FocusScope';
 import { AppText } from '../../../components/AppText';
 import { IconButton } from '../../../components/IconButton';
 import { Overlay } from '../../../components/overlay/Overlay';
@@ -52,9 +53,9 @@ export function ImageViewer({
         <View style={styles.bar}>
           <IconButton icon="close" label={t('close')} color="onAccent" onPress={onClose} />
           <View style={styles.fill}>
-            <AppText variant="bodyStrong" color="onAccent" align="center" numberOfLines={1}>
+            <FocusHeading variant="bodyStrong" color="onAccent" align="center" numberOfLines={1}>
               {image.name}
-            </AppText>
+            </FocusHeading>
             <AppText variant="secondary" color="onAccent" align="center" style={styles.muted}>
               {describeFile(image)}
             </AppText>

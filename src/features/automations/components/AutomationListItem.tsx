@@ -10,7 +10,7 @@ import { Toggle } from '../../../components/Toggle';
 import { Touchable } from '../../../components/Touchable';
 import { useToast } from '../../../contexts/ToastContext';
 import { useIsOnline, useListMutation } from '../../../sync';
-import { spacing, useTheme, type ColorName } from '../../../theme';
+import { spacing, useIsLargeText, useTheme, type ColorName } from '../../../theme';
 import { canConfigureProject } from '../../projects/services/canConfigureProject';
 import { buildAutomationDraft } from '../services/automationDraft';
 import type { AutomationContext } from '../services/automationProperties';
@@ -32,6 +32,7 @@ export function AutomationListItem({
   onEdit,
 }: AutomationListItemProps): ReactNode {
   const { colors } = useTheme();
+  const isLargeText = useIsLargeText();
   const { showErrorToast } = useToast();
   const canEdit = useIsOnline() && canConfigureProject(context.project);
   const { mutate, isPending, variables } = useListMutation('automations', (enabled: boolean) =>
@@ -44,11 +45,13 @@ export function AutomationListItem({
 
   const summary = (
     <>
-      <IconTile
-        icon={isEnabled ? 'flash' : 'flash-off-outline'}
-        tone={isEnabled ? 'orange' : undefined}
-        size={44}
-      />
+      {!isLargeText && (
+        <IconTile
+          icon={isEnabled ? 'flash' : 'flash-off-outline'}
+          tone={isEnabled ? 'orange' : undefined}
+          size={44}
+        />
+      )}
       <View style={styles.texts}>
         <AutomationSentence parts={parts} />
         <StatusLine

@@ -9,7 +9,7 @@ import { IconTile } from '../../../components/IconTile';
 import { ListSection } from '../../../components/ListSection';
 import { useToast } from '../../../contexts/ToastContext';
 import { useListMutation } from '../../../sync';
-import { spacing } from '../../../theme';
+import { spacing, useIsLargeText } from '../../../theme';
 import type { ProjectAutomations } from '../hooks/useAutomationsQuery';
 import { buildAutomationDraft, type AutomationDefinition } from '../services/automationDraft';
 import type { AutomationContext } from '../services/automationProperties';
@@ -45,6 +45,7 @@ function TemplateRow({
   context,
 }: AutomationTemplate & { context: AutomationContext }) {
   const { t } = useTranslation('automations');
+  const isLargeText = useIsLargeText();
   const { showErrorToast } = useToast();
   const { mutate, isPending } = useListMutation('automations', () =>
     createAutomation({ body: { ...definition, projectId: context.project.id } }),
@@ -53,7 +54,7 @@ function TemplateRow({
 
   return (
     <View style={styles.row}>
-      <IconTile icon={icon} />
+      {!isLargeText && <IconTile icon={icon} />}
       <View style={styles.sentence}>
         <AutomationSentence parts={parts} />
       </View>

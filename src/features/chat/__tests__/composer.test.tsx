@@ -9,6 +9,7 @@ import {
   setOnline,
   USER_ID,
 } from '../../../testing';
+import { listControlNames } from '../../../testing/accessibilityAudit';
 import { advanceTimers, installFakeTimers } from '../../../testing/timers';
 import { pressButton, pressControl } from '../../../testing/userSteps';
 import { renderConversation, typeMessage } from './renderChat';
@@ -139,7 +140,7 @@ describe('mentions', () => {
 
     await typeMessage('@jo');
 
-    expect(screen.getByRole('menuitem')).toHaveAccessibleName('Jonas Lind');
+    expect(listControlNames('menu')).toEqual(['Jonas Lind']);
   });
 });
 

@@ -3,6 +3,7 @@ import { subHours } from 'date-fns';
 import { setStringAsync } from 'expo-clipboard';
 
 import { buildMessage, COLLEAGUE_ID, USER_ID } from '../../../testing';
+import { listControlNames } from '../../../testing/accessibilityAudit';
 import { pressButton, pressControl } from '../../../testing/userSteps';
 import { openMessageMenu, renderConversation, selectMenuItem, typeMessage } from './renderChat';
 
@@ -15,7 +16,7 @@ async function renderMessage(overrides = {}, conversation = {}) {
 
 async function listMenuLabels(message) {
   await openMessageMenu(message);
-  return (await screen.findAllByRole('menuitem')).map((item) => item.props.accessibilityLabel);
+  return listControlNames('menu');
 }
 
 describe('available actions', () => {

@@ -13,8 +13,9 @@ import { pressControl } from '../../../testing/userSteps';
 import { ConversationView } from '../components/ConversationView';
 
 /** Renders `element` in a workspace with the project "Launch" and its conversation. */
-export function renderChat(element, { conversation = {}, ...store } = {}) {
+export function renderChat(element, { conversation = {}, deviceOptions = {}, ...store } = {}) {
   return renderComponent(element, {
+    ...deviceOptions,
     store: {
       projects: [buildProject()],
       conversations: [buildConversation(conversation)],

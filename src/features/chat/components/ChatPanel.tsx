@@ -6,6 +6,7 @@ import { QueryView } from '../../../components/QueryView';
 import { Skeleton } from '../../../components/Skeleton';
 import { useUser } from '../../../contexts/SessionContext';
 import { useMessageScope, type LocalMessage, type LocalMessageScope } from '../../../sync';
+import { useIsScreenReaderEnabled } from '../../../utils/useIsScreenReaderEnabled';
 import { useConversationQuery } from '../hooks/useConversationQuery';
 import { ChatContext, type MessageInteraction } from '../ChatContext';
 import { useHighlightedId } from '../hooks/useHighlightedId';
@@ -76,13 +77,15 @@ function LoadedChatPanel({
     onOpenThread?.(threadId, replyId);
   });
   const { canPost } = conversation.permissions;
+  const isScreenReaderEnabled = useIsScreenReaderEnabled();
   const context = useMemo(
     () => ({
       canPost,
+      isScreenReaderEnabled,
       openThread: parentId === null ? openThread : undefined,
       startInteraction: setInteraction,
     }),
-    [canPost, parentId, openThread],
+    [canPost, isScreenReaderEnabled, parentId, openThread],
   );
 
   // A conversation does not list replies: it shows a linked reply's root and opens the thread.

@@ -11,7 +11,7 @@ import {
 } from 'rn-emoji-keyboard';
 import emojiGroups from 'unicode-emoji-json/data-by-group.json';
 
-import { Sheet } from '../../../components/Sheet';
+import { Popover, type PopoverProps } from '../../../components/Popover';
 import { usePreference } from '../../../sync';
 import { radius, sizes, spacing, typography, useTheme } from '../../../theme';
 import { useStableCallback } from '../hooks/useStableCallback';
@@ -19,6 +19,8 @@ import { normalizeSkinTone } from '../services/emoji';
 
 type EmojiEntries = EmojisByCategory['data'];
 
+/** Fits every category's tab. */
+const POPOVER_WIDTH = 500;
 const MAX_RECENT_COUNT = 48;
 const NO_RECENT_EMOJI: EmojiEntries = [];
 
@@ -34,29 +36,31 @@ const getCategories = once((): EmojisByCategory[] => {
       name: entry.name,
       v: entry.emoji_version,
       toneEnabled: entry.skin_tone_support,
-      keywords: keywordsByEmoji.get(entry.emoji),
+      // A keyboard's suggestion ends in a space, which the library's search does not trim.
+      keywords: [entry.name, ...(keywordsByEmoji.get(entry.emoji) ?? [])].map((word) => `${word} `),
     })),
   }));
 });
 
-interface EmojiPickerProps {
-  isVisible?: boolean;
+interface EmojiPickerProps extends Pick<PopoverProps, 'isVisible' | 'anchorRef' | 'onClose'> {
   onSelect: (emoji: string) => void;
-  onClose: () => void;
 }
 
-/** The only user of rn-emoji-keyboard. Closes after a selection. */
-export function EmojiPicker({ isVisible, onSelect, onClose }: EmojiPickerProps): ReactNode {
+/**
+ * Closes after a selection. This is the only user of rn-emoji-keyboard, which has no options for
+ * roles, labels or target sizes; its patch in patches/ adds them.
+ */
+export function EmojiPicker({ onSelect, ...popoverProps }: EmojiPickerProps): ReactNode {
   const { t } = useTranslation('chat');
   // The library's cells keep the first callback that they receive.
   const selectEmoji = useStableCallback(({ emoji }: EmojiType) => {
-    onClose();
+    popoverProps.onClose();
     onSelect(normalizeSkinTone(emoji));
   });
   return (
-    <Sheet isVisible={isVisible} isFullWidth title={t('emoji.title')} onClose={onClose}>
+    <Popover title={t('emoji.title')} width={POPOVER_WIDTH} {...popoverProps}>
       <EmojiGrid onSelect={selectEmoji} />
-    </Sheet>
+    </Popover>
   );
 }
 
@@ -73,13 +77,16 @@ function EmojiGrid({ onSelect }: { onSelect: (emoji: EmojiType) => void }) {
   return (
     <View style={styles.frame}>
       <EmojiKeyboard
-        // The library computes its column count from the window's width when it mounts.
+        // The library does not realign its pages after a rotation.
         key={width}
         emojisByCategory={getCategories()}
         onEmojiSelected={onSelect}
         emojiSize={26}
         enableSearchBar
+        hideSearchBarClearIcon
         enableRecentlyUsed
+        // The last tabs are off a phone's screen until the bar scrolls.
+        categoryOrder={['recently_used']}
         enableSearchAnimation={false}
         enableCategoryChangeAnimation={false}
         categoryPosition="bottom"
@@ -107,7 +114,7 @@ function EmojiGrid({ onSelect }: { onSelect: (emoji: EmojiType) => void }) {
           header: typography.label,
           searchBar: {
             container: { ...styles.search, borderColor: colors.border },
-            text: typography.input,
+            text: styles.searchInput,
           },
         }}
       />
@@ -119,9 +126,9 @@ const styles = StyleSheet.create({
   frame: { height: 400, flexShrink: 1 },
   keyboard: { shadowOpacity: 0, elevation: 0 },
   search: {
-    minHeight: sizes.touchTarget,
-    marginTop: spacing.xs,
+    marginTop: spacing.md,
     marginRight: 0,
     borderRadius: radius.control,
   },
+  searchInput: { ...typography.input, minHeight: sizes.touchTarget },
 });

@@ -53,7 +53,7 @@ describe('on a phone', () => {
   it('leaves muted conversations out of the tab badge', async () => {
     await renderApp({ route: 'Chat', store });
 
-    expect(screen.getByRole('tab', { name: 'Chat, 3 unread' })).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Chat, 3 unread' })).toBeOnTheScreen();
   });
 
   it('filters the list to unread conversations', async () => {

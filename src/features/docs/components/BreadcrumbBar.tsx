@@ -55,7 +55,13 @@ export function BreadcrumbBar({
 
 function Segment({ text }: { text: string | undefined }) {
   return (
-    <AppText variant="callout" color="textMuted" numberOfLines={1} style={styles.segment}>
+    <AppText
+      variant="callout"
+      color="textMuted"
+      numberOfLines={1}
+      maxFontSizeMultiplier={1.5}
+      style={styles.segment}
+    >
       {text}
     </AppText>
   );

@@ -10,6 +10,7 @@ import {
   setOnline,
   USER_ID,
 } from '../../../testing';
+import { listControlNames } from '../../../testing/accessibilityAudit';
 import { fillField, pressButton, pressControl } from '../../../testing/userSteps';
 import { buildMyTask } from './buildMyTask';
 
@@ -153,6 +154,6 @@ describe('create button', () => {
 
     await pressButton('Create');
 
-    expect(await screen.findByRole('menuitem')).toHaveAccessibleName('New task');
+    expect(listControlNames('menu')).toEqual(['New task']);
   });
 });

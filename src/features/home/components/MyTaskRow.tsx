@@ -9,7 +9,7 @@ import { PendingMark } from '../../../components/PendingMark';
 import { Touchable } from '../../../components/Touchable';
 import { useToast } from '../../../contexts/ToastContext';
 import type { LocalTask } from '../../../sync';
-import { spacing, useLayout } from '../../../theme';
+import { spacing, useIsLargeText, useLayout } from '../../../theme';
 import { useProjectQuery } from '../../projects/hooks/useProjectQuery';
 import { DueDateLabel } from '../../tasks/components/DueDateLabel';
 import { PriorityPill } from '../../tasks/components/PriorityPill';
@@ -19,6 +19,8 @@ export const MyTaskRow = memo(function MyTaskRow({ task }: { task: LocalTask }):
   const { t } = useTranslation('home');
   const navigation = useNavigation();
   const { isCompact } = useLayout();
+  const isLargeText = useIsLargeText();
+  const hasDueDateColumn = !isCompact && !isLargeText;
   const { showToast } = useToast();
   const { id: taskId, projectId, statusId, title } = task;
   const { data: project } = useProjectQuery(projectId);
@@ -51,17 +53,20 @@ export const MyTaskRow = memo(function MyTaskRow({ task }: { task: LocalTask }):
             {title}
           </AppText>
           <View style={styles.subtitle}>
-            {isCompact && <DueDateLabel task={task} />}
+            {isLargeText && <PriorityPill priority={task.priority} />}
+            {!hasDueDateColumn && <DueDateLabel task={task} />}
             <AppText variant="secondary" numberOfLines={1} style={styles.projectName}>
               {project.name}
             </AppText>
           </View>
         </View>
         <PendingMark state={task.localState} />
-        <View>
-          <PriorityPill priority={task.priority} />
-        </View>
-        {!isCompact && (
+        {!isLargeText && (
+          <View>
+            <PriorityPill priority={task.priority} />
+          </View>
+        )}
+        {hasDueDateColumn && (
           <View style={styles.dueDateColumn}>
             <DueDateLabel task={task} />
           </View>

@@ -25,15 +25,13 @@ export const WorkspaceMemberRow = memo(function WorkspaceMemberRow({
       subtitle={member.email}
       subtitleLineCount={1}
       leading={<Avatar name={member.displayName} avatarUrl={member.avatarUrl} size={40} />}
+      detail={<RolePill role={member.role} />}
       trailing={
-        <>
-          <RolePill role={member.role} />
-          {canManageMembers && (
-            <View style={styles.menu}>
-              <MemberMenu member={member} />
-            </View>
-          )}
-        </>
+        canManageMembers && (
+          <View style={styles.menu}>
+            <MemberMenu member={member} />
+          </View>
+        )
       }
     />
   );

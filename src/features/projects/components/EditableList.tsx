@@ -63,6 +63,8 @@ export function EditableList<Item extends { id: string; name: string }>({
         onMove={onMove}
         renderItem={(item, index) => (
           <ListRow
+            hasFixedHeight
+            subtitleLineCount={2}
             title={item.name}
             subtitle={getSubtitle(item)}
             leading={renderLeading(item)}

@@ -1,10 +1,15 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen, within } from '@testing-library/react-native';
 
 import { navigationRef } from '../../../navigation/navigationRef';
 import { buildConversation, PROJECT_ID, renderApp } from '../../../testing';
 import { expectRequestBodies, pressByLabel, renderProject, TASKS } from './renderProject';
 
 const ARCHIVED_PROJECT = { archived: true, permissions: { canManage: true, canEditTasks: false } };
+
+/** Excludes the tabs, which are buttons too on iOS. */
+function getScreenButton(name) {
+  return within(screen.getByTestId('screen')).getByRole('button', { name });
+}
 
 describe('header', () => {
   it('shows "No access" for a project that is not listed', async () => {
@@ -16,14 +21,14 @@ describe('header', () => {
   it('shows the unread count on the chat button', async () => {
     await renderProject({ store: { conversations: [buildConversation({ unreadCount: 4 })] } });
 
-    expect(screen.getByRole('button', { name: 'Chat, 4 unread' })).toBeOnTheScreen();
+    expect(getScreenButton('Chat, 4 unread')).toBeOnTheScreen();
   });
 
   it('shows no unread count for a muted chat', async () => {
     const conversations = [buildConversation({ unreadCount: 4, isMuted: true })];
     await renderProject({ store: { conversations } });
 
-    expect(screen.getByRole('button', { name: 'Chat' })).toBeOnTheScreen();
+    expect(getScreenButton('Chat')).toBeOnTheScreen();
   });
 
   it.each([
@@ -72,7 +77,7 @@ describe('panes', () => {
     await renderProject({ size: 'tablet' });
     await fireEvent.press(screen.getByText('Task A'));
 
-    await fireEvent.press(screen.getByRole('button', { name: 'Chat' }));
+    await fireEvent.press(getScreenButton('Chat'));
 
     expect(await screen.findByText('Launch chat')).toBeOnTheScreen();
     expect(screen.getByLabelText('Close task')).toBeOnTheScreen();
@@ -100,7 +105,7 @@ describe('panes', () => {
   it('opens the chat as a route on a phone', async () => {
     await renderProject({ size: 'phone' });
 
-    await fireEvent.press(screen.getByRole('button', { name: 'Chat' }));
+    await fireEvent.press(getScreenButton('Chat'));
 
     expect(navigationRef.getCurrentRoute().name).toBe('Conversation');
   });

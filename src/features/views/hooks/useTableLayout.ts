@@ -1,6 +1,6 @@
 import { clamp, sumBy } from 'es-toolkit';
 import { useDeferredValue, useMemo, useState } from 'react';
-import { useWindowDimensions, type ViewStyle } from 'react-native';
+import type { ViewStyle } from 'react-native';
 import {
   useAnimatedScrollHandler,
   useAnimatedStyle,
@@ -10,6 +10,7 @@ import {
 } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
+import { useLayout } from '../../../theme';
 import { buildTableColumns, getColumnsInRange, type TableColumn } from '../services/tableColumns';
 import { useProjectView } from './ProjectViewContext';
 
@@ -33,7 +34,7 @@ interface TableScroll {
 /** Pins the title column and virtualizes the others inside a horizontal scroll view. */
 export function useTableLayout(viewportWidth: number): TableScroll {
   const { properties } = useProjectView();
-  const { fontScale } = useWindowDimensions();
+  const { fontScale } = useLayout();
   const scrollOffset = useSharedValue(0);
   const [currentStep, setCurrentStep] = useState(0);
   // Mounting a column in every row takes several frames, so that render is interruptible.

@@ -8,6 +8,7 @@ import { LockIcon } from '../../../components/LockIcon';
 import { QueryView } from '../../../components/QueryView';
 import { Screen } from '../../../components/Screen';
 import { SidePane } from '../../../components/SidePane';
+import { useLayout } from '../../../theme';
 import { ProjectChatPane } from '../../chat/components/ProjectChatPane';
 import { useProjectQuery } from '../../projects/hooks/useProjectQuery';
 import { TaskDetail } from '../../taskDetail/components/TaskDetail';
@@ -34,6 +35,7 @@ export function ProjectViewsScreen({ route }: ProjectViewsScreenProps): ReactNod
 }
 
 function ProjectLayout({ project, taskId }: { project: Project; taskId: string | undefined }) {
+  const { isExpanded } = useLayout();
   const panes = useProjectPanes(project, taskId);
 
   const actions = (
@@ -60,7 +62,11 @@ function ProjectLayout({ project, taskId }: { project: Project; taskId: string |
         </SidePane>
       )}
       {panes.isChatOpen && (
-        <SidePane width={panes.chatPaneWidth} onClose={panes.dismissTopPane}>
+        <SidePane
+          width={panes.chatPaneWidth}
+          shouldTakeFocus={!isExpanded}
+          onClose={panes.dismissTopPane}
+        >
           <DropBarrier>
             <ProjectChatPane projectId={project.id} onClose={panes.toggleChat} />
           </DropBarrier>

@@ -7,7 +7,8 @@ import { AppText } from '../../../../components/AppText';
 import type { IconName } from '../../../../components/Icon';
 import { IconButton } from '../../../../components/IconButton';
 import { useControlFillColor } from '../../../../components/SurfaceContext';
-import { radius, sizes, spacing, typography, useTheme } from '../../../../theme';
+import { usePopover } from '../../../../components/usePopover';
+import { MAX_FONT_SCALE, radius, sizes, spacing, typography, useTheme } from '../../../../theme';
 import { countCodePoints } from '../../../../utils/text';
 import { useRecipients } from '../../hooks/useRecipients';
 import { useTextEditing } from '../../hooks/useTextEditing';
@@ -43,7 +44,7 @@ export function ComposerInput(props: ComposerInputProps): ReactNode {
   const backgroundColor = useControlFillColor();
   const inputRef = useRef<TextInput>(null);
   const [isFocused, setIsFocused] = useState(false);
-  const [isPickingEmoji, setIsPickingEmoji] = useState(false);
+  const { anchorRef, isVisible: isPickingEmoji, open, close } = usePopover();
   const recipients = useRecipients(conversation);
   const editing = useTextEditing(value, onChange, recipients);
 
@@ -82,7 +83,13 @@ export function ComposerInput(props: ComposerInputProps): ReactNode {
           <View style={styles.field}>
             {/* The native placeholder of a multiline input wraps a long name instead of truncating it. */}
             {value.text === '' && (
-              <AppText aria-hidden color="textMuted" numberOfLines={1} style={styles.placeholder}>
+              <AppText
+                aria-hidden
+                color="textMuted"
+                numberOfLines={1}
+                maxFontSizeMultiplier={1.5}
+                style={styles.placeholder}
+              >
                 {label}
               </AppText>
             )}
@@ -93,16 +100,17 @@ export function ComposerInput(props: ComposerInputProps): ReactNode {
               autoFocus={props.autoFocus}
               aria-label={label}
               keyboardAppearance={isDark ? 'dark' : 'light'}
-              maxFontSizeMultiplier={2}
+              maxFontSizeMultiplier={MAX_FONT_SCALE}
               onFocus={() => handleFocusChange(true)}
               onBlur={() => handleFocusChange(false)}
               style={[styles.input, { color: colors.text }]}
             />
           </View>
           <IconButton
+            ref={anchorRef}
             icon="happy-outline"
             label={t('composer.addEmoji')}
-            onPress={() => setIsPickingEmoji(true)}
+            onPress={open}
           />
           <IconButton
             {...props.submitButton}
@@ -115,7 +123,7 @@ export function ComposerInput(props: ComposerInputProps): ReactNode {
         </View>
       </View>
       {isPickingEmoji && (
-        <EmojiPicker onSelect={insertEmoji} onClose={() => setIsPickingEmoji(false)} />
+        <EmojiPicker anchorRef={anchorRef} onSelect={insertEmoji} onClose={close} />
       )}
     </>
   );

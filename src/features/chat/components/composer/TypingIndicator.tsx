@@ -31,6 +31,7 @@ export function TypingIndicator({ conversationId, parentId }: TypingIndicatorPro
     <AppText
       variant="secondary"
       numberOfLines={1}
+      maxFontSizeMultiplier={1.5}
       aria-hidden={names.length === 0}
       style={styles.text}
     >

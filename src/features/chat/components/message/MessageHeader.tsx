@@ -6,7 +6,7 @@ import { AppText } from '../../../../components/AppText';
 import { Icon } from '../../../../components/Icon';
 import { PendingMark } from '../../../../components/PendingMark';
 import type { LocalMessage } from '../../../../sync';
-import { spacing } from '../../../../theme';
+import { spacing, useIsLargeText } from '../../../../theme';
 import { formatDateTime, formatTime, getDayOffset } from '../../../../utils/dates';
 import { useSenderName } from '../../hooks/useSenderName';
 import { isUnsent } from '../../services/messageRules';
@@ -20,10 +20,11 @@ interface MessageHeaderProps {
 export function MessageHeader({ message, hasDate = false }: MessageHeaderProps): ReactNode {
   const { t } = useTranslation('chat');
   const senderName = useSenderName(message);
+  const isLargeText = useIsLargeText();
   const { sentAt } = message;
   return (
     <View style={styles.header}>
-      <AppText variant="bodyStrong" numberOfLines={1} style={styles.name}>
+      <AppText variant="bodyStrong" numberOfLines={1} style={!isLargeText && styles.name}>
         {senderName}
       </AppText>
       {!isUnsent(message) && (

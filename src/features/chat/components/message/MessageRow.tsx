@@ -6,7 +6,7 @@ import { Draggable } from '../../../../components/drag';
 import { PendingMark } from '../../../../components/PendingMark';
 import { Touchable } from '../../../../components/Touchable';
 import type { LocalMessage } from '../../../../sync';
-import { spacing, useTheme } from '../../../../theme';
+import { sizes, spacing, useTheme } from '../../../../theme';
 import { useChatContext } from '../../ChatContext';
 import { useSenderName } from '../../hooks/useSenderName';
 import { canCreateTaskFrom } from '../../services/messageRules';
@@ -35,12 +35,14 @@ export function MessageRow({
 }: MessageRowProps): ReactNode {
   const { t } = useTranslation('chat');
   const { colors } = useTheme();
-  const { openThread, startInteraction } = useChatContext();
+  const { isScreenReaderEnabled, openThread, startInteraction } = useChatContext();
   const senderName = useSenderName(message);
   const anchorRef = useRef<View>(null);
   const openMenu = () => {
     if (!message.deleted) startInteraction({ kind: 'menu', message, anchorRef });
   };
+  // A row without an avatar can be shorter than a touch target, and a long press opens its menu.
+  const isGutterTouchable = isFirstOfGroup || isScreenReaderEnabled;
 
   return (
     <Draggable
@@ -60,7 +62,8 @@ export function MessageRow({
           aria-label={t('message.actions', { name: senderName })}
           isDisabled={message.deleted}
           onPress={openMenu}
-          style={styles.gutter}
+          onAccessibilityTap={openMenu}
+          style={[styles.gutter, isGutterTouchable ? styles.touchTarget : styles.keyboardTarget]}
         >
           {isFirstOfGroup ? (
             <MessageAvatar message={message} />
@@ -90,14 +93,16 @@ export function MessageRow({
 
 const styles = StyleSheet.create({
   firstOfGroup: { paddingTop: spacing.sm },
-  row: { flexDirection: 'row', paddingVertical: 2, paddingRight: spacing.lg },
+  row: { flexDirection: 'row', paddingRight: spacing.lg },
   gutter: {
     alignItems: 'center',
     width: spacing.lg + AVATAR_SIZE + spacing.md,
-    paddingTop: 2,
+    paddingTop: spacing.xs,
     paddingLeft: spacing.lg,
     paddingRight: spacing.md,
   },
-  content: { flex: 1 },
+  touchTarget: { minHeight: sizes.touchTarget },
+  keyboardTarget: { pointerEvents: 'none' },
+  content: { flex: 1, paddingVertical: 2 },
   dragPreview: { padding: spacing.md },
 });

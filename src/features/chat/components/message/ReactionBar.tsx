@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -11,16 +11,13 @@ import { radius, sizes, spacing, useTheme } from '../../../../theme';
 import { useChatContext } from '../../ChatContext';
 import { useMessageActions } from '../../hooks/useMessageActions';
 
-const CHIP_HEIGHT = 28;
-const CHIP_OUTSET = (sizes.touchTarget - CHIP_HEIGHT) / 2;
-const HIT_SLOP = { top: CHIP_OUTSET, bottom: CHIP_OUTSET };
-
 export function ReactionBar({ message }: { message: LocalMessage }): ReactNode {
   const { t } = useTranslation('chat');
   const { colors } = useTheme();
   const user = useUser();
   const { canPost, startInteraction } = useChatContext();
   const { toggleReaction } = useMessageActions(message.conversationId);
+  const addButtonRef = useRef<View>(null);
   const chipStyle = [styles.chip, { borderColor: colors.border }];
   const ownChipStyle = { borderColor: colors.accent, backgroundColor: colors.accentTint };
 
@@ -39,26 +36,29 @@ export function ReactionBar({ message }: { message: LocalMessage }): ReactNode {
             role="checkbox"
             aria-label={t('reactions.chip', { emoji, count: userIds.length })}
             aria-checked={isOwn}
-            hitSlop={HIT_SLOP}
             onPress={() => handleReactionPress(emoji)}
-            style={[chipStyle, isOwn && ownChipStyle]}
+            style={styles.target}
           >
-            <AppText variant="callout">{emoji}</AppText>
-            <AppText variant="caption" color={isOwn ? 'accentText' : 'textBody'}>
-              {userIds.length}
-            </AppText>
+            <View style={[chipStyle, isOwn && ownChipStyle]}>
+              <AppText variant="callout">{emoji}</AppText>
+              <AppText variant="caption" color={isOwn ? 'accentText' : 'textBody'}>
+                {userIds.length}
+              </AppText>
+            </View>
           </Touchable>
         );
       })}
       {canPost && (
         <Touchable
+          ref={addButtonRef}
           aria-label={t('reactions.add')}
-          hitSlop={HIT_SLOP}
-          onPress={() => startInteraction({ kind: 'react', message })}
-          style={[chipStyle, styles.addChip]}
+          onPress={() => startInteraction({ kind: 'react', message, anchorRef: addButtonRef })}
+          style={styles.target}
         >
-          <Icon name="happy-outline" size={16} color="textMuted" />
-          <Icon name="add" size={11} color="textMuted" />
+          <View style={[chipStyle, styles.addChip]}>
+            <Icon name="happy-outline" size={16} color="textMuted" />
+            <Icon name="add" size={11} color="textMuted" />
+          </View>
         </Touchable>
       )}
     </View>
@@ -66,14 +66,15 @@ export function ReactionBar({ message }: { message: LocalMessage }): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  bar: { flexDirection: 'row', flexWrap: 'wrap', gap: 6, paddingTop: 6, paddingBottom: 2 },
+  bar: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 6 },
+  target: { justifyContent: 'center', minHeight: sizes.touchTarget, paddingVertical: 3 },
   chip: {
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',
     gap: spacing.xs,
     minWidth: sizes.touchTarget,
-    minHeight: CHIP_HEIGHT,
+    minHeight: 32,
     paddingHorizontal: spacing.sm,
     borderWidth: 1,
     borderRadius: radius.full,

@@ -10,9 +10,6 @@ import { sizes, spacing } from '../../../../theme';
 import { formatDateTime, formatTime, getDayOffset } from '../../../../utils/dates';
 import { MemberAvatarStack } from '../../../members/components/MemberAvatarStack';
 
-const SUMMARY_HEIGHT = 32;
-const HIT_SLOP = { bottom: sizes.touchTarget - SUMMARY_HEIGHT };
-
 interface ThreadSummaryProps {
   message: Message;
   hasUnreadReplies: boolean;
@@ -27,14 +24,19 @@ export function ThreadSummary({
   const { t } = useTranslation('chat');
   const { replyCount, replySenderIds, lastReplyAt } = message;
   return (
-    <Touchable hitSlop={HIT_SLOP} onPress={onPress} style={styles.summary}>
+    <Touchable onPress={onPress} style={styles.summary}>
       <MemberAvatarStack userIds={replySenderIds} size={20} />
       <AppText variant="secondary" weight="semibold" color="accentText" style={styles.count}>
         {t('thread.replyCount', { count: replyCount })}
       </AppText>
       {hasUnreadReplies && <Pill label={t('timeline.new')} tone="orange" style={styles.pill} />}
       {lastReplyAt !== null && (
-        <AppText variant="secondary" numberOfLines={1} style={styles.time}>
+        <AppText
+          variant="secondary"
+          numberOfLines={1}
+          maxFontSizeMultiplier={1.5}
+          style={styles.time}
+        >
           {getDayOffset(lastReplyAt) === 0
             ? t('thread.lastReplyAt', { time: formatTime(lastReplyAt) })
             : formatDateTime(lastReplyAt)}
@@ -49,7 +51,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.sm,
-    minHeight: SUMMARY_HEIGHT,
+    minHeight: sizes.touchTarget,
   },
   count: { flexShrink: 0 },
   pill: { alignSelf: 'center' },

@@ -22,7 +22,13 @@ export function MessageOverlay({ kind, ...menuProps }: MessageOverlayProps): Rea
     case 'menu':
       return <MessageMenu {...menuProps} />;
     case 'react':
-      return <EmojiPicker onSelect={(emoji) => toggleReaction(message, emoji)} onClose={onClose} />;
+      return (
+        <EmojiPicker
+          anchorRef={anchorRef}
+          onSelect={(emoji) => toggleReaction(message, emoji)}
+          onClose={onClose}
+        />
+      );
     case 'reactions':
       return <ReactionDetails message={message} anchorRef={anchorRef} onClose={onClose} />;
     case 'createTask':

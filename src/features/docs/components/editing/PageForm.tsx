@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useIsMutating } from '@tanstack/react-query';
 import { useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { PageCreateSchema } from '../../../../api/generated/schemas.gen';
 import { AppText } from '../../../../components/AppText';
@@ -12,7 +12,7 @@ import { IconButton } from '../../../../components/IconButton';
 import { InlineError } from '../../../../components/InlineError';
 import { Screen } from '../../../../components/Screen';
 import { useIsStorageFull } from '../../../../sync';
-import { spacing, useTheme } from '../../../../theme';
+import { spacing, useLayout, useTheme } from '../../../../theme';
 import { countCodePoints } from '../../../../utils/text';
 import { useReadImageDataUrl } from '../../../attachments/hooks/useReadImageDataUrl';
 import type { EditorHandle, ToolbarState } from '../../editor/editorProtocol';
@@ -27,7 +27,6 @@ import { BreadcrumbBar } from '../BreadcrumbBar';
 import { FormatToolbar } from './FormatToolbar';
 
 const MAX_TITLE_LENGTH = PageCreateSchema.properties.title.maxLength;
-const MAX_FONT_SCALE = 2;
 
 const WEB_VIEW_PROPS = {
   style: { flex: 1 },
@@ -47,7 +46,7 @@ interface PageFormProps extends SpaceTree {
 export function PageForm({ space, tree, defaultDraft }: PageFormProps): ReactNode {
   const { t } = useTranslation('docs');
   const colors = useTheme().contentColors;
-  const { fontScale } = useWindowDimensions();
+  const { fontScale } = useLayout();
   const navigation = useNavigation();
   const { openPage } = usePageNavigation();
   const readImageDataUrl = useReadImageDataUrl(space.id);
@@ -100,7 +99,7 @@ export function PageForm({ space, tree, defaultDraft }: PageFormProps): ReactNod
           ref={editorRef}
           dom={WEB_VIEW_PROPS}
           colors={colors}
-          fontScale={Math.min(fontScale, MAX_FONT_SCALE)}
+          fontScale={fontScale}
           labels={{
             title: t('editor.titleLabel'),
             titlePlaceholder: t('untitled'),

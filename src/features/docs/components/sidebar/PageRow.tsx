@@ -38,6 +38,7 @@ export const PageRow = memo(function PageRow({
   const anchorRef = useRef<View>(null);
   const color = isSelected ? 'accentText' : 'textBody';
   const indent = (level - 1) * LEVEL_INDENT;
+  const openMenu = () => onLongPress(page, anchorRef);
 
   return (
     <View style={[styles.row, isSelected && { backgroundColor: colors.accentTint }]}>
@@ -46,7 +47,9 @@ export const PageRow = memo(function PageRow({
         aria-label={page.title}
         aria-selected={isSelected}
         onPress={() => openPage(page.spaceId, page.id)}
-        onLongPress={() => onLongPress(page, anchorRef)}
+        onLongPress={openMenu}
+        accessibilityActions={[{ name: 'openMenu', label: t('moreActions') }]}
+        onAccessibilityAction={openMenu}
         style={[styles.link, { paddingLeft: indent + DISCLOSURE_WIDTH }]}
       >
         <Icon name="document-text-outline" size={17} color={color} />

@@ -96,7 +96,7 @@ it('disables deletion while offline', async () => {
   await setOnline(false);
   await openPageMenu('Welcome');
 
-  expect(await screen.findByRole('menuitem', { name: 'Delete' })).toBeDisabled();
+  expect(await screen.findByRole('button', { name: 'Delete' })).toBeDisabled();
 });
 
 it('leaves the selected page when its space is deleted', async () => {

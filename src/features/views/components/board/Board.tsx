@@ -5,7 +5,6 @@ import {
   AccessibilityInfo,
   FlatList,
   StyleSheet,
-  useWindowDimensions,
   View,
   type LayoutChangeEvent,
 } from 'react-native';
@@ -38,8 +37,7 @@ export function Board({ columns, tasks, width, ...columnProps }: BoardProps): Re
   const { selectedTaskId } = columnProps;
   const { t } = useTranslation('views');
   const { projectId, taskActions } = useProjectView();
-  const { isCompact, gutter } = useLayout();
-  const { fontScale } = useWindowDimensions();
+  const { isCompact, gutter, fontScale } = useLayout();
   const createTaskFromMessage = useCreateTaskFromMessage(projectId);
   const viewportRef = useRef<View>(null);
   const measuredWidthRef = useRef(0);
