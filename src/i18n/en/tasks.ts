@@ -26,6 +26,7 @@ export const tasks = {
   },
   copySuffix: ' (copy)',
   duplicated: 'Task duplicated',
+  openCopy: 'Open copy',
   deleted: 'Task deleted',
   detail: {
     close: 'Close task',

@@ -182,3 +182,13 @@ it('opens a link that the description contains', async () => {
 
   expect(openUrl).toHaveBeenCalledWith('https://example.com/launch');
 });
+
+it('offers to open a duplicate', async () => {
+  await renderTask();
+  await pressButton('Task actions');
+  await pressControl('menuitem', 'Duplicate');
+
+  await pressButton('Open copy');
+
+  expect(await screen.findByDisplayValue(`${task.title} (copy)`)).toBeOnTheScreen();
+});

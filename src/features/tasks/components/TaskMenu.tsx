@@ -3,6 +3,9 @@ import { useTranslation } from 'react-i18next';
 
 import type { Task } from '../../../api/generated';
 import { Menu, type MenuProps } from '../../../components/Menu';
+import { useOpenLink } from '../../../contexts/LinkContext';
+import { useToast } from '../../../contexts/ToastContext';
+import { useWorkspace } from '../../../contexts/WorkspaceContext';
 import { useProjectQuery } from '../../projects/hooks/useProjectQuery';
 import { useCopyTaskLink } from '../hooks/useCopyTaskLink';
 import { useTaskActions } from '../hooks/useTaskActions';
@@ -24,7 +27,21 @@ export function TaskMenu({
   const { data: project } = useProjectQuery(task.projectId);
   const { deleteTask, duplicateTask, setTaskCompleted } = useTaskActions(task.projectId);
   const copyLink = useCopyTaskLink(task);
+  const { showToast } = useToast();
+  const openLink = useOpenLink();
+  const workspaceId = useWorkspace().id;
   const canEdit = project?.permissions.canEditTasks;
+
+  function createCopy() {
+    const taskId = duplicateTask(task);
+    const openCopy = () =>
+      openLink({ type: 'task', workspaceId, projectId: task.projectId, taskId });
+    showToast({
+      message: t('duplicated'),
+      tone: 'success',
+      action: { label: t('openCopy'), onPress: openCopy },
+    });
+  }
 
   const items: MenuProps['items'] = [
     ...extraItems,
@@ -38,7 +55,7 @@ export function TaskMenu({
     canEdit && {
       label: t('menu.duplicate'),
       icon: 'copy-outline',
-      onPress: () => duplicateTask(task),
+      onPress: createCopy,
     },
     canEdit && {
       label: t('delete'),

@@ -47,7 +47,6 @@ export function useTaskActions(projectId: string): TaskActions {
         enqueue({ type: 'task.restore', scopeId, targetId: task.id, task });
       },
       duplicateTask(task) {
-        showToast({ message: t('duplicated'), tone: 'success' });
         return actions.createTask({
           ...pick(task, [
             'description',
