@@ -1,4 +1,4 @@
-import { pickBy } from 'es-toolkit';
+import { countBy, pickBy } from 'es-toolkit';
 import { randomUUID } from 'expo-crypto';
 
 import { ApiError } from '../api/ApiError';
@@ -50,10 +50,14 @@ export function createFakeRoutes(store: FakeStore) {
     'GET /projects': () => ({ items: store.listScopes('projects') }),
     'GET /conversations': () => ({ items: store.listScopes('conversations') }),
     'GET /doc-spaces': () => ({ items: store.listScopes('docSpaces') }),
-    'GET /notifications': () => ({ items: store.notifications }),
-    'GET /notifications/unread': () => ({
-      items: store.notifications.filter(({ isRead }) => !isRead),
+    'GET /notifications': ({ query }) => ({
+      items: store.notifications.filter(({ isRead }) => !isRead || query.unreadOnly !== 'true'),
+      nextCursor: null,
     }),
+    'GET /notifications/unread': () => {
+      const items = store.notifications.filter(({ isRead }) => !isRead);
+      return { items, countsByWorkspaceId: countBy(items, ({ workspaceId }) => workspaceId) };
+    },
     'GET /notifications/settings': () => ({
       mention: true,
       directMessage: true,

@@ -11,7 +11,7 @@ from crewfox.jobs import register_job
 from crewfox.mail.service import enqueue_mail
 from crewfox.notifications.mail import build_unread_mail
 from crewfox.notifications.models import Notification
-from crewfox.notifications.queries import list_notifications
+from crewfox.notifications.queries import count_by_workspace, load_notification_page
 from crewfox.notifications.settings import get_notification_settings
 
 UNREAD_MAIL_DELAY = timedelta(minutes=10)
@@ -23,9 +23,12 @@ def enqueue_unread_mail() -> None:
     for user_id, notification_ids in _claim_due_notifications().items():
         if not get_notification_settings(user_id).email:
             continue
+        is_due = Notification.id.in_(notification_ids)
         # The query checks access again, so it omits whatever the user has lost since.
-        if notifications := list_notifications(user_id, Notification.id.in_(notification_ids)):
-            enqueue_mail(db.session.get_one(User, user_id).email, build_unread_mail(notifications))
+        if notifications := load_notification_page(user_id, is_due).items:
+            total_count = sum(count_by_workspace(user_id, is_due).values())
+            content = build_unread_mail(notifications, total_count)
+            enqueue_mail(db.session.get_one(User, user_id).email, content)
 
 
 @register_job(interval=timedelta(days=1))

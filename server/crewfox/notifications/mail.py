@@ -14,18 +14,18 @@ MAX_QUOTED_NOTIFICATION_COUNT = 20
 APP_LINK_PATTERN = re.compile(r"crewfox://[\w/?=&-]+", re.ASCII)
 
 
-def build_unread_mail(notifications: Sequence[NotificationSchema]) -> MailContent:
-    """Summarize `notifications`, which are ordered newest first."""
+def build_unread_mail(notifications: Sequence[NotificationSchema], total_count: int) -> MailContent:
+    """Summarize `total_count` notifications. `notifications` has the newest, newest first."""
     subject = notifications[0].title
-    if len(notifications) > 1:
-        subject += f" (and {len(notifications) - 1} more)"
+    if total_count > 1:
+        subject += f" (and {total_count - 1} more)"
 
     quoted_notifications = notifications[:MAX_QUOTED_NOTIFICATION_COUNT]
     paragraphs = [
         f"{item.title}: {APP_LINK_PATTERN.sub('[link]', item.text)}"
         for item in reversed(quoted_notifications)
     ]
-    if omitted_count := len(notifications) - len(quoted_notifications):
+    if omitted_count := total_count - len(quoted_notifications):
         paragraphs.append(f"And {omitted_count} more in the app.")
 
     workspaces = db.session.scalars(

@@ -10,16 +10,21 @@ from crewfox.conversations.models import Conversation
 from crewfox.conversations.permissions import READER_JOIN
 from crewfox.extensions import db
 from crewfox.members.visibility import build_viewer_parameters, build_visibility_condition
-from crewfox.mentions import build_excerpt, find_mentioned_user_ids, replace_mentions
+from crewfox.mentions import (
+    UNKNOWN_USER_NAME,
+    build_excerpt,
+    find_mentioned_user_ids,
+    replace_mentions,
+)
 from crewfox.messages.models import Message
 from crewfox.notifications.models import Notification, NotificationKind
-from crewfox.notifications.schemas import NotificationSchema
+from crewfox.notifications.schemas import NotificationPage, NotificationSchema
 from crewfox.projects.models import Project
 from crewfox.rows import Row, load_rows
 from crewfox.tasks.models import Task
 from crewfox.workspaces.models import Membership
 
-MAX_LISTED_NOTIFICATION_COUNT = 100
+PAGE_SIZE = 100
 
 TITLE_TEMPLATES = {
     NotificationKind.MENTION: "{actor} mentioned you in {source}",
@@ -65,18 +70,37 @@ _SELECT_VISIBLE_NOTIFICATIONS = (
             Notification.user_id == any_(Task.assignee_ids),
         )
     )
-    .order_by(Notification.created_at.desc(), Notification.id)
-    .limit(MAX_LISTED_NOTIFICATION_COUNT)
 )
 
 
-def list_notifications(user_id: UUID, condition: ColumnElement[bool]) -> list[NotificationSchema]:
-    """Return the user's newest notifications whose subject they can still read."""
-    statement = _SELECT_VISIBLE_NOTIFICATIONS.where(Notification.user_id == user_id, condition)
-    rows = load_rows(statement)
+def load_notification_page(
+    user_id: UUID, condition: ColumnElement[bool], offset: int = 0
+) -> NotificationPage:
+    """Return the user's notifications whose subject they can still read, newest first."""
+    rows = load_rows(
+        _SELECT_VISIBLE_NOTIFICATIONS.where(Notification.user_id == user_id, condition)
+        .order_by(Notification.created_at.desc(), Notification.id)
+        .offset(offset)
+        .limit(PAGE_SIZE + 1)
+    )
     viewers = {row["Membership"] for row in rows}
     names_by_viewer = {viewer: _load_display_names(viewer, rows) for viewer in viewers}
-    return [_build_schema(row, names_by_viewer[row["Membership"]]) for row in rows]
+    return NotificationPage(
+        items=[_build_schema(row, names_by_viewer[row["Membership"]]) for row in rows[:PAGE_SIZE]],
+        next_cursor=offset + PAGE_SIZE if len(rows) > PAGE_SIZE else None,
+    )
+
+
+def count_by_workspace(user_id: UUID, condition: ColumnElement[bool]) -> dict[UUID, int]:
+    """Count the notifications on all pages of `load_notification_page`, by workspace id."""
+    rows = db.session.execute(
+        _SELECT_VISIBLE_NOTIFICATIONS.with_only_columns(
+            Conversation.workspace_id, func.count().label("row_count")
+        )
+        .where(Notification.user_id == user_id, condition)
+        .group_by(Conversation.workspace_id)
+    )
+    return {row.workspace_id: row.row_count for row in rows}
 
 
 def _load_display_names(viewer: Membership, rows: Sequence[Row]) -> dict[UUID, str]:
@@ -95,7 +119,7 @@ def _load_display_names(viewer: Membership, rows: Sequence[Row]) -> dict[UUID, s
 
 def _build_schema(row: Row, display_names: Mapping[UUID, str]) -> NotificationSchema:
     def get_display_name(user_id: UUID) -> str:
-        return display_names.get(user_id, "Former member")
+        return display_names.get(user_id, UNKNOWN_USER_NAME)
 
     actor_name = get_display_name(row["actor_id"]) if row["actor_id"] else "An automation"
     title = TITLE_TEMPLATES[row["kind"]].format(actor=actor_name, source=_describe_source(row))

@@ -10,9 +10,11 @@ from crewfox.notifications import queries, service, settings
 from crewfox.notifications.models import Notification
 from crewfox.notifications.permissions import load_notification
 from crewfox.notifications.schemas import (
-    NotificationList,
+    NotificationPage,
+    NotificationQuery,
     NotificationSettingsPatch,
     NotificationSettingsSchema,
+    UnreadNotificationList,
 )
 from crewfox.workspaces.permissions import load_membership
 from crewfox.workspaces.schemas import WorkspaceQuery
@@ -22,19 +24,24 @@ blueprint = Blueprint("notifications", __name__)
 
 @blueprint.get("/notifications")
 @operation()
-def list_notifications(query: WorkspaceQuery) -> NotificationList:
-    """List the caller's 100 newest notifications in a workspace."""
+def list_notifications(query: NotificationQuery) -> NotificationPage:
+    """List the caller's notifications in a workspace, newest first, 100 to a page."""
     membership = load_membership(get_current_user_id(), query.workspace_id)
-    is_in_workspace = Conversation.workspace_id == query.workspace_id
-    return NotificationList(items=queries.list_notifications(membership.user_id, is_in_workspace))
+    condition = Conversation.workspace_id == query.workspace_id
+    if query.unread_only:
+        condition &= ~Notification.is_read
+    return queries.load_notification_page(membership.user_id, condition, offset=query.cursor)
 
 
 @blueprint.get("/notifications/unread")
 @operation()
-def list_unread_notifications() -> NotificationList:
-    """List the caller's 100 newest unread notifications across all workspaces."""
-    items = queries.list_notifications(get_current_user_id(), ~Notification.is_read)
-    return NotificationList(items=items)
+def list_unread_notifications() -> UnreadNotificationList:
+    """Count the caller's unread notifications in all workspaces, and list the 100 newest."""
+    user_id = get_current_user_id()
+    return UnreadNotificationList(
+        items=queries.load_notification_page(user_id, ~Notification.is_read).items,
+        counts_by_workspace_id=queries.count_by_workspace(user_id, ~Notification.is_read),
+    )
 
 
 @blueprint.post("/notifications/<uuid:notification_id>/read")

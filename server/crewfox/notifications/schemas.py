@@ -4,7 +4,8 @@ from uuid import UUID
 from pydantic import MISSING, Field
 
 from crewfox.notifications.models import NotificationKind
-from crewfox.schemas import Schema
+from crewfox.schemas import Counter, Schema
+from crewfox.workspaces.schemas import WorkspaceQuery
 
 
 class NotificationSchema(Schema):
@@ -23,8 +24,19 @@ class NotificationSchema(Schema):
     created_at: datetime
 
 
-class NotificationList(Schema):
+class NotificationPage(Schema):
     items: list[NotificationSchema]
+    next_cursor: int | None
+
+
+class NotificationQuery(WorkspaceQuery):
+    unread_only: bool = False
+    cursor: Counter = 0
+
+
+class UnreadNotificationList(Schema):
+    items: list[NotificationSchema]
+    counts_by_workspace_id: dict[UUID, int] = Field(description="Includes those beyond `items`.")
 
 
 class NotificationSettingsSchema(Schema):

@@ -11,6 +11,13 @@ def mention_message(channel, owner, member):
 
 
 @pytest.fixture
+def three_mentions_on_two_pages(monkeypatch, channel, owner, member):
+    monkeypatch.setattr("crewfox.notifications.queries.PAGE_SIZE", 2)
+    for index in range(3):
+        create_message(channel, owner, f"<@{member.id}> {index}")
+
+
+@pytest.fixture
 def fetch_inbox(create_client, workspace):
     def fetch(user):
         response = create_client(user).get("/notifications", query={"workspaceId": workspace.id})

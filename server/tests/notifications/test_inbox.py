@@ -2,6 +2,7 @@ from datetime import timedelta
 
 import pytest
 
+from crewfox.extensions import db
 from crewfox.notifications.jobs import delete_expired_notifications
 from crewfox.notifications.models import Notification
 from tests.conversations.factories import (
@@ -26,8 +27,11 @@ def test_guest_does_not_learn_name_of_user_outside_their_projects(
     fetch_inbox, workspace, owner, member, guest
 ):
     project = create_project(workspace, members=[guest], is_private=True)
+    message = create_message(get_project_conversation(project), owner, f"<@{guest.id}>")
 
-    create_message(get_project_conversation(project), owner, f"<@{guest.id}> <@{member.id}>")
+    # A stored message can have a mention that a new one cannot.
+    message.text += f" <@{member.id}>"
+    db.session.commit()
 
     assert fetch_inbox(guest)[0]["text"] == "@Gus Guest @Former member"
 
@@ -100,6 +104,36 @@ def test_mark_all_read_affects_caller_only(
     owner_client.post("/notifications/read", query={"workspaceId": workspace.id})
 
     assert (fetch_inbox(owner)[0]["isRead"], fetch_inbox(member)[0]["isRead"]) == (True, False)
+
+
+@pytest.mark.usefixtures("three_mentions_on_two_pages")
+def test_cursor_continues_with_older_notifications(create_client, workspace, member):
+    client = create_client(member)
+    query = {"workspaceId": workspace.id}
+    cursor = client.get("/notifications", query=query).json["nextCursor"]
+
+    page = client.get("/notifications", query=query | {"cursor": cursor}).json
+
+    assert [item["text"] for item in page["items"]] == ["@Mia Member 0"]
+    assert page["nextCursor"] is None
+
+
+@pytest.mark.usefixtures("three_mentions_on_two_pages")
+def test_unread_filter_finds_item_beyond_first_page(create_client, fetch_inbox, workspace, member):
+    client = create_client(member)
+    for item in fetch_inbox(member):
+        client.post(f"/notifications/{item['id']}/read")
+
+    page = client.get("/notifications", query={"workspaceId": workspace.id, "unreadOnly": "true"})
+
+    assert [item["text"] for item in page.json["items"]] == ["@Mia Member 0"]
+
+
+@pytest.mark.usefixtures("three_mentions_on_two_pages")
+def test_unread_count_covers_all_pages(create_client, workspace, member):
+    response = create_client(member).get("/notifications/unread")
+
+    assert response.json["countsByWorkspaceId"] == {str(workspace.id): 3}
 
 
 def test_inbox_query_count_is_independent_of_size(create_client, channel, owner, member):

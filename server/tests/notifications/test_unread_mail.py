@@ -33,6 +33,13 @@ def test_unread_notifications_share_one_mail(receive_mail_after, mention_message
     assert "Olivia Owner assigned you a task in Launch: Pricing page" in body
 
 
+@pytest.mark.usefixtures("three_mentions_on_two_pages")
+def test_mail_counts_notifications_beyond_first_page(receive_mail_after):
+    (mail,) = receive_mail_after(minutes=11)
+
+    assert mail["Subject"].endswith("(and 2 more)")
+
+
 def test_repeated_job_sends_one_mail(advance_time, receive_mail_after, mention_message):
     advance_time(timedelta(minutes=11))
     run_job(enqueue_unread_mail)

@@ -1,7 +1,7 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import { navigationRef } from '../../../navigation/navigationRef';
-import { renderApp, setAppState, setOnline } from '../../../testing';
+import { renderApp, setAppState, setOnline, WORKSPACE_ID } from '../../../testing';
 import { buildNotification } from '../../../testing/notificationBuilders';
 import { pressButton, pressControl } from '../../../testing/userSteps';
 
@@ -61,6 +61,35 @@ it('shows the empty state when the unread filter matches nothing', async () => {
   await pressControl('radio', 'Unread');
 
   expect(screen.getByText('You’re all caught up')).toBeOnTheScreen();
+});
+
+it('loads older notifications at the end of the list', async () => {
+  const { api } = await renderInbox();
+  api.setHandler('GET /notifications', ({ query }) =>
+    query.cursor === '100'
+      ? { items: [buildNotification({ text: 'Older' })], nextCursor: null }
+      : { items: [buildNotification({ text: 'Newer' })], nextCursor: 100 },
+  );
+  await pressControl('radio', 'Unread');
+
+  await fireEvent(await screen.findByText('Newer'), 'endReached');
+
+  expect(await screen.findByText('Older')).toBeOnTheScreen();
+});
+
+it('counts unread notifications beyond the first page on the button', async () => {
+  const { api } = await renderApp();
+  api.setHandler('GET /notifications/unread', () => ({
+    items: [buildNotification()],
+    countsByWorkspaceId: { [WORKSPACE_ID]: 130 },
+  }));
+
+  await setAppState('background');
+  await setAppState('active');
+
+  expect(
+    await screen.findByRole('button', { name: 'Notifications, 130 unread' }),
+  ).toBeOnTheScreen();
 });
 
 it('counts unread notifications on the button when permission is denied', async () => {

@@ -79,6 +79,34 @@ describe('alerts', () => {
   });
 });
 
+describe('more unread notifications than the server lists', () => {
+  async function refreshWithList({ api, runRefresh }, createdAt, unreadCount) {
+    api.setHandler('GET /notifications/unread', () => ({
+      items: [buildNotification({ createdAt })],
+      countsByWorkspaceId: { [WORKSPACE_ID]: unreadCount },
+    }));
+    await runRefresh();
+  }
+
+  it('badges all of them', async () => {
+    const backend = await runFirstRefresh();
+
+    await refreshWithList(backend, '2027-01-08T09:00:00Z', 130);
+
+    expect(backend.setBadgeCount).toHaveBeenLastCalledWith(130);
+  });
+
+  it('raises no alert for an older one that enters the list', async () => {
+    const backend = await runFirstRefresh();
+    await refreshWithList(backend, '2027-01-08T09:00:00Z', 2);
+    backend.showNotification.mockClear();
+
+    await refreshWithList(backend, '2027-01-01T09:00:00Z', 1);
+
+    expect(backend.showNotification).not.toHaveBeenCalled();
+  });
+});
+
 describe('due date reminders', () => {
   async function scheduleReminders(...tasks) {
     const { replaceScheduledNotifications } = await runFirstRefresh({ store: { tasks } });

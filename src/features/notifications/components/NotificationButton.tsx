@@ -3,13 +3,12 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { IconButton } from '../../../components/IconButton';
-import { useWorkspaceList } from '../../../contexts/WorkspaceContext';
+import { useUnreadNotificationCount } from '../hooks/useUnreadNotificationCount';
 
 export function NotificationButton(): ReactNode {
   const { t } = useTranslation('notifications');
   const navigation = useNavigation();
-  const { data: notifications = [] } = useWorkspaceList('notifications');
-  const count = notifications.filter(({ isRead }) => !isRead).length;
+  const count = useUnreadNotificationCount();
   return (
     <IconButton
       icon="notifications-outline"

@@ -16,7 +16,15 @@ import { getNotificationTarget } from '../services/notificationTarget';
 import { NotificationListItem } from './NotificationListItem';
 import { PermissionNotice } from './PermissionNotice';
 
-export function NotificationList({ notifications }: { notifications: Notification[] }): ReactNode {
+interface NotificationListProps {
+  notifications: Notification[];
+  onEndReached: () => void;
+}
+
+export function NotificationList({
+  notifications,
+  onEndReached,
+}: NotificationListProps): ReactNode {
   const { t } = useTranslation('notifications');
   const { gutter } = useLayout();
   const openLink = useOpenLink();
@@ -41,6 +49,7 @@ export function NotificationList({ notifications }: { notifications: Notificatio
       ListEmptyComponent={
         <EmptyView illustration="inbox" title={t('emptyTitle')} hint={t('emptyHint')} />
       }
+      onEndReached={onEndReached}
       renderSectionHeader={({ section }) => <SectionLabel label={section.key} />}
       renderItem={({ item }) => (
         <NotificationListItem notification={item} onPress={openNotification} />

@@ -10,10 +10,12 @@ import { QueryView } from '../../../components/QueryView';
 import { Screen } from '../../../components/Screen';
 import { SegmentedControl } from '../../../components/SegmentedControl';
 import { useToast } from '../../../contexts/ToastContext';
-import { useWorkspace, useWorkspaceList } from '../../../contexts/WorkspaceContext';
+import { useWorkspace } from '../../../contexts/WorkspaceContext';
 import { useListMutation } from '../../../sync';
 import { sizes, spacing, useLayout } from '../../../theme';
 import { NotificationList } from '../components/NotificationList';
+import { useInboxQuery } from '../hooks/useInboxQuery';
+import { useUnreadNotificationCount } from '../hooks/useUnreadNotificationCount';
 
 const FILTERS = ['all', 'unread'] as const;
 
@@ -21,9 +23,9 @@ export function NotificationsScreen(): ReactNode {
   const { t } = useTranslation('notifications');
   const navigation = useNavigation();
   const { isCompact, gutter } = useLayout();
-  const query = useWorkspaceList('notifications');
   const [filter, setFilter] = useState<(typeof FILTERS)[number]>('all');
-  const unreadNotifications = query.data?.filter(({ isRead }) => !isRead) ?? [];
+  const query = useInboxQuery(filter === 'unread');
+  const unreadCount = useUnreadNotificationCount();
 
   return (
     <Screen
@@ -44,13 +46,11 @@ export function NotificationsScreen(): ReactNode {
           value={filter}
           onChange={setFilter}
         />
-        {unreadNotifications.length > 0 && <MarkAllReadButton />}
+        {unreadCount > 0 && <MarkAllReadButton />}
       </View>
       <QueryView query={query}>
         {(notifications) => (
-          <NotificationList
-            notifications={filter === 'all' ? notifications : unreadNotifications}
-          />
+          <NotificationList notifications={notifications} onEndReached={query.loadNextPage} />
         )}
       </QueryView>
     </Screen>

@@ -23,7 +23,7 @@ export async function refreshNotificationsInBackground(
   setServerUrl(serverUrl);
   const headers = { Authorization: `Bearer ${token}` };
   const { data: unreadList } = await listUnreadNotifications({ headers });
-  await syncLocalNotifications(notifications, user.id, unreadList.items);
+  await syncLocalNotifications(notifications, user.id, unreadList);
 
   const { data: settings } = await getNotificationSettings({ headers });
   const workspaceTasks = settings.dueDate ? await fetchWorkspaceTasks(headers) : [];

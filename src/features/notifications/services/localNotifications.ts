@@ -1,7 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { difference, Mutex } from 'es-toolkit';
+import { difference, Mutex, sum } from 'es-toolkit';
 
-import type { Notification } from '../../../api/generated';
+import type { Notification, UnreadNotificationList } from '../../../api/generated';
 import type { Notifications } from '../../../device/DeviceServices';
 import { readJson } from '../../../sync/storage/chunkedRecord';
 import { getUserKeyPrefix } from '../../../sync/storage/storageKeys';
@@ -12,28 +12,43 @@ import { getNotificationTarget } from './notificationTarget';
 /** After a long absence, only the newest are shown. The inbox holds the rest. */
 const MAX_ALERT_COUNT = 10;
 
+interface AlertState {
+  unreadIds: string[];
+  /** In a truncated list, the oldest item's time. Older items raise no alert when they move up. */
+  cutoffTimeMs: number;
+}
+
 // The app and the background task can run in the same JavaScript context at once.
 const storageMutex = new Mutex();
 
 /**
- * Makes the device reflect `unreadNotifications` (newest first): shows each one once, dismisses
+ * Makes the device reflect `unreadList` (newest first): shows each notification once, dismisses
  * those that were read elsewhere, and sets the app icon's badge.
  */
 export async function syncLocalNotifications(
   notificationService: Notifications,
   userId: string,
-  unreadNotifications: Notification[],
+  unreadList: UnreadNotificationList,
 ): Promise<void> {
-  const unreadIds = unreadNotifications.map(({ id }) => id);
+  const { items, countsByWorkspaceId } = unreadList;
+  const unreadCount = sum(Object.values(countsByWorkspaceId));
+  const cutoffItem = unreadCount > items.length ? items.at(-1) : undefined;
+  const state = {
+    unreadIds: items.map(({ id }) => id),
+    cutoffTimeMs: cutoffItem ? Date.parse(cutoffItem.createdAt) : 0,
+  };
   // What was already unread at sign-in raises no alert.
-  const previousIds = (await replaceStoredIds(userId, unreadIds)) ?? unreadIds;
+  const previousState = (await replaceAlertState(userId, state)) ?? state;
   if ((await notificationService.getPermissionStatus()) !== 'granted') return;
 
-  await notificationService.setBadgeCount(unreadIds.length);
-  for (const id of difference(previousIds, unreadIds)) {
+  await notificationService.setBadgeCount(unreadCount);
+  for (const id of difference(previousState.unreadIds, state.unreadIds)) {
     await notificationService.dismissNotification(id);
   }
-  const newNotifications = unreadNotifications.filter(({ id }) => !previousIds.includes(id));
+  const newNotifications = items.filter(
+    ({ id, createdAt }) =>
+      !previousState.unreadIds.includes(id) && Date.parse(createdAt) > previousState.cutoffTimeMs,
+  );
   for (const notification of newNotifications.slice(0, MAX_ALERT_COUNT).reverse()) {
     await notificationService.showNotification({
       id: notification.id,
@@ -49,14 +64,17 @@ function getAlertBody({ messageId, text }: Notification): string {
   return messageId ? convertToPlainText(text, () => '') : text;
 }
 
-/** Stores `ids`, and returns the ids of the previous call, if any. */
-async function replaceStoredIds(userId: string, ids: string[]): Promise<string[] | undefined> {
-  const storageKey = `${getUserKeyPrefix(userId)}handledNotificationIds`;
+/** Stores `state`, and returns the state of the previous call, if any. */
+async function replaceAlertState(
+  userId: string,
+  state: AlertState,
+): Promise<AlertState | undefined> {
+  const storageKey = `${getUserKeyPrefix(userId)}alertState`;
   await storageMutex.acquire();
   try {
-    const previousIds = await readJson<string[]>(storageKey);
-    await AsyncStorage.setItem(storageKey, JSON.stringify(ids));
-    return previousIds;
+    const previousState = await readJson<AlertState>(storageKey);
+    await AsyncStorage.setItem(storageKey, JSON.stringify(state));
+    return previousState;
   } finally {
     storageMutex.release();
   }
