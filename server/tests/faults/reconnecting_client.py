@@ -4,11 +4,10 @@ import asyncio
 import json
 import random
 from contextlib import closing, suppress
-from http.client import HTTPConnection
 
 from websockets.asyncio.client import connect
 
-from tests.faults.writing_client import TRANSIENT_ERRORS, ServerUnavailableError, check_status
+from tests.faults.writing_client import TRANSIENT_ERRORS, check_status
 from tests.support.api_client import build_authorization_header
 
 # What the app requests each time its socket opens.
@@ -69,16 +68,23 @@ class ReconnectingClient:
             self.task_titles += [task["title"] for task in change_set["items"]]
 
     async def _fetch_json(self, path):
-        """Like the app, keep the socket after a 503, which a slow machine's full pool causes."""
+        """Like the app, keep the socket when a request fails, as one can on a slow machine."""
         while True:
-            # 1,000 httpx clients would be too slow to send a request within the server's timeout.
-            connection = HTTPConnection("127.0.0.1", self._server.port)
-            with closing(connection), suppress(ServerUnavailableError):
-                connection.request("GET", path, headers=self._headers)
-                response = await asyncio.to_thread(connection.getresponse)
-                check_status(response.status)
-                return json.load(response)
+            with suppress(*TRANSIENT_ERRORS):
+                return await self._send_request(path)
             await wait_with_jitter()
+
+    async def _send_request(self, path):
+        # 1,000 httpx clients would be too slow to send a request within the server's timeout.
+        reader, writer = await asyncio.open_connection("127.0.0.1", self._server.port)
+        with closing(writer):
+            authorization = self._headers["Authorization"]
+            writer.write(f"GET {path} HTTP/1.0\r\nAuthorization: {authorization}\r\n\r\n".encode())
+            head, _, body = (await reader.read()).partition(b"\r\n\r\n")
+        if not head:
+            raise ConnectionResetError
+        check_status(int(head.split()[1]))
+        return json.loads(body)
 
 
 async def wait_with_jitter():

@@ -14,6 +14,8 @@ from tests.support.api_client import build_authorization_header
 
 TIMEOUT_SECONDS = 60
 POLL_INTERVAL_SECONDS = 0.1
+# gunicorn's default, which it does not apply to an inherited socket.
+LISTEN_BACKLOG = 2048
 
 
 @dataclass
@@ -75,7 +77,7 @@ def receive_event(websocket, event_type):
 def run_live_server(settings, worker_count=2, **popen_options):
     """Run the production gunicorn configuration on a free loopback port."""
     variables = {name.upper(): str(value) for name, value in settings if value is not None}
-    with socket.create_server(("127.0.0.1", 0)) as server_socket:
+    with socket.create_server(("127.0.0.1", 0), backlog=LISTEN_BACKLOG) as server_socket:
         descriptor = server_socket.fileno()
         process = subprocess.Popen(
             [
