@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { useIsOnline } from '../sync';
-import { spacing, useIsLargeText } from '../theme';
+import { MAX_FONT_SCALE, spacing, useIsLargeText } from '../theme';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { IconTile } from './IconTile';
@@ -49,7 +49,7 @@ export function ListRow({
 }: ListRowProps): ReactNode {
   const { t } = useTranslation();
   const isLargeText = useIsLargeText();
-  const maxFontSizeMultiplier = hasFixedHeight ? 1.5 : undefined;
+  const maxFontSizeMultiplier = hasFixedHeight ? MAX_FONT_SCALE : undefined;
   const isUnavailable = !useIsOnline() && requiresConnection;
   const description = isUnavailable ? t('connection.requiredShort') : subtitle;
 

@@ -83,7 +83,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.xs,
     borderRadius: radius.control + 2,
   },
-  target: { flexGrow: 1, flexShrink: 1, paddingVertical: spacing.xs },
+  target: { flexGrow: 1, flexShrink: 1, minWidth: sizes.touchTarget, paddingVertical: spacing.xs },
   segment: {
     flexGrow: 1,
     flexDirection: 'row',

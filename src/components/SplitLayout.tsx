@@ -1,17 +1,23 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { useLayout, useTheme } from '../theme';
+import { useIsLargeText, useLayout, useTheme } from '../theme';
 import { ContentThemeProvider } from '../theme/ThemeContext';
+
+const SIDEBAR_WIDTH = 272;
+const LARGE_TEXT_SIDEBAR_WIDTH = 320;
 
 /** Shows `list` beside `detail`, or `list` alone when the layout is compact. */
 export function SplitLayout({ list, detail }: { list: ReactNode; detail: ReactNode }): ReactNode {
   const { colors, contentColors } = useTheme();
   const { isCompact } = useLayout();
+  const width = useIsLargeText() ? LARGE_TEXT_SIDEBAR_WIDTH : SIDEBAR_WIDTH;
   return (
     <View style={styles.row}>
       <View
-        style={isCompact ? styles.fill : [styles.sidebar, { borderRightColor: colors.divider }]}
+        style={
+          isCompact ? styles.fill : [styles.sidebar, { width, borderRightColor: colors.divider }]
+        }
       >
         {list}
       </View>
@@ -27,5 +33,5 @@ export function SplitLayout({ list, detail }: { list: ReactNode; detail: ReactNo
 const styles = StyleSheet.create({
   row: { flex: 1, flexDirection: 'row' },
   fill: { flex: 1 },
-  sidebar: { width: 272, borderRightWidth: 1 },
+  sidebar: { borderRightWidth: 1 },
 });

@@ -55,7 +55,11 @@ export const MyTaskRow = memo(function MyTaskRow({ task }: { task: LocalTask }):
           <View style={styles.subtitle}>
             {isLargeText && <PriorityPill priority={task.priority} />}
             {!hasDueDateColumn && <DueDateLabel task={task} />}
-            <AppText variant="secondary" numberOfLines={1} style={styles.projectName}>
+            <AppText
+              variant="secondary"
+              numberOfLines={1}
+              style={!isLargeText && styles.projectName}
+            >
               {project.name}
             </AppText>
           </View>

@@ -41,21 +41,17 @@ export function ProjectMemberList({
       memberIds.has(userId) && matchesSearchQuery(`${displayName} ${email ?? ''}`, searchQuery),
   );
 
-  const renderTrailing = (member: Member) => (
-    <>
-      <RolePill role={member.role} />
-      {project.permissions.canManage && (
-        <IconButton
-          icon="remove-circle-outline"
-          label={t('members.remove', { name: member.displayName })}
-          color="textMuted"
-          isDisabled={!isOnline}
-          onPress={() => setRemovedMember(member)}
-          style={styles.removeButton}
-        />
-      )}
-    </>
-  );
+  const renderRemoveButton = (member: Member) =>
+    project.permissions.canManage && (
+      <IconButton
+        icon="remove-circle-outline"
+        label={t('members.remove', { name: member.displayName })}
+        color="textMuted"
+        isDisabled={!isOnline}
+        onPress={() => setRemovedMember(member)}
+        style={styles.removeButton}
+      />
+    );
 
   return (
     <>
@@ -88,7 +84,8 @@ export function ProjectMemberList({
               subtitle={member.email}
               subtitleLineCount={1}
               leading={<MemberAvatar userId={member.userId} size={40} />}
-              trailing={renderTrailing(member)}
+              detail={<RolePill role={member.role} />}
+              trailing={renderRemoveButton(member)}
             />
           </CardSegment>
         )}

@@ -58,5 +58,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.md,
     borderRadius: radius.control,
   },
-  label: { flex: 1 },
+  label: { flex: 1, marginVertical: spacing.xs },
 });

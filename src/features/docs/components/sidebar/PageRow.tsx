@@ -82,6 +82,6 @@ const styles = StyleSheet.create({
     minHeight: sizes.touchTarget,
     paddingRight: spacing.md,
   },
-  title: { flex: 1 },
+  title: { flex: 1, marginVertical: spacing.xs },
   disclosure: { position: 'absolute', paddingLeft: spacing.md },
 });
