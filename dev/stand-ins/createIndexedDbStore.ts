@@ -15,26 +15,27 @@ export function createIndexedDbStore(): KeyValueStore {
   openRequest.onupgradeneeded = () => openRequest.result.createObjectStore(OBJECT_STORE_NAME);
   const databasePromise = waitForResult(openRequest);
 
-  async function runRequest<Result>(
-    mode: IDBTransactionMode,
-    createRequest: (objectStore: IDBObjectStore) => IDBRequest<Result>,
-  ): Promise<Result> {
+  async function openTransaction(mode: IDBTransactionMode): Promise<IDBObjectStore> {
     const transaction = (await databasePromise).transaction(OBJECT_STORE_NAME, mode);
-    return waitForResult(createRequest(transaction.objectStore(OBJECT_STORE_NAME)));
+    return transaction.objectStore(OBJECT_STORE_NAME);
   }
 
   return {
     async getItem(key) {
-      return (await runRequest('readonly', (store) => store.get(key))) ?? null;
+      const store = await openTransaction('readonly');
+      return (await waitForResult(store.get(key))) ?? null;
     },
-    async setItem(key, value) {
-      await runRequest('readwrite', (store) => store.put(value, key));
+    async multiSet(entries) {
+      const store = await openTransaction('readwrite');
+      await Promise.all(entries.map(([key, value]) => waitForResult(store.put(value, key))));
     },
     async getAllKeys() {
-      return (await runRequest('readonly', (store) => store.getAllKeys())).map(String);
+      const store = await openTransaction('readonly');
+      return (await waitForResult(store.getAllKeys())).map(String);
     },
     async multiRemove(keys) {
-      await Promise.all(keys.map((key) => runRequest('readwrite', (store) => store.delete(key))));
+      const store = await openTransaction('readwrite');
+      await Promise.all(keys.map((key) => waitForResult(store.delete(key))));
     },
   };
 }

@@ -1,15 +1,16 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { focusManager, onlineManager } from '@tanstack/react-query';
-import { range } from 'es-toolkit';
+import { range, sumBy } from 'es-toolkit';
 
 import { buildTask } from '../../testing/builders';
 import { buildSendMutation } from '../../testing/mutationBuilders';
 import { advanceTime, startSyncClient } from '../../testing/startSyncClient';
 
 const CACHE_WRITE_MS = 2_000;
-const setItem = AsyncStorage.setItem.getMockImplementation();
+// The mock's setItem also writes through multiSet.
+const multiSet = AsyncStorage.multiSet.getMockImplementation();
 
-afterEach(() => AsyncStorage.setItem.mockImplementation(setItem));
+afterEach(() => AsyncStorage.multiSet.mockImplementation(multiSet));
 
 async function readStoredText() {
   const entries = await AsyncStorage.multiGet(await AsyncStorage.getAllKeys());
@@ -18,11 +19,12 @@ async function readStoredText() {
 
 async function setFreeSpace(characterCount) {
   const capacity = (await readStoredText()).length + characterCount;
-  AsyncStorage.setItem.mockImplementation(async (key, value) => {
-    if ((await readStoredText()).length + value.length > capacity) {
+  AsyncStorage.multiSet.mockImplementation(async (entries) => {
+    const addedLength = sumBy(entries, ([, value]) => value.length);
+    if ((await readStoredText()).length + addedLength > capacity) {
       throw new Error('database or disk is full');
     }
-    await setItem(key, value);
+    await multiSet(entries);
   });
 }
 

@@ -1,7 +1,8 @@
 import { range } from 'es-toolkit';
 
-import { buildDocSpace, buildPage, SPACE_ID } from '../../testing/builders';
+import { buildDocSpace, buildPage, SPACE_ID, WORKSPACE_ID } from '../../testing/builders';
 import { advanceTime, startSyncClient } from '../../testing/startSyncClient';
+import { getPageContentQueryKey } from '../queryKeys';
 
 const SYNC_RETRY_DELAY_MS = 10_000;
 const pages = range(3).map((order) => buildPage({ order }));
@@ -29,6 +30,13 @@ it('caches the content of several pages without a request for each', async () =>
 
   expect(await loadCachedPages()).toEqual(pages);
   expect(sync.api.getRequests('GET /docs/{pageId}')).toEqual([]);
+});
+
+it('holds no query for the content of a page that was never opened', async () => {
+  await addSpace();
+
+  const queryKey = getPageContentQueryKey(WORKSPACE_ID, SPACE_ID, pages[0].id);
+  expect(sync.queryClient.getQueryState(queryKey)).toBeUndefined();
 });
 
 it('fetches a page that the batch omits', async () => {

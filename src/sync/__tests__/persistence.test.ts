@@ -80,24 +80,29 @@ describe('with 10 MB of cached data', () => {
   });
 });
 
-it('refetches a scope whose stored chunk is corrupt', async () => {
-  const sync = await startWithStoredCache({ tasks: [task] });
-  const chunkKey = (await AsyncStorage.getAllKeys()).find((key) =>
-    key.includes(`${PROJECT_ID}/state#`),
+it.each([
+  ['manifest', 'state'],
+  ['chunk', 'state#0'],
+])('refetches a scope whose stored %s is corrupt', async (_entryName, keySuffix) => {
+  const tasks = range(2).map((order) => buildTask({ order, description: 'a'.repeat(20_000) }));
+  const sync = await startWithStoredCache({ tasks });
+  const entryKey = (await AsyncStorage.getAllKeys()).find((key) =>
+    key.endsWith(`${PROJECT_ID}/${keySuffix}`),
   );
-  await AsyncStorage.setItem(chunkKey, '[{"id":');
+  expect(entryKey).toBeDefined();
+  await AsyncStorage.setItem(entryKey, '[{"id":');
 
   const restarted = await sync.killAndRestart();
 
-  expect((await loadTaskScope(restarted)).items).toEqual([task]);
+  expect((await loadTaskScope(restarted)).items).toEqual(tasks);
 });
 
 it('purges a scope that was stored right before a kill', async () => {
   const sync = await startSyncClient({ tasks: [task] });
-  AsyncStorage.setItem.mockClear();
+  AsyncStorage.multiSet.mockClear();
   await advanceTime(CACHE_WRITE_MS);
   await sync.client.stop();
-  const writes = AsyncStorage.setItem.mock.calls;
+  const writes = AsyncStorage.multiSet.mock.calls.flatMap(([entries]) => entries);
   const scopeWriteIndex = writes.findIndex(([key]) => key.endsWith(`${PROJECT_ID}/state`));
   await AsyncStorage.clear();
   await AsyncStorage.multiSet(writes.slice(0, scopeWriteIndex + 1));

@@ -4,7 +4,7 @@ import { noop } from 'es-toolkit';
 import type { SyncEnvironment } from '../SyncEnvironment';
 
 /** Keeps one list query persisted and active, whether or not a screen shows it. */
-export class ListReplica<Items extends unknown[]> {
+export class ListReplica<Items extends object[]> {
   private unsubscribeCallbacks: (() => void)[] = [];
 
   constructor(

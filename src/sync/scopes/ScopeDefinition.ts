@@ -2,7 +2,7 @@ import type { QueryClient } from '@tanstack/react-query';
 
 export interface ScopeState {
   revision: number;
-  items: unknown[];
+  items: object[];
 }
 
 export interface ChangeSet {
@@ -13,6 +13,8 @@ export interface ChangeSet {
 
 /** What differs between a project's tasks, a conversation's messages and a space's pages. */
 export interface ScopeDefinition<State extends ScopeState, Changes extends ChangeSet> {
+  /** Keeps a first fetch out of TanStack Query, whose filters scan every query, until it is read. */
+  isLoadedOnDemand?: boolean;
   fetchChangeSet(scopeId: string, sinceRevision: number, signal: AbortSignal): Promise<Changes>;
   /** Fetches several scopes in one request. The response may omit any of them. */
   fetchBatch?(scopeIds: string[], signal: AbortSignal): Promise<Changes[]>;

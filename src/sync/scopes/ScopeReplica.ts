@@ -1,4 +1,4 @@
-import { hashKey, type QueryKey } from '@tanstack/react-query';
+import { hashKey, type Query, type QueryKey } from '@tanstack/react-query';
 
 import type { SyncEnvironment } from '../SyncEnvironment';
 import type { ChangeSet, ScopeDefinition, ScopeState } from './ScopeDefinition';
@@ -28,15 +28,13 @@ export class ScopeReplica<
   ) {}
 
   get isStale(): boolean {
-    const revision =
-      this.getState()?.revision ?? this.environment.storage.getRevision(this.address.storageKey);
+    const revision = this.getCachedRevision();
     return revision === undefined || revision < this.knownRevision;
   }
 
   /** Whether a mounted screen shows this scope. */
   get isObserved(): boolean {
-    const queryCache = this.environment.queryClient.getQueryCache();
-    return queryCache.get(hashKey(this.address.queryKey))?.isActive() ?? false;
+    return this.getQuery()?.isActive() ?? false;
   }
 
   recordRevision(revision: number): void {
@@ -59,7 +57,7 @@ export class ScopeReplica<
     } else {
       await this.fetchChanges();
     }
-    const state = this.getState();
+    const state = await this.loadState();
     if (!state) {
       throw new Error(`Scope ${this.address.scopeId} was purged while it was loading`);
     }
@@ -74,7 +72,7 @@ export class ScopeReplica<
 
   /** The only writer of server changes. Ignores a repeated change set and one after a gap. */
   async applyChangeSet(changeSet: Changes): Promise<void> {
-    await this.loadState();
+    await this.loadIndexedState();
     const state = this.getState();
     const isApplicable = state
       ? changeSet.sinceRevision <= state.revision && state.revision < changeSet.revision
@@ -87,7 +85,9 @@ export class ScopeReplica<
     // A change set from revision 0 lists no deletions, so it replaces the rows.
     const baseState = changeSet.sinceRevision === 0 ? undefined : state;
     const nextState = this.definition.mergeChangeSet(baseState, changeSet);
-    queryClient.setQueryData(queryKey, nextState);
+    if (!this.definition.isLoadedOnDemand || this.getQuery()) {
+      queryClient.setQueryData(queryKey, nextState);
+    }
     storage.writeRecord(storageKey, this.definition.trimForStorage?.(nextState) ?? nextState);
     this.definition.updateRelatedQueries?.(queryClient, workspaceId, nextState, changeSet);
   }
@@ -109,8 +109,23 @@ export class ScopeReplica<
     this.abortController.abort();
   }
 
+  private getQuery(): Query | undefined {
+    return this.environment.queryClient.getQueryCache().get(hashKey(this.address.queryKey));
+  }
+
   private getState(): State | undefined {
     return this.environment.queryClient.getQueryData<State>(this.address.queryKey);
+  }
+
+  private getCachedRevision(): number | undefined {
+    return (
+      this.getState()?.revision ?? this.environment.storage.getRevision(this.address.storageKey)
+    );
+  }
+
+  /** Spares a first sync thousands of reads that would wait for its writes and find nothing. */
+  private async loadIndexedState(): Promise<State | undefined> {
+    return this.getCachedRevision() === undefined ? undefined : this.loadState();
   }
 
   private async readStorage(): Promise<void> {
@@ -126,7 +141,7 @@ export class ScopeReplica<
     try {
       let requestedRevision: number;
       do {
-        const sinceRevision = (await this.loadState())?.revision ?? 0;
+        const sinceRevision = (await this.loadIndexedState())?.revision ?? 0;
         requestedRevision = this.knownRevision;
         await this.applyChangeSet(
           await this.definition.fetchChangeSet(scopeId, sinceRevision, signal),

@@ -19,6 +19,8 @@ export function createPageContentScope(
   spaceId: string,
 ): ScopeDefinition<PageContentState, PageContentChangeSet> {
   return {
+    isLoadedOnDemand: true,
+
     async fetchChangeSet(pageId, _sinceRevision, signal) {
       const response = await getPage({ path: { pageId }, signal });
       return toChangeSet(response.data);

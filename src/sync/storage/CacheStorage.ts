@@ -1,15 +1,17 @@
-import { limitAsync, noop } from 'es-toolkit';
+import { chunk, limitAsync, noop } from 'es-toolkit';
 
 import type { KeyValueStore } from '../../device/DeviceServices';
 import {
   type ChunkedRecord,
   getRecordKey,
   readChunkedRecord,
-  writeChunkedRecord,
+  writeChunkedRecords,
 } from './chunkedRecord';
 import { listKeys } from './storageKeys';
 
 const WRITE_DELAY_MS = 1_000;
+/** Records a storage transaction. A read waits for the batch that is being written. */
+const WRITE_BATCH_SIZE = 50;
 const REVISION_INDEX_KEY = 'revisions';
 /** Lower than any revision, so the record counts as stale until it has been written or read. */
 const UNKNOWN_REVISION = -1;
@@ -18,10 +20,12 @@ export interface CacheRecord extends ChunkedRecord {
   revision?: number;
 }
 
+type IndexEntry = [key: string, revision: number];
+
 /** Refetchable server data: written in batches, loaded on demand. */
 export class CacheStorage {
   /** Tells whether a stored record is stale without loading it. */
-  private revisions = new Map<string, number>();
+  private revisions = new Map<string, IndexEntry>();
   private readonly unwrittenRecords = new Map<string, CacheRecord>();
   private flushTimer: ReturnType<typeof setTimeout> | undefined;
   /** A record spans several entries, so storage operations must not interleave. */
@@ -33,12 +37,12 @@ export class CacheStorage {
   ) {}
 
   async loadRevisions(): Promise<void> {
-    const index = await this.readRecord<{ items: [string, number][] }>(REVISION_INDEX_KEY);
-    this.revisions = new Map(index?.items);
+    const index = await this.readRecord<{ items: IndexEntry[] }>(REVISION_INDEX_KEY);
+    this.revisions = new Map(index?.items.map((entry) => [entry[0], entry]));
   }
 
   getRevision(key: string): number | undefined {
-    return this.unwrittenRecords.get(key)?.revision ?? this.revisions.get(key);
+    return this.unwrittenRecords.get(key)?.revision ?? this.revisions.get(key)?.[1];
   }
 
   /** Returns the keys under `keyPrefix` of the stored records that have a revision. */
@@ -68,8 +72,8 @@ export class CacheStorage {
     }
     const keys = [...this.unwrittenRecords.keys()];
     await this.runExclusively(() => this.indexNewRecords());
-    for (const key of keys) {
-      await this.runExclusively(() => this.flushRecord(key));
+    for (const batchKeys of chunk(keys, WRITE_BATCH_SIZE)) {
+      await this.runExclusively(() => this.flushRecords(batchKeys));
     }
     await this.runExclusively(() => this.writeRevisions());
   }
@@ -104,7 +108,7 @@ export class CacheStorage {
     if (record?.revision === undefined) {
       this.revisions.delete(key);
     } else {
-      this.revisions.set(key, record.revision);
+      this.setRevision(key, record.revision);
     }
     return record;
   }
@@ -115,28 +119,43 @@ export class CacheStorage {
       ([key, { revision }]) => revision !== undefined && !this.revisions.has(key),
     );
     if (newRecords.length > 0) {
-      newRecords.forEach(([key]) => this.revisions.set(key, UNKNOWN_REVISION));
+      newRecords.forEach(([key]) => this.setRevision(key, UNKNOWN_REVISION));
       await this.writeRevisions();
     }
   }
 
-  private async flushRecord(key: string): Promise<void> {
-    const record = this.unwrittenRecords.get(key);
-    if (!record) {
+  private async flushRecords(keys: string[]): Promise<void> {
+    const records = keys.flatMap((key): [string, CacheRecord][] => {
+      const record = this.unwrittenRecords.get(key);
+      return record ? [[key, record]] : [];
+    });
+    if (records.length === 0) {
       return;
     }
-    await writeChunkedRecord(this.keyPrefix + key, record, this.store);
-    if (record.revision !== undefined) {
-      this.revisions.set(key, record.revision);
+    await writeChunkedRecords(
+      records.map(([key, record]) => [this.keyPrefix + key, record]),
+      this.store,
+    );
+    for (const [key, record] of records) {
+      if (record.revision !== undefined) {
+        this.setRevision(key, record.revision);
+      }
+      if (this.unwrittenRecords.get(key) === record) {
+        this.unwrittenRecords.delete(key);
+      }
     }
-    if (this.unwrittenRecords.get(key) === record) {
-      this.unwrittenRecords.delete(key);
+  }
+
+  /** An unchanged entry keeps its identity, so that its chunk of the index is not written again. */
+  private setRevision(key: string, revision: number): void {
+    if (this.revisions.get(key)?.[1] !== revision) {
+      this.revisions.set(key, [key, revision]);
     }
   }
 
   private writeRevisions(): Promise<void> {
-    const index = { items: [...this.revisions] };
-    return writeChunkedRecord(this.keyPrefix + REVISION_INDEX_KEY, index, this.store);
+    const index = { items: [...this.revisions.values()] };
+    return writeChunkedRecords([[this.keyPrefix + REVISION_INDEX_KEY, index]], this.store);
   }
 }
 

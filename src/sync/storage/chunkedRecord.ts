@@ -1,36 +1,40 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { difference } from 'es-toolkit';
+import { randomUUID } from 'expo-crypto';
 
 import type { KeyValueStore } from '../../device/DeviceServices';
 
 /** UTF-16 units a chunk: under 1 MB as UTF-8. Android cannot read an entry above about 2 MB. */
 const MAX_CHUNK_LENGTH = 300_000;
+/** A shorter chunk is never reused, so that it merges with a changed neighbour. */
+const MIN_CHUNK_LENGTH = MAX_CHUNK_LENGTH / 10;
 
+/** `items` and their rows are never mutated, so a row with the same identity is unchanged. */
 export interface ChunkedRecord {
-  items: unknown[];
+  items: object[];
+}
+
+interface ChunkEntry {
+  key: string;
+  /** Identifies the content, since a later write can use `key` again. */
+  id: string;
+  jsonLength: number;
 }
 
 interface Manifest {
-  /** Successive writes alternate between two sets of chunk keys. */
-  slot: 0 | 1;
-  chunkKeys: string[];
+  chunks: ChunkEntry[];
+  /** The rows after `chunks`, below `MIN_CHUNK_LENGTH`. Most records have no others. */
+  inlineRows: object[];
   properties: object;
 }
 
-function* serializeChunks(items: unknown[]): Generator<string> {
-  let rows: string[] = [];
-  let chunkLength = 0;
-  for (const item of items) {
-    const row = JSON.stringify(item);
-    if (rows.length > 0 && chunkLength + row.length > MAX_CHUNK_LENGTH) {
-      yield `[${rows.join()}]`;
-      rows = [];
-      chunkLength = 0;
-    }
-    rows.push(row);
-    chunkLength += row.length;
-  }
-  yield `[${rows.join()}]`;
+interface Chunk {
+  entry: ChunkEntry;
+  rows: object[];
 }
+
+/** The chunks that this process has read or written, for as long as their rows are in memory. */
+const chunkByFirstRow = new WeakMap<object, Chunk>();
 
 /** Returns the key of the record that a manifest or chunk entry belongs to. */
 export function getRecordKey(entryKey: string): string {
@@ -51,24 +55,24 @@ export async function readJson<Value>(
 }
 
 /**
- * Writes the chunks first and the manifest last, so a process that is killed midway leaves the
- * previous record intact.
+ * Writes the chunks whose rows have changed under unused keys, and the manifests last, so a process
+ * that is killed midway leaves the previous records intact.
  */
-export async function writeChunkedRecord(
-  key: string,
-  record: ChunkedRecord,
+export async function writeChunkedRecords(
+  records: [key: string, record: ChunkedRecord][],
   store: KeyValueStore,
 ): Promise<void> {
-  const { items, ...properties } = record;
-  const previousManifest = await readJson<Manifest>(key, store);
-  const manifest: Manifest = { slot: previousManifest?.slot ? 0 : 1, chunkKeys: [], properties };
-  for (const chunk of serializeChunks(items)) {
-    const chunkKey = `${key}#${manifest.slot}.${manifest.chunkKeys.length}`;
-    await store.setItem(chunkKey, chunk);
-    manifest.chunkKeys.push(chunkKey);
+  const previousManifests = await Promise.all(records.map(([key]) => readManifest(key, store)));
+  const manifestEntries: [string, string][] = [];
+  const obsoleteKeys: string[] = [];
+  for (const [index, [key, record]] of records.entries()) {
+    const previousChunks = previousManifests[index]?.chunks ?? [];
+    const manifest = await writeChangedChunks(key, record, previousChunks, store);
+    manifestEntries.push([key, JSON.stringify(manifest)]);
+    obsoleteKeys.push(...difference(getKeys(previousChunks), getKeys(manifest.chunks)));
   }
-  await store.setItem(key, JSON.stringify(manifest));
-  await store.multiRemove(previousManifest?.chunkKeys ?? []);
+  await store.multiSet(manifestEntries);
+  await store.multiRemove(obsoleteKeys);
 }
 
 /** Returns undefined unless the manifest and every chunk are intact. */
@@ -76,12 +80,109 @@ export async function readChunkedRecord(
   key: string,
   store: KeyValueStore,
 ): Promise<ChunkedRecord | undefined> {
-  const manifest = await readJson<Manifest>(key, store);
-  if (!Array.isArray(manifest?.chunkKeys)) {
+  const manifest = await readManifest(key, store);
+  if (!manifest) {
     return undefined;
   }
-  const chunks = await Promise.all(
-    manifest.chunkKeys.map((chunkKey) => readJson<unknown[]>(chunkKey, store)),
-  );
-  return chunks.every(Array.isArray) ? { ...manifest.properties, items: chunks.flat() } : undefined;
+  try {
+    const chunks = await Promise.all(manifest.chunks.map((entry) => readChunk(entry, store)));
+    return {
+      ...manifest.properties,
+      items: [...chunks.flatMap(({ rows }) => rows), ...manifest.inlineRows],
+    };
+  } catch {
+    return undefined;
+  }
+}
+
+async function writeChangedChunks(
+  recordKey: string,
+  { items, ...properties }: ChunkedRecord,
+  previousChunks: ChunkEntry[],
+  store: KeyValueStore,
+): Promise<Manifest> {
+  const unchangedChunks = findUnchangedChunks(items, previousChunks);
+  const unusedKeys = generateUnusedKeys(recordKey, getKeys(previousChunks));
+  const chunks: ChunkEntry[] = [];
+  let rowIndex = 0;
+  while (rowIndex < items.length) {
+    let chunk = unchangedChunks.get(rowIndex);
+    if (!chunk) {
+      const { rows, json } = serializeChunk(items, rowIndex, unchangedChunks);
+      if (rowIndex + rows.length === items.length && json.length < MIN_CHUNK_LENGTH) {
+        break;
+      }
+      const key = unusedKeys.next().value;
+      await store.multiSet([[key, json]]);
+      chunk = registerChunk({ key, id: randomUUID(), jsonLength: json.length }, rows);
+    }
+    chunks.push(chunk.entry);
+    rowIndex += chunk.rows.length;
+  }
+  return { chunks, inlineRows: items.slice(rowIndex), properties };
+}
+
+function getKeys(entries: ChunkEntry[]): string[] {
+  return entries.map(({ key }) => key);
+}
+
+async function readManifest(key: string, store: KeyValueStore): Promise<Manifest | undefined> {
+  const manifest = await readJson<Manifest>(key, store);
+  return Array.isArray(manifest?.chunks) ? manifest : undefined;
+}
+
+async function readChunk(entry: ChunkEntry, store: KeyValueStore): Promise<Chunk> {
+  const json = await store.getItem(entry.key);
+  if (json === null || json.length !== entry.jsonLength) {
+    throw new Error(`Chunk ${entry.key} does not have the length ${entry.jsonLength}`);
+  }
+  return registerChunk(entry, JSON.parse(json) as object[]);
+}
+
+function registerChunk(entry: ChunkEntry, rows: object[]): Chunk {
+  const chunk = { entry, rows };
+  if (entry.jsonLength >= MIN_CHUNK_LENGTH) {
+    chunkByFirstRow.set(rows[0]!, chunk);
+  }
+  return chunk;
+}
+
+/** Returns the chunks of `storedEntries` that `items` still holds, by their first row's index. */
+function findUnchangedChunks(items: object[], storedEntries: ChunkEntry[]): Map<number, Chunk> {
+  const storedIds = new Set(storedEntries.map(({ id }) => id));
+  const unchangedChunks = new Map<number, Chunk>();
+  items.forEach((item, startIndex) => {
+    const chunk = chunkByFirstRow.get(item);
+    const hasSameRows = chunk?.rows.every((row, offset) => row === items[startIndex + offset]);
+    if (chunk && hasSameRows && storedIds.has(chunk.entry.id)) {
+      unchangedChunks.set(startIndex, chunk);
+    }
+  });
+  return unchangedChunks;
+}
+
+/** Takes rows from `startIndex` until the chunk is full or one of `unchangedChunks` starts. */
+function serializeChunk(items: object[], startIndex: number, unchangedChunks: Map<number, Chunk>) {
+  const jsonRows: string[] = [];
+  let chunkLength = 0;
+  for (let index = startIndex; index < items.length && !unchangedChunks.has(index); index += 1) {
+    const jsonRow = JSON.stringify(items[index]);
+    chunkLength += jsonRow.length;
+    if (chunkLength > MAX_CHUNK_LENGTH && jsonRows.length > 0) {
+      break;
+    }
+    jsonRows.push(jsonRow);
+  }
+  const rows = items.slice(startIndex, startIndex + jsonRows.length);
+  return { rows, json: `[${jsonRows.join()}]` };
+}
+
+/** Counts from 0, so that the chunks of an interrupted write are overwritten by a later one. */
+function* generateUnusedKeys(recordKey: string, usedKeys: string[]): Generator<string, never> {
+  for (let index = 0; ; index += 1) {
+    const key = `${recordKey}#${index}`;
+    if (!usedKeys.includes(key)) {
+      yield key;
+    }
+  }
 }
