@@ -1,4 +1,4 @@
-import { differenceInHours } from 'date-fns';
+import { differenceInHours } from 'date-fns/differenceInHours';
 
 import type { Conversation } from '../../../api/generated';
 import { SendEventSchema } from '../../../api/generated/schemas.gen';
