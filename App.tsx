@@ -14,11 +14,11 @@ export function App(environment: AppEnvironment): ReactNode {
     void loadThemePreference().then(() => setIsThemeLoaded(true));
   }, []);
 
-  // After a font error the app still opens, in the system font.
-  if (!isThemeLoaded || !(areFontsLoaded || fontError)) return null;
+  if (!isThemeLoaded) return null;
+  // The providers restore the session while the fonts load. A font error leaves the system font.
   return (
     <AppProviders {...environment}>
-      <AppNavigator />
+      {(areFontsLoaded || fontError) && <AppNavigator />}
     </AppProviders>
   );
 }

@@ -26,8 +26,8 @@ export function TabStack({ rootRouteName }: { rootRouteName: WorkspaceRouteName 
         <ScreenLayout routeName={route.name}>{children}</ScreenLayout>
       )}
     >
-      {screens.map(([name, component]) => (
-        <Stack.Screen key={name} name={name} component={component as ComponentType} />
+      {screens.map(([name, getComponent]) => (
+        <Stack.Screen key={name} name={name} getComponent={getComponent as () => ComponentType} />
       ))}
     </Stack.Navigator>
   );

@@ -30,35 +30,38 @@ import { NoAccessScreen } from './NoAccessScreen';
 import type { WorkspaceParamList, WorkspaceRouteName } from './routes';
 
 type ScreenTable = {
-  [Name in WorkspaceRouteName]: ComponentType<{ route: { params: WorkspaceParamList[Name] } }>;
+  [Name in WorkspaceRouteName]: () => ComponentType<{
+    route: { params: WorkspaceParamList[Name] };
+  }>;
 };
 
+/** With inline requires, a screen's modules are evaluated when its getter is first called. */
 export const workspaceScreens: ScreenTable = {
-  Home: HomeScreen,
-  MyTasks: MyTasksScreen,
-  Projects: ProjectListScreen,
-  Project: ProjectViewsScreen,
-  ProjectSettings: ProjectSettingsScreen,
-  ProjectStatuses: ProjectStatusesScreen,
-  ProjectMembers: ProjectMembersScreen,
-  ProjectFields: ProjectFieldsScreen,
-  Automations: AutomationsScreen,
-  DeletedTasks: DeletedTasksScreen,
-  Task: SingleTaskScreen,
-  Chat: ChatScreen,
-  Conversation: ConversationScreen,
-  Thread: ThreadScreen,
-  ConversationDetails: ConversationDetailsScreen,
-  ChannelBrowser: ChannelBrowserScreen,
-  Docs: DocsScreen,
-  Page: PageScreen,
-  PageEditor: PageEditorScreen,
-  PageHistory: PageHistoryScreen,
-  Search: SearchScreen,
-  Notifications: NotificationsScreen,
-  NotificationSettings: NotificationSettingsScreen,
-  Members: MembersScreen,
-  WorkspaceSettings: WorkspaceSettingsScreen,
-  Profile: ProfileScreen,
-  NoAccess: NoAccessScreen,
+  Home: () => HomeScreen,
+  MyTasks: () => MyTasksScreen,
+  Projects: () => ProjectListScreen,
+  Project: () => ProjectViewsScreen,
+  ProjectSettings: () => ProjectSettingsScreen,
+  ProjectStatuses: () => ProjectStatusesScreen,
+  ProjectMembers: () => ProjectMembersScreen,
+  ProjectFields: () => ProjectFieldsScreen,
+  Automations: () => AutomationsScreen,
+  DeletedTasks: () => DeletedTasksScreen,
+  Task: () => SingleTaskScreen,
+  Chat: () => ChatScreen,
+  Conversation: () => ConversationScreen,
+  Thread: () => ThreadScreen,
+  ConversationDetails: () => ConversationDetailsScreen,
+  ChannelBrowser: () => ChannelBrowserScreen,
+  Docs: () => DocsScreen,
+  Page: () => PageScreen,
+  PageEditor: () => PageEditorScreen,
+  PageHistory: () => PageHistoryScreen,
+  Search: () => SearchScreen,
+  Notifications: () => NotificationsScreen,
+  NotificationSettings: () => NotificationSettingsScreen,
+  Members: () => MembersScreen,
+  WorkspaceSettings: () => WorkspaceSettingsScreen,
+  Profile: () => ProfileScreen,
+  NoAccess: () => NoAccessScreen,
 };
