@@ -50,11 +50,14 @@ export function sortAssignees(
   projectMemberIds: string[],
 ): Member[] {
   const memberIds = new Set(projectMemberIds);
-  return sortBy(members, [
-    ({ userId }) => userId !== currentUserId,
-    ({ userId }) => !memberIds.has(userId),
-    ({ displayName }) => normalizeSearchText(displayName),
-  ]);
+  // `sortBy` would evaluate a function at every comparison.
+  const entries = members.map((member) => ({
+    member,
+    isOtherUser: member.userId !== currentUserId,
+    isOutsideProject: !memberIds.has(member.userId),
+    name: normalizeSearchText(member.displayName),
+  }));
+  return sortBy(entries, ['isOtherUser', 'isOutsideProject', 'name']).map(({ member }) => member);
 }
 
 export function groupTasksByAssignee(
