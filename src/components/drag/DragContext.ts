@@ -12,6 +12,8 @@ export interface DragContextValue {
   panGesture: PanGesture;
   /** Where the long press activated, in the gesture's absolute coordinates; null when idle. */
   startPoint: SharedValue<Point | null>;
+  /** The preview's offset from its initial frame. */
+  translation: SharedValue<Point>;
 }
 
 export const DragContext = createContext<DragContextValue | null>(null);

@@ -14,12 +14,23 @@ export interface ActiveDrag {
   bounds: Rect;
 }
 
+/** A drag that has ended, and whose preview is still moving to `targetPoint`. */
+export interface SettlingDrag extends ActiveDrag {
+  /** In window coordinates. Undefined when the drop zone has no position for the item. */
+  targetPoint: Point | undefined;
+}
+
+interface DragState {
+  drag: ActiveDrag | null;
+  settlingDrag: SettlingDrag | null;
+}
+
 /** `pointer` is null when the drag has ended or a higher layer covers the lists. */
 type FrameListener = (pointer: Point | null) => void;
 
 /** Hit-tests a drag against the registered drop zones, on the JavaScript thread. */
 export class DragController {
-  readonly store = createStore<{ drag: ActiveDrag | null }>(() => ({ drag: null }));
+  readonly store = createStore<DragState>(() => ({ drag: null, settlingDrag: null }));
 
   private readonly zones = new Map<string, DropZone>();
   private readonly frameListeners = new Set<FrameListener>();
@@ -39,7 +50,7 @@ export class DragController {
   }
 
   startDrag(drag: ActiveDrag): void {
-    this.store.setState({ drag });
+    this.store.setState({ drag, settlingDrag: null });
     void impactAsync(ImpactFeedbackStyle.Light);
   }
 
@@ -60,13 +71,19 @@ export class DragController {
 
   /** `shouldDrop` is false when the system cancelled the gesture or it never activated. */
   endDrag(shouldDrop: boolean): void {
-    if (!this.frame) {
-      this.store.getState().drag?.session.onLongPress?.();
-    } else if (shouldDrop) {
-      this.dropPayload(this.frame);
+    const { drag } = this.store.getState();
+    if (drag && this.frame) {
+      const targetPoint = shouldDrop ? this.dropPayload(this.frame) : drag.session.previewRect;
+      this.store.setState({ settlingDrag: { ...drag, targetPoint } });
+    } else {
+      drag?.session.onLongPress?.();
     }
     this.resetDrag();
   }
+
+  readonly finishSettling = (): void => {
+    this.store.setState({ settlingDrag: null });
+  };
 
   resetDrag(): void {
     cancelAnimationFrame(this.animationFrameId);
@@ -76,11 +93,14 @@ export class DragController {
     this.store.setState({ drag: null });
   }
 
-  private dropPayload(frame: DragFrame): void {
+  /** Returns the point at which the preview settles: its origin when no zone accepts it. */
+  private dropPayload(frame: DragFrame): Point | undefined {
     const [, zone] = this.findTopZone(frame.pointer) ?? [];
-    if (!zone?.accepts(frame.session.payload)) return;
+    if (!zone?.accepts(frame.session.payload)) return frame.session.previewRect;
+    const dropPoint = zone.getDropPoint?.(frame);
     zone.onDrop?.(frame);
     void impactAsync(ImpactFeedbackStyle.Medium);
+    return dropPoint;
   }
 
   private runFrameLoop(): void {

@@ -1,20 +1,25 @@
 import { useEffect, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, {
+  Easing,
   useAnimatedStyle,
   useReducedMotion,
   useSharedValue,
   withTiming,
   type SharedValue,
 } from 'react-native-reanimated';
+import { scheduleOnRN } from 'react-native-worklets';
 import { useStore } from 'zustand';
 
 import { durations, radius, useTheme } from '../../theme';
-import type { ActiveDrag, DragController } from './DragController';
+import type { ActiveDrag, DragController, SettlingDrag } from './DragController';
 import type { Point } from './geometry';
 
 const LIFT_ROTATION_DEGREES = -2;
 const LIFT_SCALE_INCREASE = 0.03;
+const SETTLE_TIMING = { duration: durations.fast };
+/** Keeps the preview opaque until it nearly covers the dropped item. */
+const FADE_TIMING = { ...SETTLE_TIMING, easing: Easing.in(Easing.exp) };
 
 interface DragPreviewLayerProps {
   controller: DragController;
@@ -23,26 +28,55 @@ interface DragPreviewLayerProps {
 
 /** Draws the dragged item above every list and pane, where no scroll view clips it. */
 export function DragPreviewLayer({ controller, translation }: DragPreviewLayerProps): ReactNode {
-  const drag = useStore(controller.store, (state) => state.drag);
-  if (!drag) return null;
+  const { drag, settlingDrag } = useStore(controller.store);
+  const isMotionReduced = useReducedMotion();
+  const visibleDrag = drag ?? (isMotionReduced ? null : settlingDrag);
+  if (!visibleDrag) return null;
   return (
     <View aria-hidden style={styles.layer}>
-      <DragPreview drag={drag} translation={translation} />
+      <DragPreview
+        drag={visibleDrag}
+        translation={translation}
+        onSettled={controller.finishSettling}
+      />
     </View>
   );
 }
 
-function DragPreview({ drag, translation }: { drag: ActiveDrag; translation: SharedValue<Point> }) {
+interface DragPreviewProps {
+  drag: ActiveDrag | SettlingDrag;
+  translation: SharedValue<Point>;
+  onSettled: () => void;
+}
+
+function DragPreview({ drag, translation, onSettled }: DragPreviewProps) {
   const { colors, shadows } = useTheme();
   const isMotionReduced = useReducedMotion();
   const liftProgress = useSharedValue(0);
+  const opacity = useSharedValue(1);
   const { previewRect, renderPreview } = drag.session;
 
   useEffect(() => {
-    if (!isMotionReduced) liftProgress.set(withTiming(1, { duration: durations.fast }));
-  }, [isMotionReduced, liftProgress]);
+    if (!('targetPoint' in drag)) {
+      opacity.set(1);
+      if (!isMotionReduced) liftProgress.set(withTiming(1, { duration: durations.fast }));
+      return;
+    }
+    if (drag.targetPoint) {
+      const { x, y } = drag.targetPoint;
+      translation.set(withTiming({ x: x - previewRect.x, y: y - previewRect.y }, SETTLE_TIMING));
+    }
+    liftProgress.set(withTiming(0, SETTLE_TIMING));
+    opacity.set(
+      withTiming(0, FADE_TIMING, () => {
+        'worklet';
+        scheduleOnRN(onSettled);
+      }),
+    );
+  }, [drag, previewRect, isMotionReduced, liftProgress, opacity, translation, onSettled]);
 
   const animatedStyle = useAnimatedStyle(() => ({
+    opacity: opacity.get(),
     transform: [
       { translateX: translation.get().x },
       { translateY: translation.get().y },

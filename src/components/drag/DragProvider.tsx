@@ -29,7 +29,7 @@ export function DragProvider({ children }: { children: ReactNode }): ReactNode {
   useEffect(() => () => controller.resetDrag(), [controller]);
 
   return (
-    <DragContext value={{ controller, containerRef, panGesture, startPoint }}>
+    <DragContext value={{ controller, containerRef, panGesture, startPoint, translation }}>
       <GestureDetector gesture={panGesture}>
         <View ref={containerRef} collapsable={false} style={styles.container}>
           {children}
@@ -65,10 +65,6 @@ function createPanGesture(
     .withTestId('drag-pan')
     .manualActivation(true)
     .maxPointers(1)
-    .onBegin(() => {
-      'worklet';
-      translation.set({ x: 0, y: 0 });
-    })
     .onTouchesMove(({ state }, stateManager) => {
       'worklet';
       if (state !== State.ACTIVE && startPoint.get()) stateManager.activate();

@@ -91,7 +91,7 @@ function DragSource({
 
 /** Its activation cancels the enclosing scroll views and any pressable under the pointer. */
 function useDragStartGesture(
-  { panGesture, startPoint }: DragContextValue,
+  { panGesture, startPoint, translation }: DragContextValue,
   onStart: (touchPoint: Point) => void,
   { isDragDisabled, testID }: Pick<DraggableProps, 'isDragDisabled' | 'testID'>,
 ): LongPressGesture {
@@ -100,6 +100,7 @@ function useDragStartGesture(
     .onStart(({ x, y, absoluteX, absoluteY }) => {
       'worklet';
       if (startPoint.get()) return;
+      translation.set({ x: 0, y: 0 });
       if (!isDragDisabled) startPoint.set({ x: absoluteX, y: absoluteY });
       scheduleOnRN(onStart, { x, y });
     });

@@ -10,6 +10,7 @@ import { DragContext } from './DragContext';
 import { DropListCell, DropSlotContext, ITEM_GAP } from './DropListCell';
 import { DropPlaceholder } from './DropPlaceholder';
 import { createDropSlot, findInsertionIndex, type DropSlot } from './dropSlot';
+import type { Point } from './geometry';
 import { measureView } from './measureView';
 import { DROP_LAYERS, type DragFrame, type DragPayload } from './types';
 import { useAutoScroll } from './useAutoScroll';
@@ -58,19 +59,21 @@ export function DropList<Item extends { id: string }>({
   // The store's update renders synchronously with the dropped item; `hoveredSlot` follows later.
   const slot = payload ? hoveredSlot : null;
 
+  const measureContentOrigin = (): Point => {
+    const { x, y } = measureView(viewportRef) ?? { x: 0, y: 0 };
+    return { x, y: y - (listRef.current?.getAbsoluteLastScrollOffset() ?? 0) };
+  };
+
   const computeSlot = ({ session, pointer }: DragFrame): DropSlot => {
-    const list = listRef.current;
     const draggedId = session.payload.kind === 'task' ? session.payload.task.id : null;
     const metrics = {
       itemCount: items.length,
       sourceIndex: items.findIndex((item) => item.id === draggedId),
-      getLayout: (index: number) => list?.getLayout(index),
+      getLayout: (index: number) => listRef.current?.getLayout(index),
     };
-    const contentTop =
-      (measureView(viewportRef)?.y ?? 0) - (list?.getAbsoluteLastScrollOffset() ?? 0);
     const index =
       getSortedIndex?.(session.payload) ??
-      findInsertionIndex(metrics, pointer.y - session.pointerOffset.y - contentTop);
+      findInsertionIndex(metrics, pointer.y - session.pointerOffset.y - measureContentOrigin().y);
     return createDropSlot(metrics, index, session.previewRect.height + ITEM_GAP);
   };
 
@@ -82,6 +85,10 @@ export function DropList<Item extends { id: string }>({
       if (!isEqual(nextSlot, hoveredSlot)) setHoveredSlot(nextSlot);
     },
     onLeave: () => setHoveredSlot(null),
+    getDropPoint: (frame) => {
+      const { x, y } = measureContentOrigin();
+      return { x, y: y + computeSlot(frame).top };
+    },
     onDrop: (frame) => onDrop(frame.session.payload, computeSlot(frame).index),
   });
 

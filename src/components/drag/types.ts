@@ -39,5 +39,7 @@ export interface DropZone {
   /** Called on every animation frame, since content can scroll under a stationary pointer. */
   onHover?: (frame: DragFrame) => void;
   onLeave?: () => void;
+  /** Where the dropped item's top left corner will be, in window coordinates. */
+  getDropPoint?: (frame: DragFrame) => Point;
   onDrop?: (frame: DragFrame) => void;
 }

@@ -60,6 +60,24 @@ it('drops on the zone under the pointer', () => {
   expect(zone.onDrop).toHaveBeenCalledWith(expect.objectContaining({ pointer: INSIDE_ZONE }));
 });
 
+it('settles the preview at the drop point of the zone', () => {
+  registerZone('column', { getDropPoint: () => ({ x: 306, y: 52 }) });
+
+  movePointer(INSIDE_ZONE);
+  controller.endDrag(true);
+
+  expect(controller.store.getState().settlingDrag.targetPoint).toEqual({ x: 306, y: 52 });
+});
+
+it('settles the preview at its origin after a drop outside every zone', () => {
+  registerZone('column', { getDropPoint: () => ({ x: 306, y: 52 }) });
+
+  movePointer(OUTSIDE_ZONE);
+  controller.endDrag(true);
+
+  expect(controller.store.getState().settlingDrag.targetPoint).toMatchObject({ x: 0, y: 0 });
+});
+
 it('triggers haptic feedback on a drop', () => {
   registerZone('column');
 
