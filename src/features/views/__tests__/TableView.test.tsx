@@ -5,6 +5,13 @@ import { buildField } from '../../../testing';
 import { fillAndBlurField } from '../../../testing/userSteps';
 import { expectTaskPatch, pressByLabel, renderProject } from './renderProject';
 
+/** A recycling list's tree order is arbitrary, so this reads the index of the enclosing cell. */
+function getRowIndex(title) {
+  let element = screen.getByText(title);
+  while (element.props.index === undefined) element = element.parent;
+  return element.props.index;
+}
+
 it('updates the sum when a number cell is edited', async () => {
   await renderProject({ view: 'table' });
   await pressByLabel('Estimate: 5');
@@ -22,6 +29,26 @@ it('shows an error for text in a number cell and saves nothing', async () => {
 
   expect(screen.getByRole('alert')).toHaveTextContent('Enter a number');
   expect(api.getRequests('PATCH /tasks/{taskId}')).toEqual([]);
+});
+
+it('removes the error when the cell becomes valid', async () => {
+  await renderProject({ view: 'table' });
+  await pressByLabel('Estimate: 5');
+  await fillAndBlurField('Estimate', 'abc');
+
+  await fillAndBlurField('Estimate', '3');
+
+  expect(screen.queryByRole('alert')).toBeNull();
+});
+
+it('keeps the position of an unsorted row whose status is edited', async () => {
+  await renderProject({ view: 'table' });
+  await fireEvent.press(screen.getAllByLabelText('Status: To do')[0]);
+
+  await pressByLabel('Done');
+
+  expect(screen.getByLabelText('Status: Done')).toBeOnTheScreen();
+  expect(getRowIndex('Task A')).toBe(0);
 });
 
 it('sums only the rows that pass a column filter', async () => {

@@ -39,6 +39,15 @@ export function sortTasksByProperty<Row extends Task>(
   return [...sortedTasks, ...emptyTasks];
 }
 
+/** Returns `tasks` in the order of `previousTasks`. A task that is new keeps its index. */
+export function preserveTaskOrder<Row extends Task>(previousTasks: Row[], tasks: Row[]): Row[] {
+  const taskById = new Map(tasks.map((task) => [task.id, task]));
+  const retainedTasks = previousTasks.flatMap(({ id }) => taskById.get(id) ?? []);
+  const retainedTaskSet = new Set(retainedTasks);
+  let retainedIndex = 0;
+  return tasks.map((task) => (retainedTaskSet.has(task) ? retainedTasks[retainedIndex++]! : task));
+}
+
 function getSortKey(task: Task, property: TaskProperty, getMember: MemberLookup): number | string {
   const value = getPropertyValue(task, property.id);
   switch (property.type) {

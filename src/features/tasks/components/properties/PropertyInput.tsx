@@ -1,13 +1,13 @@
-import type { ReactNode } from 'react';
+import { without } from 'es-toolkit';
+import { use, useEffect, type ReactNode } from 'react';
 import { Platform, StyleSheet, TextInput, View } from 'react-native';
 
 import type { Task } from '../../../../api/generated';
-import { AppText } from '../../../../components/AppText';
 import { InlineError } from '../../../../components/InlineError';
 import { radius, sizes, spacing, typography, useTheme } from '../../../../theme';
-import { useAnnouncement } from '../../../../utils/useAnnouncement';
 import { usePropertyInput } from '../../hooks/usePropertyInput';
 import type { TaskProperty } from '../../services/taskProperties';
+import { CellErrorContext } from './CellErrorContext';
 
 // iOS's decimal pad has no minus sign and no return key.
 export const NUMBER_KEYBOARD_TYPE = Platform.OS === 'ios' ? 'numbers-and-punctuation' : 'numeric';
@@ -16,7 +16,7 @@ interface PropertyInputProps {
   task: Task;
   /** A text or number property. */
   property: TaskProperty;
-  /** Fills a table cell. */
+  /** Fills a table cell, and leaves its error to `CellErrorContext`. */
   isCompact?: boolean;
   /** Called after a blur with valid text. */
   onDone: () => void;
@@ -31,6 +31,14 @@ export function PropertyInput({
   const { colors } = useTheme();
   const { text, error, setText, saveText } = usePropertyInput(task, property);
   const isNumber = property.type === 'number';
+  const setCellErrors = use(CellErrorContext);
+
+  useEffect(() => {
+    if (!error || !setCellErrors) return;
+    const cellError = { taskId: task.id, propertyId: property.id, message: error };
+    setCellErrors((cellErrors) => [...cellErrors, cellError]);
+    return () => setCellErrors((cellErrors) => without(cellErrors, cellError));
+  }, [error, property.id, setCellErrors, task.id]);
 
   return (
     <View style={styles.container}>
@@ -55,29 +63,11 @@ export function PropertyInput({
           },
         ]}
       />
-      {error && isCompact && <CellError message={error} />}
       {error && !isCompact && (
         <View style={styles.rowError}>
           <InlineError message={error} />
         </View>
       )}
-    </View>
-  );
-}
-
-/** Extends the row. An overlay would need a z-index, and reordering native views drops the focus. */
-function CellError({ message }: { message: string }) {
-  const { colors } = useTheme();
-  useAnnouncement(message);
-  return (
-    <View
-      accessible
-      role="alert"
-      style={[styles.cellError, { backgroundColor: colors.dangerFill }]}
-    >
-      <AppText variant="secondary" color="onAccent" align="center">
-        {message}
-      </AppText>
     </View>
   );
 }
@@ -89,5 +79,4 @@ const styles = StyleSheet.create({
   cellInput: { flexGrow: 1, borderWidth: 2 },
   numberInput: { textAlign: 'right' },
   rowError: { paddingVertical: spacing.xs },
-  cellError: { margin: spacing.xs, padding: spacing.xs, borderRadius: radius.small },
 });

@@ -8,13 +8,18 @@ import { EmptyView } from '../../../../components/EmptyView';
 import { useRefreshControl } from '../../../../components/useRefreshControl';
 import { usePreference, type LocalTask } from '../../../../sync';
 import { radius, spacing, useLayout, useTheme } from '../../../../theme';
+import {
+  CellErrorContext,
+  type CellError,
+} from '../../../tasks/components/properties/CellErrorContext';
 import { useProjectView } from '../../hooks/ProjectViewContext';
 import { useRevealRow } from '../../hooks/useRevealRow';
 import { useTableLayout } from '../../hooks/useTableLayout';
-import { sortTasksByStatus } from '../../services/boardColumns';
-import { sortTasksByProperty, type TaskSort } from '../../services/taskSort';
+import { useTableRows } from '../../hooks/useTableRows';
+import type { TaskSort } from '../../services/taskSort';
 import { NoMatchesView } from '../filter/NoMatchesView';
 import type { TaskViewProps } from '../TaskViewProps';
+import { TableCellError } from './TableCellError';
 import { TableFooterRow } from './TableFooterRow';
 import { TableHeaderRow } from './TableHeaderRow';
 import { TableTaskRow } from './TableTaskRow';
@@ -42,20 +47,16 @@ export function TableView(props: TableViewProps): ReactNode {
 function Table({ tasks, selectedTaskId, width, onRefresh, onAddTask }: TableViewProps) {
   const colors = useTheme().contentColors;
   const { gutter } = useLayout();
-  const { projectId, statuses, properties, getMember } = useProjectView();
+  const { projectId } = useProjectView();
   const refreshControl = useRefreshControl(onRefresh);
   const listRef = useRef<FlashListRef<LocalTask>>(null);
   const [sort, setSort] = usePreference<TaskSort | null>(`projects/${projectId}/sort`, null);
   const [focusedTaskId, setFocusedTaskId] = useState<string | null>(null);
+  const [cellErrors, setCellErrors] = useState<CellError[]>([]);
   const viewportWidth = width - 2 * (gutter + BORDER_WIDTH);
   const { layout, contentWidth, handleScroll } = useTableLayout(viewportWidth);
 
-  const boardOrderedTasks = sortTasksByStatus(tasks, statuses);
-  const sortProperty = properties.find(({ id }) => id === sort?.propertyId);
-  const rows =
-    sort && sortProperty
-      ? sortTasksByProperty(boardOrderedTasks, sortProperty, sort.direction, getMember)
-      : boardOrderedTasks;
+  const rows = useTableRows(tasks, sort);
   const handleBodyLayout = useRevealRow(
     listRef,
     rows.findIndex(({ id }) => id === focusedTaskId),
@@ -68,6 +69,20 @@ function Table({ tasks, selectedTaskId, width, onRefresh, onAddTask }: TableView
       isSelected={item.id === selectedTaskId}
       onFocusChange={setFocusedTaskId}
     />
+  );
+
+  const errorLayer = (
+    <>
+      {cellErrors.map((error) => (
+        <TableCellError
+          key={`${error.taskId}/${error.propertyId}`}
+          error={error}
+          rows={rows}
+          layout={layout}
+          listRef={listRef}
+        />
+      ))}
+    </>
   );
 
   return (
@@ -92,16 +107,21 @@ function Table({ tasks, selectedTaskId, width, onRefresh, onAddTask }: TableView
           <TableHeaderRow layout={layout} sort={sort} onSortChange={setSort} />
           <View onLayout={handleBodyLayout} style={styles.body}>
             {rows.length > 0 ? (
-              <FlashList
-                ref={listRef}
-                data={rows}
-                keyExtractor={(task) => task.id}
-                renderItem={renderRow}
-                refreshControl={refreshControl}
-                // The default anchors on the first visible row, and would follow it after a sort.
-                maintainVisibleContentPosition={{ disabled: true }}
-                keyboardShouldPersistTaps="handled"
-              />
+              <CellErrorContext value={setCellErrors}>
+                <FlashList
+                  ref={listRef}
+                  data={rows}
+                  keyExtractor={(task) => task.id}
+                  renderItem={renderRow}
+                  refreshControl={refreshControl}
+                  // The footer is drawn above the rows, and scrolls with them.
+                  ListFooterComponent={errorLayer}
+                  ListFooterComponentStyle={styles.errorLayer}
+                  // The default anchors on the first visible row, and would follow it after a sort.
+                  maintainVisibleContentPosition={{ disabled: true }}
+                  keyboardShouldPersistTaps="handled"
+                />
+              </CellErrorContext>
             ) : (
               <Animated.View style={[styles.body, { width: viewportWidth }, layout.pinnedStyle]}>
                 <NoMatchesView />
@@ -124,4 +144,5 @@ const styles = StyleSheet.create({
     overflow: 'hidden',
   },
   body: { flex: 1 },
+  errorLayer: { position: 'absolute', top: 0, left: 0, pointerEvents: 'none' },
 });
