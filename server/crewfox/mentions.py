@@ -7,7 +7,6 @@ from uuid import UUID
 MENTION_PATTERN = re.compile(r"<@([0-9a-f]{8}(?:-[0-9a-f]{4}){3}-[0-9a-f]{12})>")
 TRUNCATED_MENTION_PATTERN = re.compile(r"<(@[0-9a-f-]*)?$")
 MAX_EXCERPT_LENGTH = 200
-UNKNOWN_USER_NAME = "Former member"
 
 
 def find_mentioned_user_ids(text: str) -> set[UUID]:

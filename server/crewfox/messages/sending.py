@@ -10,7 +10,6 @@ from crewfox.errors import ApiError, ValidationFailedError
 from crewfox.extensions import db
 from crewfox.messages import signals
 from crewfox.messages.appending import NewMessage, append_message
-from crewfox.messages.mention_access import replace_disallowed_mentions
 from crewfox.messages.models import Message, MessageKind
 from crewfox.messages.schemas import SendEvent
 from crewfox.messages.service import record_chat_participants, require_content
@@ -60,7 +59,7 @@ def _build_message(access: ConversationAccess, event: SendEvent) -> NewMessage:
     message = NewMessage(
         id=event.client_id,
         sender_id=access.user_id,
-        text=replace_disallowed_mentions(access, event.text),
+        text=event.text,
         parent_id=event.parent_id,
         has_attachments=bool(event.attachment_handles),
         task_references=resolve_task_references(access, event.task_references),

@@ -14,7 +14,6 @@ from crewfox.extensions import db
 from crewfox.mentions import find_mentioned_user_ids
 from crewfox.messages import signals
 from crewfox.messages.appending import NewMessage
-from crewfox.messages.mention_access import replace_disallowed_mentions
 from crewfox.messages.models import Message
 from crewfox.messages.threads import lock_discussed_task, update_thread_summary
 from crewfox.projects.participants import record_participants
@@ -38,7 +37,6 @@ def edit_message(message: Message, access: ConversationAccess, text: str) -> Non
         raise ValidationFailedError(
             f"A message can be edited for {EDIT_WINDOW_HOURS} hours.", code="message_edit_expired"
         )
-    text = replace_disallowed_mentions(access, text, previous_text=message.text)
     if text == message.text:
         return
     previous_text = message.text

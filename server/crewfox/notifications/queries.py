@@ -10,12 +10,7 @@ from crewfox.conversations.models import Conversation
 from crewfox.conversations.permissions import READER_JOIN
 from crewfox.extensions import db
 from crewfox.members.visibility import build_viewer_parameters, build_visibility_condition
-from crewfox.mentions import (
-    UNKNOWN_USER_NAME,
-    build_excerpt,
-    find_mentioned_user_ids,
-    replace_mentions,
-)
+from crewfox.mentions import build_excerpt, find_mentioned_user_ids, replace_mentions
 from crewfox.messages.models import Message
 from crewfox.notifications.models import Notification, NotificationKind
 from crewfox.notifications.schemas import NotificationPage, NotificationSchema
@@ -119,7 +114,7 @@ def _load_display_names(viewer: Membership, rows: Sequence[Row]) -> dict[UUID, s
 
 def _build_schema(row: Row, display_names: Mapping[UUID, str]) -> NotificationSchema:
     def get_display_name(user_id: UUID) -> str:
-        return display_names.get(user_id, UNKNOWN_USER_NAME)
+        return display_names.get(user_id, "Former member")
 
     actor_name = get_display_name(row["actor_id"]) if row["actor_id"] else "An automation"
     title = TITLE_TEMPLATES[row["kind"]].format(actor=actor_name, source=_describe_source(row))
