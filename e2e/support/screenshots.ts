@@ -5,6 +5,7 @@ import { expect, type BrowserContext, type Locator, type Page } from '@playwrigh
 import { PROJECT_DIRECTORY } from '../../dev/runner/processes';
 import { VIEWPORTS, type DeviceSize } from './device';
 import { test as baseTest } from './fixtures';
+import { findSmallTargets } from './touchTargets';
 import { signInSeededUser, type TestUser } from './users';
 
 export { expect, signInSeededUser };
@@ -103,7 +104,7 @@ export async function captureScreenshots(
 
 /**
  * Saves the page's current state as `<name>.<size>.<theme>.png`, in each of `sizes` that the
- * variable SIZES selects and each theme that THEMES selects.
+ * variable SIZES selects and each theme that THEMES selects. Also checks its touch targets.
  */
 export async function saveScreenshots(
   page: Page,
@@ -120,6 +121,7 @@ export async function saveScreenshots(
       const fileName = `${name}.${size}.${colorScheme}.png`;
       await page.screenshot({ path: path.join(OUTPUT_DIRECTORY, fileName) });
     }
+    expect.soft(await findSmallTargets(page), `small targets in ${name}.${size}`).toEqual([]);
   }
   await page.setViewportSize(initialViewport);
   await waitUntilStable(page);

@@ -23,22 +23,16 @@ const CONTROL_SELECTOR = [
  * controls that ignore touches are exempt. The preview ignores `hitSlop`, so the app does not use it.
  */
 export function findSmallTargets(page: Page): Promise<string[]> {
-  return page
-    .locator(CONTROL_SELECTOR)
-    .filter({ visible: true })
-    .evaluateAll(
-      (controls: HTMLElement[], minSize) =>
-        controls
-          .filter((control) => {
-            const { display, pointerEvents } = getComputedStyle(control);
-            const isExempt =
-              display === 'inline' || (pointerEvents === 'none' && !control.ariaDisabled);
-            return !isExempt && Math.min(control.offsetWidth, control.offsetHeight) < minSize;
-          })
-          .map(
-            ({ ariaLabel, innerText, offsetWidth, offsetHeight }) =>
-              `${ariaLabel ?? innerText}: ${offsetWidth}×${offsetHeight}`,
-          ),
-      sizes.touchTarget,
-    );
+  return page.locator(CONTROL_SELECTOR).evaluateAll(
+    (controls: HTMLElement[], minSize) =>
+      controls.flatMap((control) => {
+        const { offsetWidth, offsetHeight } = control.closest('label') ?? control;
+        const { display, pointerEvents } = getComputedStyle(control);
+        const size = Math.min(offsetWidth, offsetHeight);
+        const isExempt = size === 0 || display === 'inline' || pointerEvents === 'none';
+        if (isExempt || size >= minSize) return [];
+        return `${control.ariaLabel ?? control.innerText}: ${offsetWidth}×${offsetHeight}`;
+      }),
+    sizes.touchTarget,
+  );
 }
