@@ -1,8 +1,12 @@
+import errno
 from io import BytesIO
+from unittest.mock import Mock
 
 import pytest
 
+from crewfox.attachments.models import Attachment
 from tests.attachments.factories import list_stored_paths, post_upload, upload_file
+from tests.support.database import count_rows
 from tests.support.factories import create_workspace
 
 
@@ -90,3 +94,13 @@ def test_upload_to_foreign_workspace_stores_nothing(client):
 
     assert response.status_code == 403
     assert list_stored_paths() == []
+
+
+@pytest.mark.parametrize("failing_function", ["tempfile.SpooledTemporaryFile.write", "os.fsync"])
+def test_full_disk_returns_storage_full_and_stores_nothing(client, monkeypatch, failing_function):
+    monkeypatch.setattr(failing_function, Mock(side_effect=OSError(errno.ENOSPC, "No space")))
+
+    response = post_upload(client)
+
+    assert (response.status_code, response.json["code"]) == (507, "storage_full")
+    assert (list_stored_paths(), count_rows(Attachment)) == ([], 0)

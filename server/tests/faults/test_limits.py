@@ -114,23 +114,31 @@ def test_excess_reaction_is_refused(http_client, resource_ids):
 
 
 @pytest.mark.parametrize(
-    ("rate_limit", "subject"), [(MAILS_PER_EMAIL, EMAIL), (MAILS_PER_IP, CLIENT_ADDRESS)]
+    ("rate_limit", "subject", "expected_text"),
+    [
+        (MAILS_PER_EMAIL, EMAIL, "is 5 sign-in mails per e-mail address"),
+        (MAILS_PER_IP, CLIENT_ADDRESS, "is 100 sign-in mails per IP address"),
+    ],
 )
-def test_excess_sign_in_mail_is_refused(http_client, rate_limit, subject):
+def test_excess_sign_in_mail_is_refused(http_client, rate_limit, subject, expected_text):
     exhaust_rate_limit(rate_limit, subject)
 
-    assert_refused(http_client.post("/auth/magic", json={"email": EMAIL}), rate_limit.name)
+    assert_refused(http_client.post("/auth/magic", json={"email": EMAIL}), expected_text)
 
 
 @pytest.mark.parametrize(
-    ("rate_limit", "subject"), [(PASSWORD_FAILURES, EMAIL), (FAILURES_PER_IP, CLIENT_ADDRESS)]
+    ("rate_limit", "subject", "expected_text"),
+    [
+        (PASSWORD_FAILURES, EMAIL, "is 10 failed password attempts per e-mail address"),
+        (FAILURES_PER_IP, CLIENT_ADDRESS, "is 100 failed sign-in attempts per IP address"),
+    ],
 )
-def test_excess_sign_in_attempt_is_refused(http_client, rate_limit, subject):
+def test_excess_sign_in_attempt_is_refused(http_client, rate_limit, subject, expected_text):
     exhaust_rate_limit(rate_limit, subject)
 
     response = http_client.post("/auth/password", json={"email": EMAIL, "password": "incorrect"})
 
-    assert_refused(response, rate_limit.name)
+    assert_refused(response, expected_text)
 
 
 @pytest.mark.parametrize(
