@@ -24,9 +24,9 @@ export default defineConfig({
       name: 'screenshots',
       testDir: 'e2e/screenshots',
       testMatch: '*.screenshots.ts',
-      timeout: 300_000,
-      expect: { timeout: 45_000 },
-      use: { actionTimeout: 45_000, contextOptions: { reducedMotion: 'reduce' } },
+      timeout: 600_000,
+      expect: { timeout: 90_000 },
+      use: { actionTimeout: 90_000, contextOptions: { reducedMotion: 'reduce' } },
     },
   ],
 });

@@ -7,3 +7,8 @@ textarea {
 textarea {
   field-sizing: content;
 }
+
+/* On Linux, a text font with monochrome emoji otherwise precedes the color emoji font. */
+* {
+  font-variant-emoji: unicode !important;
+}

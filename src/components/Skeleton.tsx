@@ -10,6 +10,7 @@ import Animated, {
 } from 'react-native-reanimated';
 
 import { radius, sizes, spacing, useLayout, useTheme } from '../theme';
+import { Card } from './Card';
 
 const PULSE_DURATION_MS = 800;
 
@@ -61,16 +62,27 @@ function RowItem({ isEven }: { isEven: boolean }) {
   );
 }
 
-function CardItem() {
-  return <Shape style={styles.card} />;
+function CardItem({ isEven }: { isEven: boolean }) {
+  return (
+    <Card style={styles.card}>
+      <Shape style={[styles.line, { width: isEven ? '70%' : '50%' }]} />
+      <Shape style={[styles.line, { width: isEven ? '40%' : '80%' }]} />
+      <View style={styles.cardFooter}>
+        <Shape style={[styles.line, { width: '25%' }]} />
+        <Shape style={styles.smallCircle} />
+      </View>
+    </Card>
+  );
 }
 
-function GridItem() {
+function GridItem({ isEven }: { isEven: boolean }) {
   const { gridColumnCount } = useLayout();
   return (
     <View style={styles.gridRow}>
       {range(gridColumnCount).map((index) => (
-        <Shape key={index} style={[styles.card, styles.gridCell]} />
+        <View key={index} style={styles.gridCell}>
+          <CardItem isEven={isEven} />
+        </View>
       ))}
     </View>
   );
@@ -99,7 +111,9 @@ const styles = StyleSheet.create({
   circle: { width: 40, height: 40, borderRadius: radius.full },
   lines: { flex: 1, gap: spacing.sm, maxWidth: sizes.formWidth },
   line: { height: 12, borderRadius: radius.full },
-  card: { height: 104, borderRadius: radius.card },
+  card: { gap: spacing.md },
+  cardFooter: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
+  smallCircle: { width: 24, height: 24, borderRadius: radius.full },
   gridRow: { flexDirection: 'row', gap: spacing.lg },
   gridCell: { flex: 1 },
   paragraph: { alignSelf: 'center', gap: spacing.md, width: '100%', maxWidth: sizes.pageWidth },

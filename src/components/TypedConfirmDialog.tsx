@@ -30,7 +30,7 @@ export function TypedConfirmDialog({
     >
       <TextField
         label={fieldLabel}
-        placeholder={expectedText}
+        hint={expectedText}
         value={text}
         onChangeText={setText}
         autoCapitalize="none"

@@ -81,6 +81,7 @@ export const chat = {
     task: 'Task',
     page: 'Page',
     loading: 'Loading task…',
+    loadFailed: 'Couldn’t load this task',
     taskDeleted: 'Task deleted',
     pageDeleted: 'Page deleted',
     status: 'Status: {{name}}',

@@ -70,7 +70,7 @@ export const common = {
     required: 'You’re offline. This needs a connection.',
     requiredShort: 'Needs a connection',
     offlineTitle: 'You’re offline',
-    notCached: 'This will load as soon as you’re back online.',
+    notCached: 'This will load when you’re back online.',
     sending: 'Sending',
     failed: 'Not sent',
   },

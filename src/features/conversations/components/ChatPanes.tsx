@@ -102,15 +102,13 @@ export function ChatPanes({
 
   const hasNoConversation = conversationId === undefined && query.data === null;
   const detail = hasNoConversation ? <NoConversationView onCreated={onSelect} /> : conversationPane;
-  // The list pane reports this failure, and offers Retry.
-  const hasListFailed = query.data === undefined && Boolean(query.error);
   return (
     <Screen pane={sidePane}>
       <SplitLayout
         list={
           <ConversationListPane selectedId={conversationId} onSelect={onSelect} onBack={onBack} />
         }
-        detail={hasListFailed ? null : detail}
+        detail={detail}
       />
     </Screen>
   );

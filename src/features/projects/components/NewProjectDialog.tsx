@@ -58,5 +58,5 @@ export function NewProjectDialog({ onClose }: { onClose: () => void }): ReactNod
 }
 
 const styles = StyleSheet.create({
-  privacyRow: { marginVertical: -spacing.sm },
+  privacyRow: { marginTop: -spacing.sm },
 });

@@ -7,6 +7,7 @@ import { ConfirmDialog } from '../../../components/ConfirmDialog';
 import { IconTile } from '../../../components/IconTile';
 import { moveItem } from '../../../components/reorder/moveItem';
 import { useToast } from '../../../contexts/ToastContext';
+import { useTheme } from '../../../theme';
 import { useProjectContentMutation, type ProjectContent } from '../hooks/useProjectContent';
 import { canConfigureProject } from '../services/canConfigureProject';
 import { MAX_STATUS_COUNT, MIN_STATUS_COUNT } from '../services/projectLimits';
@@ -25,6 +26,7 @@ type DialogState =
 
 export function StatusList({ project, statuses, tasks }: ProjectContent): ReactNode {
   const { t } = useTranslation('projects');
+  const { tones } = useTheme();
   const { showErrorToast } = useToast();
   const [dialog, setDialog] = useState<DialogState | null>(null);
   const { mutateAsync: moveStatus } = useProjectContentMutation(
@@ -62,6 +64,7 @@ export function StatusList({ project, statuses, tasks }: ProjectContent): ReactN
           <IconTile
             icon={status === completedStatus ? 'checkmark-circle' : 'ellipse'}
             tone={status.color}
+            iconColor={tones[status.color].hue}
           />
         )}
         deleteDisabledReason={

@@ -37,9 +37,12 @@ function ReadableTaskReference({ project, taskId }: { project: Project; taskId: 
   const { t } = useTranslation('chat');
   const { colors } = useTheme();
   const navigation = useNavigation();
-  const { data } = useScopedTask(project.id, taskId);
+  const { data, error } = useScopedTask(project.id, taskId);
   const { updateTask } = useTaskActions(project.id);
   const { anchorRef, isVisible, open, close } = usePopover();
+  if (!data && error) {
+    return <PlaceholderCard icon="alert-circle-outline" text={t('reference.loadFailed')} />;
+  }
   if (!data) return <PlaceholderCard icon="time-outline" text={t('reference.loading')} />;
   const { task, statuses } = data;
   if (!task) return <PlaceholderCard icon="trash-outline" text={t('reference.taskDeleted')} />;

@@ -59,5 +59,5 @@ export function NewChannelDialog({ onCreated, onClose }: NewChannelDialogProps):
 }
 
 const styles = StyleSheet.create({
-  privacyRow: { marginVertical: -spacing.sm },
+  privacyRow: { marginTop: -spacing.sm },
 });

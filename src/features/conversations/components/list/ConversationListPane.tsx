@@ -44,6 +44,8 @@ export function ConversationListPane({
   const closeDialog = () => setDialogKind(null);
 
   const conversations = query.data ?? [];
+  // The wider pane has room for the error and offline states.
+  const isStateInDetailPane = !isCompact && !query.data && !query.isLoading;
   const hasFilterText = filterText !== '';
   const isFiltered = hasFilterText || isUnreadOnly;
   const matches = conversations.filter(
@@ -86,16 +88,18 @@ export function ConversationListPane({
           {hasFilterText ? t('noMatches', { query: filterText }) : t('noUnread')}
         </AppText>
       )}
-      <QueryView query={query} size={isCompact ? 'regular' : 'textOnly'}>
-        {() => (
-          <ConversationSectionList
-            sections={sections}
-            selectedId={selectedId}
-            onSelect={onSelect}
-            onCreate={setDialogKind}
-          />
-        )}
-      </QueryView>
+      {!isStateInDetailPane && (
+        <QueryView query={query}>
+          {() => (
+            <ConversationSectionList
+              sections={sections}
+              selectedId={selectedId}
+              onSelect={onSelect}
+              onCreate={setDialogKind}
+            />
+          )}
+        </QueryView>
+      )}
       {dialogKind === 'channel' && <NewChannelDialog onCreated={onSelect} onClose={closeDialog} />}
       {dialogKind === 'project' && <NewProjectDialog onClose={closeDialog} />}
       {dialogKind === 'direct' && (

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
+import { AnonymousAvatar } from '../../../components/Avatar';
 import type { Option } from '../../../components/OptionList';
 import { usePropertyOptions } from '../../tasks/hooks/usePropertyOptions';
 import type { TaskProperty } from '../../tasks/services/taskProperties';
@@ -18,7 +19,14 @@ export function useFilterChoices(property: TaskProperty): Option[] {
         option.value === 'none' ? { ...option, value: EMPTY_CHOICE } : option,
       );
     case 'assignees':
-      return [{ value: EMPTY_CHOICE, label: t('board.unassigned') }, ...options];
+      return [
+        {
+          value: EMPTY_CHOICE,
+          label: t('board.unassigned'),
+          leading: <AnonymousAvatar size={28} />,
+        },
+        ...options,
+      ];
     case 'checkbox':
       return [
         { value: String(true), label: t('filter.checked') },
