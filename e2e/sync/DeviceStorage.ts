@@ -32,8 +32,11 @@ export class DeviceStorage {
       if ((await this.getUsedBytes()) + countBytes(entries) > this.capacityBytes) {
         throw new Error('database or disk is full');
       }
-      await writeEntries(entries);
-      this.snapshots?.push(await this.takeSnapshot());
+      // On iOS, a batch is not atomic.
+      for (const entry of entries) {
+        await writeEntries([entry]);
+        this.snapshots?.push(await this.takeSnapshot());
+      }
     });
     AsyncStorage.multiRemove.mockImplementation(async (keys) => {
       await removeEntries(keys);

@@ -63,7 +63,7 @@ export class SyncDevice {
     await this.client.outbox.entries.flush();
   }
 
-  /** Presses Retry on the entries that ran out of attempts. Any other failure stays, and fails. */
+  /** Requeues entries that failed with `network_error`, and rejects if any entry remains. */
   drainOutbox() {
     const { outbox } = this.client;
     return this.waitFor(() => {

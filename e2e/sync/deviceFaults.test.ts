@@ -38,6 +38,14 @@ async function createLargeRows({ member, projectId, spaceId }) {
   for (let index = 0; index < 3; index += 1) await member.api.post('/docs', page);
 }
 
+/** Makes the project's scope too large for a single storage entry. */
+async function createLongTasks({ workspace: { member, projectId }, tasks }) {
+  const description = 'a'.repeat(20_000);
+  for (const { id, text } of [tasks.createRow('colleague'), tasks.createRow('colleague')]) {
+    await member.api.post('/tasks', { id, projectId, title: text, description });
+  }
+}
+
 async function expectMessagesDelivered({ device, workspace, messages }) {
   device.setOnline(true);
   await device.waitFor(async () =>
@@ -52,11 +60,13 @@ it.each([
 ])('shows an acknowledged %s after a kill at any write and an offline restart', (step, scope) =>
   runWithDevice(async (context) => {
     const { device, workspace } = context;
+    await createLongTasks(context);
     await fillCache(context);
     await DEVICE_STEPS[step](context);
     await device.network.waitUntilIdle();
     expect(device.client.outbox.getEntries()).toMatchObject([{ status: 'acknowledged' }]);
     const snapshots = await device.storage.recordSnapshots(() => device.drainOutbox());
+    expect(snapshots.length).toBeGreaterThan(1);
 
     device.setOnline(false);
     for (const snapshot of snapshots) {
@@ -144,6 +154,7 @@ describe('with full storage', () => {
 it("shows the server's state whichever cache entry is truncated", () =>
   runWithDevice(async (context) => {
     const { device, workspace } = context;
+    await createLongTasks(context);
     const serverState = await fillCache(context);
     const snapshot = await device.storage.takeSnapshot();
 
