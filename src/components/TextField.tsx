@@ -53,7 +53,8 @@ export function TextField({
   const backgroundColor = useControlFillColor();
   const [isFocused, setIsFocused] = useState(false);
   const [isRevealed, setIsRevealed] = useState(false);
-  const length = countCodePoints(value ?? '');
+  // Limits apply to the trimmed text.
+  const length = countCodePoints(value?.trim() ?? '');
   const validBorderColor = isFocused ? colors.accent : colors.border;
 
   // In an overlay, a `value` owned outside it arrives one commit after the keystroke. `typedText`

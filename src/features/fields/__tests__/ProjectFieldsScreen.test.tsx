@@ -55,6 +55,13 @@ describe('fields', () => {
     expect(screen.queryByText(/already has a field/)).toBeNull();
   });
 
+  it('does not count the spaces around a name', async () => {
+    await openFields([]);
+    await pressButton('Add a field');
+    await fillField('Name', ' Size ');
+    expect(screen.getByText('4/100')).toBeOnTheScreen();
+  });
+
   it('requires one option for a select field', async () => {
     await openFields([]);
     await startSelectField();

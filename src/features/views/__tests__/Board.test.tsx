@@ -172,6 +172,16 @@ describe('quick add', () => {
     expect(second).toMatchObject({ title: 'Order flyers', position: { previousTaskId: first.id } });
   });
 
+  it('submits when the keyboard inserts a line break', async () => {
+    await renderProject();
+    await pressByLabel('Add task to Doing');
+    await fireEvent.changeText(screen.getByLabelText('New task title'), 'Book venue');
+
+    await fireEvent.changeText(screen.getByLabelText('New task title'), 'Book venue\n');
+
+    expect(await withinColumn('Doing').findByText('Book venue')).toBeOnTheScreen();
+  });
+
   it('refuses a list of more than 50 lines', async () => {
     await renderProject();
     await pressByLabel('Add task to Doing');
