@@ -1,10 +1,11 @@
-import { partition, uniqBy } from 'es-toolkit';
+import { partition, sortBy } from 'es-toolkit';
 
 import type { Member } from '../../../api/generated';
 import { matchesSearchQuery, normalizeSearchText } from '../../../utils/text';
-import type { EditableText, Mention } from './mentions';
+import { canStartMention, CODE_PATTERN, type Mention } from './mentions';
 
 const MAX_SUGGESTION_COUNT = 20;
+const TEXT_AFTER_SIGN_PATTERN = /@([^@`]+)/;
 /** What can follow a complete name. "@maya.design" and "@Mayan" do not name Maya. */
 const NAME_END_PATTERN = /^(['’]s)?[.,:;!?)]*(\s|$)/;
 
@@ -22,28 +23,24 @@ export function suggestMembers(members: Member[], query: string): Member[] {
     .slice(0, MAX_SUGGESTION_COUNT);
 }
 
-/** Adds a mention for each unambiguous "@name" that was typed or pasted rather than picked. */
-export function addTypedMentions(
-  { text, mentions }: EditableText,
-  members: Member[],
-): EditableText {
-  const namedMentions = text
-    .split('@')
-    .slice(1)
-    .flatMap((textAfterSign) => findNamedMembers(textAfterSign, members));
-  const allMentions = [...mentions, ...namedMentions];
-  const typedMentions = namedMentions.filter(({ userId, label }) =>
-    allMentions.every((other) => other.userId === userId || other.label !== label),
-  );
-  return { text, mentions: uniqBy([...mentions, ...typedMentions], ({ label }) => label) };
+/** Encodes each unambiguous "@name" that was typed or pasted rather than picked. */
+export function encodeTypedMentions(text: string, members: Member[]): string {
+  const pattern = new RegExp(`${CODE_PATTERN.source}|${TEXT_AFTER_SIGN_PATTERN.source}`, 'g');
+  return text.replace(pattern, (match, _backticks, rest: string | undefined, index: number) => {
+    if (rest === undefined || !canStartMention(text, index)) return match;
+    const mention = findNamedMember(rest, members);
+    return mention ? `<@${mention.userId}>${rest.slice(mention.label.length)}` : match;
+  });
 }
 
-/** Returns the members whose full or first name starts `text`, labelled as they were typed. */
-function findNamedMembers(text: string, members: Member[]): Mention[] {
-  return members.flatMap(({ userId, displayName }) => {
+/** Returns the only member with the longest full or first name that starts `text`. */
+function findNamedMember(text: string, members: Member[]): Mention | undefined {
+  const mentions = members.flatMap(({ userId, displayName }) => {
     const label = matchFullName(text, displayName) ?? matchFirstName(text, displayName);
     return label ? { userId, label } : [];
   });
+  const [longest, next] = sortBy(mentions, [({ label }) => -label.length]);
+  return longest?.label === next?.label ? undefined : longest;
 }
 
 function matchFullName(text: string, displayName: string): string | undefined {
@@ -53,9 +50,9 @@ function matchFullName(text: string, displayName: string): string | undefined {
 
 function matchFirstName(text: string, displayName: string): string | undefined {
   const [firstName = ''] = displayName.split(' ');
-  // A capitalized word after it can be the surname of someone else.
-  const nextCharacters = text.slice(firstName.length, firstName.length + 2);
-  if (nextCharacters !== nextCharacters.toLowerCase()) return undefined;
+  // A capitalized word after it, other than "I", can be the surname of someone else.
+  const nextInitial = /^ (?!I\b)(.)/.exec(text.slice(firstName.length))?.[1] ?? '';
+  if (nextInitial !== nextInitial.toLowerCase()) return undefined;
   return matchIgnoringCase(text, firstName);
 }
 

@@ -5,7 +5,7 @@ export const ENCODED_MENTION_LENGTH = 39;
 
 const MAX_QUERY_LENGTH = 40;
 /** Code spans and fences, in which "@name" is literal text. */
-const CODE_PATTERN = /(`+)[^]*?\1/;
+export const CODE_PATTERN = /(`+)[^]*?\1/;
 
 /** A member whose `label` follows an "@" in the composer's text. */
 export interface Mention {
@@ -42,6 +42,11 @@ export function createMention(mentions: Mention[], userId: string, name: string)
   return { userId, label };
 }
 
+/** Whether the "@" at `index` can start a mention, unlike one in an e-mail or web address. */
+export function canStartMention(text: string, index: number): boolean {
+  return !/[\w@/]/.test(text.charAt(index - 1));
+}
+
 /** Replaces each "@label" of `mentions` with the `<@userId>` form that the server stores. */
 export function encodeMentions({ text, mentions }: EditableText): string {
   if (mentions.length === 0) return text;
@@ -49,13 +54,10 @@ export function encodeMentions({ text, mentions }: EditableText): string {
   const labelsByLength = sortBy(mentions, [({ label }) => -label.length]).map(({ label }) =>
     escapeRegExp(label),
   );
-  const pattern = new RegExp(
-    `${CODE_PATTERN.source}|\\B@(${labelsByLength.join('|')})(?!\\w)`,
-    'g',
-  );
-  return text.replace(pattern, (match, _backticks, label: string | undefined) => {
+  const pattern = new RegExp(`${CODE_PATTERN.source}|@(${labelsByLength.join('|')})(?!\\w)`, 'g');
+  return text.replace(pattern, (match, _backticks, label: string | undefined, index: number) => {
     const userId = label && userIdsByLabel.get(label);
-    return userId ? `<@${userId}>` : match;
+    return userId && canStartMention(text, index) ? `<@${userId}>` : match;
   });
 }
 

@@ -13,7 +13,7 @@ import { countCodePoints } from '../../../../utils/text';
 import { useRecipients } from '../../hooks/useRecipients';
 import { useTextEditing } from '../../hooks/useTextEditing';
 import { encodeMentions, MENTION_PATTERN, type EditableText } from '../../services/mentions';
-import { addTypedMentions } from '../../services/mentionSuggestions';
+import { encodeTypedMentions } from '../../services/mentionSuggestions';
 import { MAX_MESSAGE_LENGTH } from '../../services/messageRules';
 import { EmojiPicker } from '../EmojiPicker';
 import { LengthCounter } from './LengthCounter';
@@ -48,7 +48,7 @@ export function ComposerInput(props: ComposerInputProps): ReactNode {
   const recipients = useRecipients(conversation);
   const editing = useTextEditing(value, onChange, recipients);
 
-  const encodedText = encodeMentions(addTypedMentions(value, recipients)).trim();
+  const encodedText = encodeTypedMentions(encodeMentions(value), recipients).trim();
   const remainingLength = MAX_MESSAGE_LENGTH - countCodePoints(encodedText);
   const canSubmit = remainingLength >= 0 && (encodedText !== '' || props.isTextOptional);
   const validBorderColor = isFocused ? colors.accent : colors.border;

@@ -1,4 +1,4 @@
-import { addTypedMentions, suggestMembers } from '../mentionSuggestions';
+import { encodeTypedMentions, suggestMembers } from '../mentionSuggestions';
 
 const TOMAS = { userId: 'tomas', displayName: 'Tomás Silva' };
 const MAYA = { userId: 'maya', displayName: 'Maya Okafor' };
@@ -17,38 +17,25 @@ describe('suggestMembers', () => {
   });
 });
 
-describe('addTypedMentions', () => {
-  const editableText = { text: 'Ask @Maya Okafor', mentions: [] };
-
-  it('mentions a member whose full name was typed', () => {
-    expect(addTypedMentions(editableText, [TOMAS, MAYA]).mentions).toEqual([
-      { userId: 'maya', label: 'Maya Okafor' },
-    ]);
-  });
-
+describe('encodeTypedMentions', () => {
   it.each([
-    ['@maya okafor can you check?', 'maya okafor'],
-    ['Thanks @Maya!', 'Maya'],
-    ['@maya, and again @maya', 'maya'],
-  ])('mentions the member in %j', (text, label) => {
-    expect(addTypedMentions({ text, mentions: [] }, [TOMAS, MAYA]).mentions).toEqual([
-      { userId: 'maya', label },
-    ]);
+    ['Ask @Maya Okafor', 'Ask <@maya>'],
+    ['@maya okafor can you check?', '<@maya> can you check?'],
+    ['@Maya I’m done', '<@maya> I’m done'],
+    ['@maya see @maya.design', '<@maya> see @maya.design'],
+    ['Thanks @Maya! cc @Maya Smith', 'Thanks <@maya>! cc @Maya Smith'],
+  ])('encodes %j as %j', (text, expected) => {
+    expect(encodeTypedMentions(text, [TOMAS, MAYA])).toBe(expected);
   });
 
-  it.each(['@maya.design', '@Mayan art', '@Maya Smith'])('mentions nobody in %j', (text) => {
-    expect(addTypedMentions({ text, mentions: [] }, [MAYA]).mentions).toEqual([]);
-  });
+  it.each(['@Mayan art', 'https://medium.com/@maya', 'hello@maya', '`see @maya now`'])(
+    'mentions nobody in %j',
+    (text) => {
+      expect(encodeTypedMentions(text, [MAYA])).toBe(text);
+    },
+  );
 
-  it('mentions nobody when two members have the typed first name', () => {
-    const members = [MAYA, { userId: 'other', displayName: 'Maya Smith' }];
-
-    expect(addTypedMentions({ text: '@maya', mentions: [] }, members).mentions).toEqual([]);
-  });
-
-  it('mentions nobody when two members have the typed name', () => {
-    const members = [MAYA, { ...MAYA, userId: 'other' }];
-
-    expect(addTypedMentions(editableText, members).mentions).toEqual([]);
+  it.each(['@Maya Okafor', '@maya'])('mentions nobody when two members match %j', (text) => {
+    expect(encodeTypedMentions(text, [MAYA, { ...MAYA, userId: 'other' }])).toBe(text);
   });
 });

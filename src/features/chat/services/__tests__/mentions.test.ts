@@ -57,3 +57,9 @@ describe('decodeMentions', () => {
     expect(encodeMentions(decodeMentions(encodedText, () => 'Ana'))).toBe(encodedText);
   });
 });
+
+it('leaves a picked name inside a web address unencoded', () => {
+  const text = 'https://medium.com/@maya';
+
+  expect(encodeMentions({ text, mentions: [{ userId: 'maya', label: 'maya' }] })).toBe(text);
+});
