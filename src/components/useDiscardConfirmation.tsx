@@ -1,6 +1,7 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
 
+import { useIsOnline } from '../sync';
 import { DiscardDialog } from './DiscardDialog';
 
 interface FormStatus {
@@ -39,6 +40,8 @@ interface DiscardRequestProps extends FormStatus {
 }
 
 function DiscardRequest({ isDirty, isSaving, onDiscard, onClose }: DiscardRequestProps) {
+  // Offline, a save can stay pending until the connection returns.
+  const isWaiting = useIsOnline() && isSaving;
   const completeRequest = useEffectEvent(() => {
     onClose();
     onDiscard();
@@ -47,5 +50,5 @@ function DiscardRequest({ isDirty, isSaving, onDiscard, onClose }: DiscardReques
     if (!isDirty) completeRequest();
   }, [isDirty]);
 
-  return isDirty && !isSaving && <DiscardDialog onDiscard={onDiscard} onClose={onClose} />;
+  return isDirty && !isWaiting && <DiscardDialog onDiscard={onDiscard} onClose={onClose} />;
 }

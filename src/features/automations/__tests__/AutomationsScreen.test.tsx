@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { ApiError } from '../../../api/ApiError';
-import { buildProject, PROJECT_ID, renderApp } from '../../../testing';
+import { buildProject, PROJECT_ID, renderApp, setOnline } from '../../../testing';
 import { mockBackButton, pressButton, pressControl } from '../../../testing/userSteps';
 
 const UPDATE_ROUTE = 'PATCH /automations/{automationId}';
@@ -151,6 +151,12 @@ describe('back button during a save', () => {
   it('does not ask to discard', async () => {
     await pressBackWhileSaving();
     expect(screen.queryByText('Discard changes?')).toBeNull();
+  });
+
+  it('asks once the connection is lost', async () => {
+    await pressBackWhileSaving();
+    await setOnline(false);
+    expect(screen.getByText('Discard changes?')).toBeOnTheScreen();
   });
 
   it('asks once the save has failed', async () => {
