@@ -5,6 +5,7 @@ export const notifications = {
   filter: 'Show',
   unreadLabel: 'Unread: {{label}}',
   markAllRead: 'Mark all as read',
+  showOlder: 'Show older',
   emptyTitle: 'You’re all caught up',
   emptyHint: 'Mentions, direct messages, replies and assignments land here.',
   reminder: {

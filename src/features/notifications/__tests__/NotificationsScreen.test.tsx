@@ -1,12 +1,20 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { navigationRef } from '../../../navigation/navigationRef';
-import { renderApp, setAppState, setOnline, WORKSPACE_ID } from '../../../testing';
+import { flushUpdates, renderApp, setAppState, setOnline, WORKSPACE_ID } from '../../../testing';
 import { buildNotification } from '../../../testing/notificationBuilders';
 import { pressButton, pressControl } from '../../../testing/userSteps';
 
 function renderInbox(...notifications) {
   return renderApp({ route: 'Notifications', store: { notifications } });
+}
+
+function servePages(api) {
+  api.setHandler('GET /notifications', ({ query }) =>
+    query.cursor === '100'
+      ? { items: [buildNotification({ text: 'Older' })], nextCursor: null }
+      : { items: [buildNotification({ text: 'Newer' })], nextCursor: 100 },
+  );
 }
 
 async function denyPermission(device) {
@@ -65,14 +73,23 @@ it('shows the empty state when the unread filter matches nothing', async () => {
 
 it('loads older notifications at the end of the list', async () => {
   const { api } = await renderInbox();
-  api.setHandler('GET /notifications', ({ query }) =>
-    query.cursor === '100'
-      ? { items: [buildNotification({ text: 'Older' })], nextCursor: null }
-      : { items: [buildNotification({ text: 'Newer' })], nextCursor: 100 },
-  );
+  servePages(api);
   await pressControl('radio', 'Unread');
 
   await fireEvent(await screen.findByText('Newer'), 'endReached');
+
+  expect(await screen.findByText('Older')).toBeOnTheScreen();
+});
+
+it('offers to load a page of older notifications that failed', async () => {
+  const { api } = await renderInbox();
+  servePages(api);
+  await pressControl('radio', 'Unread');
+  api.failNextRequest('GET /notifications', 422, 'validation_failed');
+  await fireEvent(await screen.findByText('Newer'), 'endReached');
+  await flushUpdates();
+
+  await pressButton('Show older');
 
   expect(await screen.findByText('Older')).toBeOnTheScreen();
 });

@@ -1,5 +1,5 @@
 import { groupBy } from 'es-toolkit';
-import type { ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { SectionList, StyleSheet } from 'react-native';
 
@@ -18,11 +18,13 @@ import { PermissionNotice } from './PermissionNotice';
 
 interface NotificationListProps {
   notifications: Notification[];
+  footer: ReactElement | null;
   onEndReached: () => void;
 }
 
 export function NotificationList({
   notifications,
+  footer,
   onEndReached,
 }: NotificationListProps): ReactNode {
   const { t } = useTranslation('notifications');
@@ -49,6 +51,7 @@ export function NotificationList({
       ListEmptyComponent={
         <EmptyView illustration="inbox" title={t('emptyTitle')} hint={t('emptyHint')} />
       }
+      ListFooterComponent={footer}
       onEndReached={onEndReached}
       renderSectionHeader={({ section }) => <SectionLabel label={section.key} />}
       renderItem={({ item }) => (

@@ -3,18 +3,23 @@ import { uniqBy } from 'es-toolkit';
 
 import { listNotifications, type Notification } from '../../../api/generated';
 import { useWorkspace, useWorkspaceList } from '../../../contexts/WorkspaceContext';
-import type { LocalQueryResult } from '../../../sync';
+import { useRefreshList, type LocalQueryResult } from '../../../sync';
 import { getInboxQueryKey } from '../queryKeys';
+import { useUnreadNotificationCount } from './useUnreadNotificationCount';
 
 interface InboxQuery extends Omit<LocalQueryResult<Notification[]>, 'isPending'> {
+  hasNextPage: boolean;
+  isFetching: boolean;
   loadNextPage: () => void;
 }
 
 /** Pages through the inbox. Offline, and until the first page loads, `data` is the cached list. */
 export function useInboxQuery(isUnreadOnly: boolean): InboxQuery {
   const workspaceId = useWorkspace().id;
+  const unreadCount = useUnreadNotificationCount();
+  const refreshList = useRefreshList();
   const cachedQuery = useWorkspaceList('notifications');
-  const { data, hasNextPage, fetchNextPage } = useInfiniteQuery({
+  const { data, error, isFetching, hasNextPage, fetchNextPage } = useInfiniteQuery({
     queryKey: getInboxQueryKey(workspaceId, isUnreadOnly),
     queryFn: async ({ pageParam: cursor, signal }) => {
       const query = { workspaceId, unreadOnly: isUnreadOnly, cursor };
@@ -36,10 +41,15 @@ export function useInboxQuery(isUnreadOnly: boolean): InboxQuery {
     if (hasNextPage) void fetchNextPage({ cancelRefetch: false });
   }
 
+  const cachedItems = cachedQuery.data?.filter(({ isRead }) => !(isUnreadOnly && isRead));
+  // Unread notifications that are older than the cached page must not read as an empty inbox.
+  const isCacheIncomplete = cachedItems?.length === 0 && unreadCount > 0;
   return {
-    data: data ?? cachedQuery.data?.filter(({ isRead }) => !(isUnreadOnly && isRead)),
-    error: cachedQuery.error,
-    refetch: cachedQuery.refetch,
+    data: data ?? (isCacheIncomplete ? undefined : cachedItems),
+    error,
+    refetch: () => refreshList('notifications'),
+    hasNextPage,
+    isFetching,
     loadNextPage,
   };
 }

@@ -26,6 +26,16 @@ export function NotificationsScreen(): ReactNode {
   const [filter, setFilter] = useState<(typeof FILTERS)[number]>('all');
   const query = useInboxQuery(filter === 'unread');
   const unreadCount = useUnreadNotificationCount();
+  // Scrolling loads the next page. The button shows its progress, and repeats a failed request.
+  const olderButton = (
+    <Button
+      variant="link"
+      label={t('showOlder')}
+      isLoading={query.isFetching}
+      requiresConnection
+      onPress={query.loadNextPage}
+    />
+  );
 
   return (
     <Screen
@@ -50,7 +60,11 @@ export function NotificationsScreen(): ReactNode {
       </View>
       <QueryView query={query}>
         {(notifications) => (
-          <NotificationList notifications={notifications} onEndReached={query.loadNextPage} />
+          <NotificationList
+            notifications={notifications}
+            footer={query.hasNextPage ? olderButton : null}
+            onEndReached={query.loadNextPage}
+          />
         )}
       </QueryView>
     </Screen>

@@ -69,12 +69,15 @@ async function replaceAlertState(
   userId: string,
   state: AlertState,
 ): Promise<AlertState | undefined> {
-  const storageKey = `${getUserKeyPrefix(userId)}alertState`;
+  const idsKey = `${getUserKeyPrefix(userId)}handledNotificationIds`;
+  const cutoffKey = `${getUserKeyPrefix(userId)}alertCutoffTimeMs`;
   await storageMutex.acquire();
   try {
-    const previousState = await readJson<AlertState>(storageKey);
-    await AsyncStorage.setItem(storageKey, JSON.stringify(state));
-    return previousState;
+    const unreadIds = await readJson<string[]>(idsKey);
+    const cutoffTimeMs = (await readJson<number>(cutoffKey)) ?? 0;
+    await AsyncStorage.setItem(idsKey, JSON.stringify(state.unreadIds));
+    await AsyncStorage.setItem(cutoffKey, JSON.stringify(state.cutoffTimeMs));
+    return unreadIds && { unreadIds, cutoffTimeMs };
   } finally {
     storageMutex.release();
   }
