@@ -6,8 +6,8 @@ import { TaskCreateSchema } from '../../../api/generated/schemas.gen';
 import { IconButton } from '../../../components/IconButton';
 import { TextField } from '../../../components/TextField';
 import { useDraft } from '../../../sync';
-import { useBackHandler } from '../../../utils/useBackHandler';
 import { sizes } from '../../../theme';
+import { useBackHandler } from '../../../utils/useBackHandler';
 import { getLengthError } from '../../../utils/validation';
 import { useProjectView } from '../hooks/ProjectViewContext';
 import { parseTaskTitles } from '../services/parseTaskTitles';
@@ -43,9 +43,9 @@ export function QuickAddField({ groupId, onAdd, onClose, style }: QuickAddFieldP
     else onAdd(titles);
   };
 
-  // In a multiline input, some keyboards insert a line break instead of submitting.
+  // Where `submitBehavior` is not implemented, as in React Native Web, Enter inserts a line break.
   const changeText = (newText: string) =>
-    newText === `${text}\n` ? submitTitles() : setText(newText);
+    isLineBreakInsertion(text, newText) ? submitTitles() : setText(newText);
 
   return (
     <TextField
@@ -83,6 +83,12 @@ export function QuickAddField({ groupId, onAdd, onClose, style }: QuickAddFieldP
         )
       }
     />
+  );
+}
+
+function isLineBreakInsertion(text: string, newText: string): boolean {
+  return (
+    newText.length === text.length + 1 && newText.replaceAll('\n', '') === text.replaceAll('\n', '')
   );
 }
 
