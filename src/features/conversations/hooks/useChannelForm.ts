@@ -42,7 +42,7 @@ export function useChannelForm<Result>({
   }
 
   const submitValues = handleSubmit(({ name, topic }) => {
-    const values = { name: trimChannelName(name), topic };
+    const values = { name: name === defaultValues.name ? name : trimChannelName(name), topic };
     if (!isPending) mutate(values, { onSuccess, onError: showNameError });
   });
 
