@@ -1,3 +1,4 @@
+import unicodedata
 from datetime import timedelta
 from uuid import UUID
 
@@ -17,7 +18,7 @@ RESET_PERIOD = timedelta(minutes=10)
 
 
 def hash_password(password: str) -> str:
-    return run_in_thread_pool(generate_password_hash, password)
+    return run_in_thread_pool(generate_password_hash, _normalize_password(password))
 
 
 def verify_password(password_hash: str | None, password: str) -> bool:
@@ -25,7 +26,7 @@ def verify_password(password_hash: str | None, password: str) -> bool:
         # Takes as long as a comparison, so the response time does not reveal a missing account.
         hash_password(password)
         return False
-    return run_in_thread_pool(check_password_hash, password_hash, password)
+    return run_in_thread_pool(check_password_hash, password_hash, _normalize_password(password))
 
 
 def authenticate_with_password(email: str, password: str) -> User:
@@ -43,6 +44,11 @@ def change_password(user: User, token_id: UUID, change: PasswordChange) -> None:
         _verify_current_password(user, change.current_password)
     user.password_hash = hash_password(change.new_password)
     revoke_tokens(SessionToken.user_id == user.id, SessionToken.id != token_id)
+
+
+def _normalize_password(password: str) -> str:
+    """An accented letter is one code point or two, depending on the keyboard."""
+    return unicodedata.normalize("NFC", password)
 
 
 def _is_recent_email_sign_in(token_id: UUID) -> bool:

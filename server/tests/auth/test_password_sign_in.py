@@ -2,6 +2,7 @@ from datetime import timedelta
 
 import pytest
 
+from crewfox.auth.passwords import hash_password
 from tests.auth.factories import PASSWORD, create_user_with_password
 from tests.support.factories import create_user
 
@@ -27,6 +28,13 @@ def test_token_from_sign_in_authenticates_requests(create_client, sign_in):
 
 def test_email_is_trimmed_and_case_insensitive(sign_in):
     assert sign_in(email=" Ana@Example.COM ").status_code == 200
+
+
+@pytest.mark.parametrize("password", ["caf\u00e9 au lait", "cafe\u0301 au lait"])
+def test_password_matches_in_either_unicode_form(sign_in, password):
+    create_user(email="zoe@example.com", password_hash=hash_password("cafe\u0301 au lait"))
+
+    assert sign_in(email="zoe@example.com", password=password).status_code == 200
 
 
 def test_incorrect_password_gets_invalid_credentials(sign_in):
