@@ -20,7 +20,7 @@ const CONTROL_SELECTOR = [
 
 /**
  * Describes each displayed control that is smaller than a touch target. Links inside a sentence and
- * controls that ignore touches are exempt. The preview ignores `hitSlop`, so the app does not use it.
+ * controls that ignore touches are exempt. `hitSlop` does not count: a device clips it to the parent.
  */
 export function findSmallTargets(page: Page): Promise<string[]> {
   return page.locator(CONTROL_SELECTOR).evaluateAll(

@@ -11,6 +11,7 @@ const ACTION_TIMEOUT_MS = 8000;
 interface ToastActions {
   showToast: (options: ToastOptions) => void;
   showErrorToast: (error: unknown) => void;
+  dismissActionToast: () => void;
 }
 
 const ToastContext = createContext<ToastActions | null>(null);
@@ -25,6 +26,8 @@ export function ToastProvider({ children }: PropsWithChildren): ReactNode {
   const [actions] = useState<ToastActions>({
     showToast,
     showErrorToast: (error) => showToast({ message: getErrorText(error), tone: 'error' }),
+    dismissActionToast: () =>
+      setToast((currentToast) => (currentToast?.action ? null : currentToast)),
   });
 
   useEffect(() => {

@@ -1,6 +1,7 @@
-import type { ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useToast } from '../contexts/ToastContext';
 import { useUnknownSenderRefresh } from '../features/members/hooks/useUnknownSenderRefresh';
 import { useNotificationEffects } from '../features/notifications/hooks/useNotificationEffects';
 import { useIsOnline } from '../sync';
@@ -13,5 +14,9 @@ export function WorkspaceEffects(): ReactNode {
   useAnnouncement(useIsOnline() ? null : t('connection.banner'));
   useUnknownSenderRefresh();
   useNotificationEffects();
+
+  // A toast's action, such as Undo, must not outlive its workspace or its user.
+  const { dismissActionToast } = useToast();
+  useEffect(() => dismissActionToast, [dismissActionToast]);
   return null;
 }

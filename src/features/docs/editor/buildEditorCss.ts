@@ -36,7 +36,8 @@ export function buildEditorCss(colors: Colors, fontScale: number): string {
     '.title::after': `content: attr(data-text) ' '; grid-area: 1 / 1; visibility: hidden;
       white-space: pre-wrap; overflow-wrap: anywhere;`,
     textarea: `grid-area: 1 / 1; width: 100%; border: 0; background: none; color: inherit;
-      font: inherit; letter-spacing: inherit; resize: none; overflow: hidden;`,
+      font: inherit; letter-spacing: inherit; resize: none; overflow: hidden;
+      min-height: ${sizes.touchTarget}px;`,
     '::placeholder': `color: ${colors.textMuted};`,
 
     '.content': 'flex: 1 0 auto; display: flex;',

@@ -5,6 +5,7 @@ import {
   buildConversation,
   buildGuestWorkspace,
   buildProject,
+  buildWorkspace,
   flushUpdates,
   renderApp,
   setOnline,
@@ -106,6 +107,18 @@ describe('tasks', () => {
     const listStatusIds = () =>
       api.getRequests('PATCH /tasks/{taskId}').map(({ body }) => body.statusId);
     await waitFor(() => expect(listStatusIds()).toEqual(['done', 'doing']));
+  });
+
+  it('withdraws Undo after a workspace switch', async () => {
+    const workspaces = [buildWorkspace(), buildWorkspace({ id: 'other', name: 'Night Market' })];
+    const store = { workspaces, projects: [buildProject()], tasks: [buildMyTask('Proofs', 0)] };
+    await renderApp({ store, isScreenReaderEnabled: true });
+    await pressControl('checkbox', 'Mark “Proofs” as done');
+
+    await pressButton('Workspace: Acme Design');
+    await pressControl('menuitem', 'Night Market');
+
+    expect(screen.queryByRole('button', { name: 'Undo' })).toBeNull();
   });
 });
 

@@ -62,8 +62,9 @@ export function MessageRow({
           aria-label={t('message.actions', { name: senderName })}
           isDisabled={message.deleted}
           onPress={openMenu}
-          onAccessibilityTap={openMenu}
-          style={[styles.gutter, isGutterTouchable ? styles.touchTarget : styles.keyboardTarget]}
+          // Without this, iOS activates a control by simulating a touch.
+          onAccessibilityTap={isGutterTouchable ? undefined : openMenu}
+          style={[styles.gutter, isGutterTouchable ? styles.touchTarget : styles.touchDisabled]}
         >
           {isFirstOfGroup ? (
             <MessageAvatar message={message} />
@@ -102,7 +103,7 @@ const styles = StyleSheet.create({
     paddingRight: spacing.md,
   },
   touchTarget: { minHeight: sizes.touchTarget },
-  keyboardTarget: { pointerEvents: 'none' },
+  touchDisabled: { pointerEvents: 'none' },
   content: { flex: 1, paddingVertical: 2 },
   dragPreview: { padding: spacing.md },
 });

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useIsMutating } from '@tanstack/react-query';
 import { useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { PageCreateSchema } from '../../../../api/generated/schemas.gen';
 import { AppText } from '../../../../components/AppText';
@@ -12,7 +12,7 @@ import { IconButton } from '../../../../components/IconButton';
 import { InlineError } from '../../../../components/InlineError';
 import { Screen } from '../../../../components/Screen';
 import { useIsStorageFull } from '../../../../sync';
-import { spacing, useLayout, useTheme } from '../../../../theme';
+import { MAX_FONT_SCALE, spacing, useTheme } from '../../../../theme';
 import { countCodePoints } from '../../../../utils/text';
 import { useReadImageDataUrl } from '../../../attachments/hooks/useReadImageDataUrl';
 import type { EditorHandle, ToolbarState } from '../../editor/editorProtocol';
@@ -46,7 +46,7 @@ interface PageFormProps extends SpaceTree {
 export function PageForm({ space, tree, defaultDraft }: PageFormProps): ReactNode {
   const { t } = useTranslation('docs');
   const colors = useTheme().contentColors;
-  const { fontScale } = useLayout();
+  const { fontScale } = useWindowDimensions();
   const navigation = useNavigation();
   const { openPage } = usePageNavigation();
   const readImageDataUrl = useReadImageDataUrl(space.id);
@@ -99,7 +99,7 @@ export function PageForm({ space, tree, defaultDraft }: PageFormProps): ReactNod
           ref={editorRef}
           dom={WEB_VIEW_PROPS}
           colors={colors}
-          fontScale={fontScale}
+          fontScale={Math.min(fontScale, MAX_FONT_SCALE)}
           labels={{
             title: t('editor.titleLabel'),
             titlePlaceholder: t('untitled'),
