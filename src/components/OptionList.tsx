@@ -12,6 +12,8 @@ const SEARCH_MIN_OPTION_COUNT = 9;
 
 export interface Option<Value extends string = string> extends MenuRowContent {
   value: Value;
+  /** Searched, but not displayed. */
+  keywords?: string;
 }
 
 export interface OptionListProps<Value extends string> {
@@ -37,7 +39,7 @@ export function OptionList<Value extends string>({
   const { t } = useTranslation();
   const [query, setQuery] = useState('');
   const matchingOptions = options.filter((option) =>
-    matchesSearchQuery(`${option.label} ${option.description ?? ''}`, query),
+    matchesSearchQuery([option.label, option.description, option.keywords].join(' '), query),
   );
 
   return (

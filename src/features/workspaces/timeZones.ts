@@ -1,4 +1,4 @@
-import { sortBy, uniq } from 'es-toolkit';
+import { sortBy, uniqBy } from 'es-toolkit';
 
 import type { TimeZone } from '../../api/generated';
 import type { Option } from '../../components/OptionList';
@@ -7,16 +7,22 @@ import type { Option } from '../../components/OptionList';
 export function formatTimeZone(name: string): string {
   // IANA's fixed offsets have POSIX signs, which are the opposite of ISO 8601's.
   const path = name.replace('Etc/GMT+', 'UTC−').replace('Etc/GMT-', 'UTC+');
-  return path.slice(path.lastIndexOf('/') + 1).replaceAll('_', ' ');
+  const [region = '', ...places] = path.replaceAll('_', ' ').split('/');
+  return places.reverse().join(', ') || region;
 }
 
 /** Lists `suggestedNames`, which may be missing from `timeZones`, and then the rest by city. */
 export function buildTimeZoneOptions(timeZones: TimeZone[], suggestedNames: string[]): Option[] {
   const countryNames = new Map(timeZones.map(({ name, countryName }) => [name, countryName]));
-  const sortedTimeZones = sortBy(timeZones, [({ name }) => formatTimeZone(name)]);
-  return uniq([...suggestedNames, ...sortedTimeZones.map(({ name }) => name)]).map((name) => ({
+  const buildOption = (name: string) => ({
     value: name,
     label: formatTimeZone(name),
     description: countryNames.get(name),
-  }));
+    keywords: name,
+  });
+  const options = sortBy(
+    timeZones.map(({ name }) => buildOption(name)),
+    ['label'],
+  );
+  return uniqBy([...suggestedNames.map(buildOption), ...options], ({ value }) => value);
 }

@@ -37,10 +37,10 @@ it('shows the new time zone after a change', async () => {
   expect(screen.getByText(/New York · due dates/)).toBeOnTheScreen();
 });
 
-it('finds a time zone by its country', async () => {
+it.each(['portugal', 'Europe/Lisbon'])('finds a time zone by %s', async (query) => {
   await openSettings();
   await pressButton(/Time zone/);
-  await fillField('Search', 'portugal');
+  await fillField('Search', query);
   expect(screen.getByRole('radio')).toHaveAccessibleName('Lisbon');
 });
 

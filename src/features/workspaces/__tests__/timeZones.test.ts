@@ -2,7 +2,7 @@ import { buildTimeZoneOptions, formatTimeZone } from '../timeZones';
 
 it.each([
   ['America/Los_Angeles', 'Los Angeles'],
-  ['America/Argentina/Buenos_Aires', 'Buenos Aires'],
+  ['America/North_Dakota/Center', 'Center, North Dakota'],
   ['UTC', 'UTC'],
   ['Etc/GMT+8', 'UTC−8'],
   ['Etc/GMT-3', 'UTC+3'],
