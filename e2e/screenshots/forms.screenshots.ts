@@ -16,7 +16,7 @@ import {
 import {
   captureScreenshots,
   expect,
-  saveScreenshots,
+  captureCurrentState,
   SIZE_GROUPS,
   test,
 } from '../support/screenshots';
@@ -103,12 +103,14 @@ for (const { scene, size, sizes } of listSceneVariants(FORM_SCENES)) {
     await performSteps(page, scene);
     const dialog = page.getByRole('dialog').last();
     await dialog.getByRole('textbox', { name: fieldName, exact: true }).fill(text);
-    await saveScreenshots(page, `form-${name}-keyboard`, sizes, KEYBOARD_VIEWPORTS);
+    await captureCurrentState(page, `form-${name}-keyboard`, sizes, {
+      viewports: KEYBOARD_VIEWPORTS,
+    });
 
     const { addRoutes, failRequests } = createRequestInterceptor(/./);
     await addRoutes(page.context());
     await dialog.getByRole('button', { name: submitName, exact: true }).click();
-    await saveScreenshots(page, `form-${name}-saving`, sizes);
+    await captureCurrentState(page, `form-${name}-saving`, sizes);
 
     failRequests();
     await expect(dialog.getByRole('alert')).toBeVisible();
@@ -128,7 +130,9 @@ for (const sizes of SIZE_GROUPS) {
       const page = await openDevice(jonas, { size, path: linkPaths[link] });
       const name = link === 'task' ? 'Reply' : 'Message #';
       await page.getByRole('textbox', { name }).fill('Looks good to me');
-      await saveScreenshots(page, `form-${link}-composer-keyboard`, sizes, KEYBOARD_VIEWPORTS);
+      await captureCurrentState(page, `form-${link}-composer-keyboard`, sizes, {
+        viewports: KEYBOARD_VIEWPORTS,
+      });
     }
   });
 }
@@ -137,5 +141,7 @@ test('page editor with a keyboard', async ({ jonas, openDevice }) => {
   const page = await openDevice(jonas, { path: (await getSeededLinkPaths(jonas)).page });
   await page.getByRole('button', { name: 'Edit', exact: true }).click();
   await page.getByRole('textbox', { name: 'Page content' }).getByText('One week before').click();
-  await saveScreenshots(page, 'form-page-keyboard', undefined, KEYBOARD_VIEWPORTS);
+  await captureCurrentState(page, 'form-page-keyboard', undefined, {
+    viewports: KEYBOARD_VIEWPORTS,
+  });
 });

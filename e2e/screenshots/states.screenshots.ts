@@ -11,7 +11,7 @@ import {
 import {
   captureScreenshots,
   expect,
-  saveScreenshots,
+  captureCurrentState,
   SIZE_GROUPS,
   test,
   waitForContent,
@@ -28,7 +28,7 @@ const UNKNOWN_LINK_PATHS = {
 
 async function captureLoadingAndError(page, name, failRequests, sizes?) {
   await waitForSkeleton(page);
-  await saveScreenshots(page, `loading-${name}`, sizes);
+  await captureCurrentState(page, `loading-${name}`, sizes);
 
   failRequests();
   await expect(page.getByRole('button', { name: 'Retry' }).first()).toBeVisible();
@@ -83,7 +83,7 @@ test('start-up without the workspace list', async ({ jonas, openDevice }) => {
   const { addRoutes, failRequests } = createRequestInterceptor(/^\/workspaces$/);
   const page = await openDevice(jonas, { addRoutes });
   await expect(page.getByText('Crewfox')).toBeVisible();
-  await saveScreenshots(page, 'loading-startup');
+  await captureCurrentState(page, 'loading-startup');
 
   failRequests();
   await expect(page.getByRole('button', { name: 'Retry' })).toBeVisible();

@@ -26,26 +26,31 @@ test('the four views', async ({ maya, openDevice }) => {
   }
 });
 
-test('drags', async ({ maya, openDevice }) => {
-  const page = await openLaunch(maya, openDevice);
-  const cancelDrag = async () => {
-    await page.mouse.move(400, 90);
-    await page.mouse.up();
-  };
+test.describe('with motion', () => {
+  // Under Reduce Motion a dragged card does not tilt.
+  test.use({ contextOptions: { reducedMotion: 'no-preference' } });
 
-  await startDrag(getCard(page, 'Write the press release'), { x: 500, y: 430 });
-  await captureScreenshots(page, 'views-drag-card', ['tablet']);
-  await page.mouse.move(980, 300);
-  await captureScreenshots(page, 'views-drag-card-to-chat', ['tablet']);
-  await cancelDrag();
+  test('drags', async ({ maya, openDevice }) => {
+    const page = await openLaunch(maya, openDevice);
+    const cancelDrag = async () => {
+      await page.mouse.move(400, 90);
+      await page.mouse.up();
+    };
 
-  await startDrag(
-    page.getByRole('complementary').getByText(/tablet screenshots/),
-    getColumn(page, 'Doing'),
-  );
-  await page.mouse.move(550, 580);
-  await captureScreenshots(page, 'views-drag-message', ['tablet']);
-  await cancelDrag();
+    await startDrag(getCard(page, 'Write the press release'), { x: 500, y: 430 });
+    await captureScreenshots(page, 'views-drag-card', ['tablet']);
+    await page.mouse.move(980, 300);
+    await captureScreenshots(page, 'views-drag-card-to-chat', ['tablet']);
+    await cancelDrag();
+
+    await startDrag(
+      page.getByRole('complementary').getByText(/tablet screenshots/),
+      getColumn(page, 'Doing'),
+    );
+    await page.mouse.move(550, 580);
+    await captureScreenshots(page, 'views-drag-message', ['tablet']);
+    await cancelDrag();
+  });
 });
 
 test('table with a task, an inline error and the chat', async ({ maya, openDevice }) => {

@@ -110,7 +110,7 @@ export const SCREEN_SCENES: Scene[] = [
     ],
   },
   { name: 'docs', steps: [['tab', 'Docs']], requestPath: /^\/doc-spaces$/ },
-  { name: 'page', link: 'page', requestPath: /^\/docs\// },
+  { name: 'page', link: 'page', requestPath: /^\/(docs\/|doc-contents)/ },
   { name: 'page-editor', link: 'page', steps: [['button', /^Edit$/]] },
   {
     name: 'page-history',

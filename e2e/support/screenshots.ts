@@ -12,6 +12,12 @@ export { expect, signInSeededUser };
 
 type ColorScheme = 'dark' | 'light';
 
+interface SaveOptions {
+  viewports?: typeof VIEWPORTS;
+  /** Awaited before each screenshot. */
+  waitUntilReady?: (page: Page) => Promise<void>;
+}
+
 const OUTPUT_DIRECTORY =
   process.env.SCREENSHOT_DIRECTORY ?? path.join(PROJECT_DIRECTORY, 'screenshots');
 export const SELECTED_SIZES = (process.env.SIZES?.split(',') ??
@@ -50,11 +56,11 @@ export const test = baseTest.extend<object, { maya: TestUser; jonas: TestUser }>
   openDevice: async ({ openDevice }, use) => {
     const timeZone = getSceneTimeZone();
     await use((user, options) => {
-      const addRoutes = async (context: BrowserContext) => {
+      const prepareContext = async (context: BrowserContext) => {
         await context.addInitScript(disableRequestTimeout);
         await options?.addRoutes?.(context);
       };
-      return openDevice(user, { theme: 'system', timeZone, ...options, addRoutes });
+      return openDevice(user, { theme: 'system', timeZone, ...options, addRoutes: prepareContext });
     });
   },
 });
@@ -92,31 +98,32 @@ export async function waitForSkeleton(page: Page): Promise<void> {
   await expect(getSkeletons(page).first()).toBeVisible();
 }
 
-/** Waits until the page has loaded its content, then calls `saveScreenshots`. */
+/** Calls `captureCurrentState` for a page that is not loading. A resize can start a refetch. */
 export async function captureScreenshots(
   page: Page,
   name: string,
   sizes?: readonly DeviceSize[],
 ): Promise<void> {
   await waitForContent(page);
-  await saveScreenshots(page, name, sizes);
+  await captureCurrentState(page, name, sizes, { waitUntilReady: waitForContent });
 }
 
 /**
  * Saves the page's current state as `<name>.<size>.<theme>.png`, in each of `sizes` that the
  * variable SIZES selects and each theme that THEMES selects. Also checks its touch targets.
  */
-export async function saveScreenshots(
+export async function captureCurrentState(
   page: Page,
   name: string,
   sizes: readonly DeviceSize[] = SELECTED_SIZES,
-  viewports = VIEWPORTS,
+  { viewports = VIEWPORTS, waitUntilReady }: SaveOptions = {},
 ): Promise<void> {
   const initialViewport = page.viewportSize() ?? VIEWPORTS.tablet;
   for (const size of sizes.filter((candidate) => SELECTED_SIZES.includes(candidate))) {
     await page.setViewportSize(viewports[size]);
     for (const colorScheme of SELECTED_THEMES) {
       await page.emulateMedia({ colorScheme });
+      await waitUntilReady?.(page);
       await waitUntilStable(page);
       const fileName = `${name}.${size}.${colorScheme}.png`;
       await page.screenshot({ path: path.join(OUTPUT_DIRECTORY, fileName) });
