@@ -1,14 +1,18 @@
 from contextlib import contextmanager
+from contextvars import ContextVar
 from uuid import uuid4
 
 import psycopg
 from flask import current_app
-from sqlalchemy import event, func, inspect, select, text
+from sqlalchemy import Engine, event, func, inspect, select, text
 
 from benchmarks.database import build_database_url
 from crewfox import jobs
 from crewfox.extensions import db
 from crewfox.models import Base
+
+# One list for each enclosing `record_queries` block.
+statement_lists = ContextVar("statement_lists", default=())
 
 
 def execute_on_server(statement):
@@ -54,19 +58,22 @@ def count_rows(model, *conditions):
     return db.session.scalar(select(func.count()).select_from(model).where(*conditions))
 
 
-@contextmanager
-def record_queries():
-    """Yield a list that receives the SQL of each statement executed in the block."""
-    statements = []
-
-    def record_statement(statement, **_arguments):
+# The listener is permanent: adding or removing one fails a statement in another thread.
+@event.listens_for(Engine, "before_cursor_execute", named=True)
+def record_statement(statement, **_arguments):
+    for statements in statement_lists.get():
         statements.append(statement)
 
-    event.listen(db.engine, "before_cursor_execute", record_statement, named=True)
+
+@contextmanager
+def record_queries():
+    """Yield a list that receives the SQL of each statement that this thread runs in the block."""
+    statements = []
+    token = statement_lists.set((*statement_lists.get(), statements))
     try:
         yield statements
     finally:
-        event.remove(db.engine, "before_cursor_execute", record_statement)
+        statement_lists.reset(token)
 
 
 @contextmanager
