@@ -75,6 +75,30 @@ it('removes the chunks of deleted rows', async () => {
   expect(await store.getAllKeys()).toEqual(['record']);
 });
 
+describe('a record with a legacy manifest', () => {
+  async function createLegacyRecord() {
+    const record = await createStoredRecord();
+    record.entries.clear();
+    record.entries.set('record', '{"slot":0,"chunkKeys":["record#0.0"],"properties":{}}');
+    record.entries.set('record#0.0', '[{"id":"legacy"}]');
+    return record;
+  }
+
+  it('is readable', async () => {
+    const { readRows } = await createLegacyRecord();
+
+    expect(await readRows()).toEqual([{ id: 'legacy' }]);
+  });
+
+  it('loses its chunks at the next write', async () => {
+    const { store, readRows, writeRows } = await createLegacyRecord();
+
+    await writeRows(await readRows());
+
+    expect(await store.getAllKeys()).toEqual(['record']);
+  });
+});
+
 it('reads back the rows of any sequence of insertions and deletions', async () => {
   const splices = fc.array(fc.tuple(fc.nat(ROW_COUNT), fc.nat(20), fc.array(fc.uuid())));
 

@@ -1,14 +1,12 @@
 import type { QueryKey } from '@tanstack/react-query';
-import { chunk, limitAsync, partition } from 'es-toolkit';
+import { chunk, limitAsync, noop, partition } from 'es-toolkit';
 
-import { PageContentListQuerySchema } from '../../api/generated/schemas.gen';
 import { getMessageQueryKey } from '../queryKeys';
 import type { SyncEnvironment } from '../SyncEnvironment';
 import type { ChangeSet, ScopeDefinition, ScopeState } from './ScopeDefinition';
 import { ScopeReplica } from './ScopeReplica';
 
 const MAX_CONCURRENT_FETCH_COUNT = 2;
-const MAX_BATCH_SIZE = PageContentListQuerySchema.properties.ids.maxItems;
 
 export interface ListedScope {
   id: string;
@@ -72,7 +70,7 @@ export class ScopeCollection<
     );
     const fetches = [
       ...observedIds.map((scopeId) => this.getReplica(scopeId).fetchIfStale()),
-      ...chunk(backgroundIds, MAX_BATCH_SIZE).flatMap((scopeIds) => this.queueFetches(scopeIds)),
+      ...this.queueFetches(backgroundIds),
     ];
     fetches.forEach(this.environment.runInBackground);
     await Promise.allSettled(fetches);
@@ -111,22 +109,26 @@ export class ScopeCollection<
     return scopeIds.filter((scopeId) => this.replicas.get(scopeId)?.isStale);
   }
 
-  /** Queues one request for the batch, and then one for each scope that is still stale. */
+  /** A scope is fetched on its own when it has no batch, or its batch fails or omits it. */
   private queueFetches(scopeIds: string[]): Promise<void>[] {
-    const batchFetch = this.queueFetch(() => this.fetchBatch(scopeIds));
-    return scopeIds.map(async (scopeId) => {
-      const replica = this.getReplica(scopeId);
-      await batchFetch;
-      await this.queueFetch(() => replica.fetchIfStale());
+    const { batch } = this.definition;
+    return chunk(scopeIds, batch?.maxSize ?? 1).flatMap((batchIds) => {
+      const batchFetch = batch && this.queueFetch(() => this.fetchBatch(batchIds)).catch(noop);
+      return batchIds.map(async (scopeId) => {
+        const replica = this.getReplica(scopeId);
+        await batchFetch;
+        await this.queueFetch(() => replica.fetchIfStale());
+      });
     });
   }
 
   private async fetchBatch(scopeIds: string[]): Promise<void> {
+    const { batch } = this.definition;
     const staleIds = this.filterStaleIds(scopeIds);
-    if (!this.definition.fetchBatch || staleIds.length <= 1) {
+    if (!batch || staleIds.length <= 1) {
       return;
     }
-    const changeSets = await this.definition.fetchBatch(staleIds, this.abortController.signal);
+    const changeSets = await batch.fetchChangeSets(staleIds, this.abortController.signal);
     for (const changeSet of changeSets) {
       await this.replicas.get(changeSet.scopeId)?.applyChangeSet(changeSet);
     }

@@ -16,8 +16,11 @@ export interface ScopeDefinition<State extends ScopeState, Changes extends Chang
   /** Keeps a first fetch out of TanStack Query, whose filters scan every query, until it is read. */
   isLoadedOnDemand?: boolean;
   fetchChangeSet(scopeId: string, sinceRevision: number, signal: AbortSignal): Promise<Changes>;
-  /** Fetches several scopes in one request. The response may omit any of them. */
-  fetchBatch?(scopeIds: string[], signal: AbortSignal): Promise<Changes[]>;
+  /** Fetches up to `maxSize` scopes in one request. The response may omit any of them. */
+  batch?: {
+    maxSize: number;
+    fetchChangeSets(scopeIds: string[], signal: AbortSignal): Promise<Changes[]>;
+  };
   /** `state` is undefined for a change set that starts at revision 0. */
   mergeChangeSet(state: State | undefined, changeSet: Changes): State;
   /** Returns the part of `state` to persist. The default is all of it. */

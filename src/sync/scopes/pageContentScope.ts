@@ -1,4 +1,5 @@
 import { type DocPage, getPage, listPageContents } from '../../api/generated';
+import { PageContentListQuerySchema } from '../../api/generated/schemas.gen';
 import type { ChangeSet, ScopeDefinition } from './ScopeDefinition';
 
 export interface PageContentState {
@@ -26,9 +27,12 @@ export function createPageContentScope(
       return toChangeSet(response.data);
     },
 
-    async fetchBatch(pageIds, signal) {
-      const response = await listPageContents({ query: { spaceId, ids: pageIds }, signal });
-      return response.data.items.map(toChangeSet);
+    batch: {
+      maxSize: PageContentListQuerySchema.properties.ids.maxItems,
+      async fetchChangeSets(pageIds, signal) {
+        const response = await listPageContents({ query: { spaceId, ids: pageIds }, signal });
+        return response.data.items.map(toChangeSet);
+      },
     },
 
     mergeChangeSet(_state, { revision, page }) {

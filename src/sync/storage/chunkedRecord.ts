@@ -18,13 +18,20 @@ interface ChunkEntry {
   key: string;
   /** Identifies the content, since a later write can use `key` again. */
   id: string;
-  jsonLength: number;
+  /** Undefined for a chunk of a `LegacyManifest`, which is neither verified nor reused. */
+  jsonLength?: number;
 }
 
 interface Manifest {
   chunks: ChunkEntry[];
   /** The rows after `chunks`, below `MIN_CHUNK_LENGTH`. Most records have no others. */
   inlineRows: object[];
+  properties: object;
+}
+
+/** Written by earlier builds, and replaced at the record's next write. */
+interface LegacyManifest {
+  chunkKeys: string[];
   properties: object;
 }
 
@@ -127,13 +134,17 @@ function getKeys(entries: ChunkEntry[]): string[] {
 }
 
 async function readManifest(key: string, store: KeyValueStore): Promise<Manifest | undefined> {
-  const manifest = await readJson<Manifest>(key, store);
+  const manifest = await readJson<Manifest & Partial<LegacyManifest>>(key, store);
+  if (Array.isArray(manifest?.chunkKeys)) {
+    const chunks = manifest.chunkKeys.map((chunkKey) => ({ key: chunkKey, id: chunkKey }));
+    return { chunks, inlineRows: [], properties: manifest.properties };
+  }
   return Array.isArray(manifest?.chunks) ? manifest : undefined;
 }
 
 async function readChunk(entry: ChunkEntry, store: KeyValueStore): Promise<Chunk> {
   const json = await store.getItem(entry.key);
-  if (json === null || json.length !== entry.jsonLength) {
+  if (json === null || (entry.jsonLength !== undefined && json.length !== entry.jsonLength)) {
     throw new Error(`Chunk ${entry.key} does not have the length ${entry.jsonLength}`);
   }
   return registerChunk(entry, JSON.parse(json) as object[]);
@@ -141,7 +152,7 @@ async function readChunk(entry: ChunkEntry, store: KeyValueStore): Promise<Chunk
 
 function registerChunk(entry: ChunkEntry, rows: object[]): Chunk {
   const chunk = { entry, rows };
-  if (entry.jsonLength >= MIN_CHUNK_LENGTH) {
+  if ((entry.jsonLength ?? 0) >= MIN_CHUNK_LENGTH) {
     chunkByFirstRow.set(rows[0]!, chunk);
   }
   return chunk;
