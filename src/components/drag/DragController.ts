@@ -15,7 +15,7 @@ export interface ActiveDrag {
 }
 
 /** A drag that has ended, and whose preview is still moving to `targetPoint`. */
-export interface SettlingDrag extends ActiveDrag {
+interface SettlingDrag extends ActiveDrag {
   /** In window coordinates. Undefined when the drop zone has no position for the item. */
   targetPoint: Point | undefined;
 }

@@ -12,11 +12,12 @@ import { scheduleOnRN } from 'react-native-worklets';
 import { useStore } from 'zustand';
 
 import { durations, radius, useTheme } from '../../theme';
-import type { ActiveDrag, DragController, SettlingDrag } from './DragController';
+import type { ActiveDrag, DragController } from './DragController';
 import type { Point } from './geometry';
 
 const LIFT_ROTATION_DEGREES = -2;
 const LIFT_SCALE_INCREASE = 0.03;
+/** Under Reduce Motion, Reanimated completes a timing at once. */
 const SETTLE_TIMING = { duration: durations.fast };
 /** Keeps the preview opaque until it nearly covers the dropped item. */
 const FADE_TIMING = { ...SETTLE_TIMING, easing: Easing.in(Easing.exp) };
@@ -29,13 +30,14 @@ interface DragPreviewLayerProps {
 /** Draws the dragged item above every list and pane, where no scroll view clips it. */
 export function DragPreviewLayer({ controller, translation }: DragPreviewLayerProps): ReactNode {
   const { drag, settlingDrag } = useStore(controller.store);
-  const isMotionReduced = useReducedMotion();
-  const visibleDrag = drag ?? (isMotionReduced ? null : settlingDrag);
+  const visibleDrag = drag ?? settlingDrag;
   if (!visibleDrag) return null;
   return (
     <View aria-hidden style={styles.layer}>
       <DragPreview
         drag={visibleDrag}
+        isSettling={drag === null}
+        targetPoint={settlingDrag?.targetPoint}
         translation={translation}
         onSettled={controller.finishSettling}
       />
@@ -44,12 +46,14 @@ export function DragPreviewLayer({ controller, translation }: DragPreviewLayerPr
 }
 
 interface DragPreviewProps {
-  drag: ActiveDrag | SettlingDrag;
+  drag: ActiveDrag;
+  isSettling: boolean;
+  targetPoint: Point | undefined;
   translation: SharedValue<Point>;
   onSettled: () => void;
 }
 
-function DragPreview({ drag, translation, onSettled }: DragPreviewProps) {
+function DragPreview({ drag, isSettling, targetPoint, translation, onSettled }: DragPreviewProps) {
   const { colors, shadows } = useTheme();
   const isMotionReduced = useReducedMotion();
   const liftProgress = useSharedValue(0);
@@ -57,13 +61,13 @@ function DragPreview({ drag, translation, onSettled }: DragPreviewProps) {
   const { previewRect, renderPreview } = drag.session;
 
   useEffect(() => {
-    if (!('targetPoint' in drag)) {
+    if (!isSettling) {
       opacity.set(1);
       if (!isMotionReduced) liftProgress.set(withTiming(1, { duration: durations.fast }));
       return;
     }
-    if (drag.targetPoint) {
-      const { x, y } = drag.targetPoint;
+    if (targetPoint) {
+      const { x, y } = targetPoint;
       translation.set(withTiming({ x: x - previewRect.x, y: y - previewRect.y }, SETTLE_TIMING));
     }
     liftProgress.set(withTiming(0, SETTLE_TIMING));
@@ -73,7 +77,16 @@ function DragPreview({ drag, translation, onSettled }: DragPreviewProps) {
         scheduleOnRN(onSettled);
       }),
     );
-  }, [drag, previewRect, isMotionReduced, liftProgress, opacity, translation, onSettled]);
+  }, [
+    isSettling,
+    targetPoint,
+    previewRect,
+    isMotionReduced,
+    liftProgress,
+    opacity,
+    translation,
+    onSettled,
+  ]);
 
   const animatedStyle = useAnimatedStyle(() => ({
     opacity: opacity.get(),

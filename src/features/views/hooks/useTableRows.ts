@@ -5,25 +5,29 @@ import { sortTasksByStatus } from '../services/boardColumns';
 import { preserveTaskOrder, sortTasksByProperty, type TaskSort } from '../services/taskSort';
 import { useProjectView } from './ProjectViewContext';
 
+interface TableRows {
+  rows: LocalTask[];
+  resetRowOrder: () => void;
+}
+
 /**
- * Without `sort`, the rows start in Kanban order and then keep their positions until `sort`
- * changes, so that a row stays in view when its status is edited.
+ * Without `sort`, the rows start in Kanban order and keep their positions when tasks change, so
+ * that a row stays in view when its status is edited. A new `sort` or status list resets the order.
  */
-export function useTableRows(tasks: LocalTask[], sort: TaskSort | null): LocalTask[] {
+export function useTableRows(tasks: LocalTask[], sort: TaskSort | null): TableRows {
   const { statuses, properties, getMember } = useProjectView();
-  const [unsorted, setUnsorted] = useState(() => ({
-    tasks,
-    sort,
-    rows: sortTasksByStatus(tasks, statuses),
-  }));
-  if (tasks !== unsorted.tasks || sort !== unsorted.sort) {
-    const previousRows = sort === unsorted.sort ? unsorted.rows : [];
-    const rows = preserveTaskOrder(previousRows, sortTasksByStatus(tasks, statuses));
-    setUnsorted({ tasks, sort, rows });
-  }
+  const createOrder = (previousRows: LocalTask[] = []) => ({
+    inputs: { tasks, statuses, sort },
+    baseRows: preserveTaskOrder(previousRows, sortTasksByStatus(tasks, statuses)),
+  });
+  const [{ inputs, baseRows }, setOrder] = useState(createOrder);
+  if (sort !== inputs.sort || statuses !== inputs.statuses) setOrder(createOrder());
+  else if (tasks !== inputs.tasks) setOrder(createOrder(baseRows));
 
   const sortProperty = properties.find(({ id }) => id === sort?.propertyId);
-  return sort && sortProperty
-    ? sortTasksByProperty(unsorted.rows, sortProperty, sort.direction, getMember)
-    : unsorted.rows;
+  const rows =
+    sort && sortProperty
+      ? sortTasksByProperty(baseRows, sortProperty, sort.direction, getMember)
+      : baseRows;
+  return { rows, resetRowOrder: () => setOrder(createOrder()) };
 }

@@ -48,7 +48,6 @@ function Table({ tasks, selectedTaskId, width, onRefresh, onAddTask }: TableView
   const colors = useTheme().contentColors;
   const { gutter } = useLayout();
   const { projectId } = useProjectView();
-  const refreshControl = useRefreshControl(onRefresh);
   const listRef = useRef<FlashListRef<LocalTask>>(null);
   const [sort, setSort] = usePreference<TaskSort | null>(`projects/${projectId}/sort`, null);
   const [focusedTaskId, setFocusedTaskId] = useState<string | null>(null);
@@ -56,7 +55,11 @@ function Table({ tasks, selectedTaskId, width, onRefresh, onAddTask }: TableView
   const viewportWidth = width - 2 * (gutter + BORDER_WIDTH);
   const { layout, contentWidth, handleScroll } = useTableLayout(viewportWidth);
 
-  const rows = useTableRows(tasks, sort);
+  const { rows, resetRowOrder } = useTableRows(tasks, sort);
+  const refreshControl = useRefreshControl(() => {
+    resetRowOrder();
+    return onRefresh();
+  });
   const handleBodyLayout = useRevealRow(
     listRef,
     rows.findIndex(({ id }) => id === focusedTaskId),
