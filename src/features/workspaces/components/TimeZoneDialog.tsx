@@ -33,15 +33,17 @@ export function TimeZoneDialog({ onClose }: { onClose: () => void }): ReactNode 
       isScrollable={false}
       onClose={onClose}
       footer={
-        <SubmitButton
-          label={t('save')}
-          isLoading={update.isPending}
-          error={update.error}
-          onPress={() => update.mutate({ timeZone })}
-        />
+        timeZonesQuery.data && (
+          <SubmitButton
+            label={t('save')}
+            isLoading={update.isPending}
+            error={update.error}
+            onPress={() => update.mutate({ timeZone })}
+          />
+        )
       }
     >
-      <QueryView query={timeZonesQuery}>
+      <QueryView query={timeZonesQuery} size="small">
         {(timeZones) => (
           <OptionList
             isFlush
