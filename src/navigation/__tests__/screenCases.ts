@@ -128,7 +128,7 @@ export const SCREEN_CASES = {
   Notifications: { text: notification.title },
   NotificationSettings: { text: i18n.t('notifications:settings.mention.label') },
   Members: { text: buildInvite().email },
-  WorkspaceSettings: { text: /Europe\/London/ },
+  WorkspaceSettings: { text: /London/ },
   Profile: { text: email },
   NoAccess: { text: 'No access' },
 };

@@ -62,6 +62,7 @@ export function ConversationHeader({
 const styles = StyleSheet.create({
   members: {
     justifyContent: 'center',
+    minWidth: sizes.touchTarget,
     minHeight: sizes.touchTarget,
     paddingHorizontal: spacing.sm,
   },
