@@ -1,9 +1,6 @@
 import { pick, sortBy } from 'es-toolkit';
 
-import { applyPendingMessageMutations } from '../../src/sync/pending/pendingMessages';
-import { applyPendingPageMutations } from '../../src/sync/pending/pendingPages';
-import { isEntryUnapplied } from '../../src/sync/pending/PendingRows';
-import { applyPendingTaskMutations } from '../../src/sync/pending/pendingTasks';
+import { loadMessages, loadPages, loadTasks } from '../../src/sync/cachedRows';
 import { getListQueryKey } from '../../src/sync/queryKeys';
 import { createTeam } from '../support/users';
 import type { SyncDevice } from './SyncDevice';
@@ -52,22 +49,14 @@ export async function readDeviceState(
 /** Reads what the screens show: each cached scope with the outbox replayed over it. */
 export async function readShownTexts(
   { client }: SyncDevice,
-  { workspaceId, projectId, conversationId, spaceId, statuses },
+  { workspaceId, projectId, conversationId, spaceId },
 ) {
   const replica = client.account.getWorkspaceReplica(workspaceId);
-  async function readTexts(collection, scopeId: string, applyEntries) {
-    const { items, revision } = await collection.getReplica(scopeId).loadState();
-    const entries = client.outbox
-      .getEntries()
-      .filter((entry) => isEntryUnapplied(entry, scopeId, revision));
-    return applyEntries(items, entries).map((row) => row.title ?? row.text);
-  }
+  const entries = client.outbox.getEntries();
   return {
-    tasks: await readTexts(replica.tasks, projectId, (tasks, entries) =>
-      applyPendingTaskMutations(tasks, statuses, entries),
-    ),
-    messages: await readTexts(replica.messages, conversationId, applyPendingMessageMutations),
-    pages: await readTexts(replica.pages, spaceId, applyPendingPageMutations),
+    tasks: (await loadTasks(replica, projectId, entries)).map(({ title }) => title),
+    messages: (await loadMessages(replica, conversationId, entries)).map(({ text }) => text),
+    pages: (await loadPages(replica, spaceId, entries)).map(({ title }) => title),
   };
 }
 

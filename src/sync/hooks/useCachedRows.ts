@@ -1,11 +1,9 @@
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 
-import type { OutboxEntry } from '../outbox/Mutation';
-import { applyPendingMessageMutations, type LocalMessage } from '../pending/pendingMessages';
-import { applyPendingPageMutations, type LocalPageContent } from '../pending/pendingPages';
-import { isEntryUnapplied } from '../pending/PendingRows';
-import { applyPendingTaskMutations, type LocalTask } from '../pending/pendingTasks';
-import type { WorkspaceReplica } from '../WorkspaceReplica';
+import { loadMessages, loadPages, loadTasks } from '../cachedRows';
+import type { LocalMessage } from '../pending/pendingMessages';
+import type { LocalPageContent } from '../pending/pendingPages';
+import type { LocalTask } from '../pending/pendingTasks';
 import { useSyncClient } from './SyncContext';
 import { useOutboxEntries } from './useOutbox';
 
@@ -44,39 +42,4 @@ export function useCachedRows(
     // No change set updates the snapshot, so it must not outlive its screen.
     gcTime: 0,
   });
-}
-
-async function loadTasks(workspace: WorkspaceReplica, projectId: string, entries: OutboxEntry[]) {
-  const state = await workspace.tasks.getReplica(projectId).loadState();
-  if (!state) return [];
-  const pendingEntries = entries.filter((entry) =>
-    isEntryUnapplied(entry, projectId, state.revision),
-  );
-  return applyPendingTaskMutations(state.items, state.statuses, pendingEntries);
-}
-
-async function loadMessages(
-  workspace: WorkspaceReplica,
-  conversationId: string,
-  entries: OutboxEntry[],
-) {
-  const state = await workspace.messages.getReplica(conversationId).loadState();
-  return applyPendingMessageMutations(
-    state?.items ?? [],
-    entries.filter((entry) => isEntryUnapplied(entry, conversationId, state?.revision)),
-  );
-}
-
-async function loadPages(workspace: WorkspaceReplica, spaceId: string, entries: OutboxEntry[]) {
-  const tree = await workspace.pages.getReplica(spaceId).loadState();
-  const contents = workspace.getPageContents(spaceId);
-  const pages = await Promise.all(
-    (tree?.items ?? []).map(
-      async ({ id }) => (await contents.getReplica(id).loadState())?.items ?? [],
-    ),
-  );
-  return applyPendingPageMutations<LocalPageContent>(
-    pages.flat(),
-    entries.filter((entry) => isEntryUnapplied(entry, spaceId, tree?.revision)),
-  );
 }
