@@ -1,3 +1,4 @@
+import { compact } from 'es-toolkit';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
@@ -26,7 +27,7 @@ interface ListRowProps {
   hasChevron?: boolean;
   isDestructive?: boolean;
   isDisabled?: boolean;
-  /** While offline, disables the row and shows the reason as its subtitle. */
+  /** While offline, disables the row and appends the reason to its subtitle. */
   requiresConnection?: boolean;
   style?: StyleProp<ViewStyle>;
 }
@@ -51,7 +52,9 @@ export function ListRow({
   const isLargeText = useIsLargeText();
   const maxFontSizeMultiplier = hasFixedHeight ? MAX_FONT_SCALE : undefined;
   const isUnavailable = !useIsOnline() && requiresConnection;
-  const description = isUnavailable ? t('connection.requiredShort') : subtitle;
+  const description = compact([subtitle, isUnavailable && t('connection.requiredShort')]).join(
+    ' · ',
+  );
 
   const content = (
     <>

@@ -251,4 +251,11 @@ describe('notices', () => {
     expect(screen.getByText(/its chat is read-only/)).toBeOnTheScreen();
     expect(screen.queryByLabelText('Message Launch')).toBeNull();
   });
+
+  it('suggests no first message in an archived project', async () => {
+    await renderConversation({ conversation: { permissions: { canPost: false } } });
+
+    expect(screen.getByText('No messages yet')).toBeOnTheScreen();
+    expect(screen.queryByText(/Say hello/)).toBeNull();
+  });
 });

@@ -1,6 +1,12 @@
 import { screen } from '@testing-library/react-native';
 
-import { buildGuestWorkspace, COLLEAGUE_ID, renderApp, WORKSPACE_ID } from '../../../testing';
+import {
+  buildGuestWorkspace,
+  COLLEAGUE_ID,
+  renderApp,
+  setOnline,
+  WORKSPACE_ID,
+} from '../../../testing';
 import { fillField, pressButton, pressControl } from '../../../testing/userSteps';
 
 async function openSettings(rows = {}) {
@@ -20,6 +26,12 @@ async function openSettings(rows = {}) {
   }));
   return { api };
 }
+
+it('shows a value beside the reason that it cannot be edited offline', async () => {
+  await openSettings();
+  await setOnline(false);
+  expect(screen.getByText('Acme Design · Needs a connection')).toBeOnTheScreen();
+});
 
 it('shows the new name after a rename', async () => {
   await openSettings();

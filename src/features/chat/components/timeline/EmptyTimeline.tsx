@@ -6,17 +6,19 @@ import { AppText } from '../../../../components/AppText';
 import { EmptyView } from '../../../../components/EmptyView';
 import { IconTile } from '../../../../components/IconTile';
 import { spacing } from '../../../../theme';
+import { useChatContext } from '../../ChatContext';
 
 /** The only thread without rows is a task's discussion, which has room for just a few lines. */
 export function EmptyTimeline({ isThread }: { isThread: boolean }): ReactNode {
   const { t } = useTranslation('chat');
+  const { canPost } = useChatContext();
   if (!isThread) {
     return (
       <EmptyView
         size="small"
         illustration="chat"
         title={t('timeline.emptyTitle')}
-        hint={t('timeline.emptyHint')}
+        hint={canPost ? t('timeline.emptyHint') : undefined}
       />
     );
   }
@@ -24,9 +26,11 @@ export function EmptyTimeline({ isThread }: { isThread: boolean }): ReactNode {
     <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.thread}>
       <IconTile icon="chatbubbles" tone="orange" />
       <AppText variant="bodyStrong">{t('thread.emptyTitle')}</AppText>
-      <AppText variant="secondary" align="center">
-        {t('thread.emptyHint')}
-      </AppText>
+      {canPost && (
+        <AppText variant="secondary" align="center">
+          {t('thread.emptyHint')}
+        </AppText>
+      )}
     </ScrollView>
   );
 }

@@ -71,9 +71,8 @@ export function TableHeaderCell({
             {SORT_DIRECTIONS.map((direction) => (
               <MenuRow
                 key={direction}
-                role="checkbox"
                 item={{ label: t(`table.sort.${direction}`), icon: SORT_ICONS[direction] }}
-                aria-checked={direction === sortDirection}
+                aria-selected={direction === sortDirection}
                 isSelected={direction === sortDirection}
                 onPress={() => toggleSort(direction)}
               />
