@@ -23,7 +23,15 @@ class Actor:
 
 def record_activity(task_id: UUID, actor: Actor, text: str) -> None:
     """Add an entry. Users read `text` after the actor's name, as in "Ana moved this to Done"."""
-    db.session.execute(_INSERT_ENTRY, {"task_id": task_id, "text": text, **vars(actor)})
+    db.session.execute(
+        _INSERT_ENTRY,
+        {
+            "task_id": task_id,
+            "user_id": actor.user_id,
+            "automation_id": actor.automation_id,
+            "text": text,
+        },
+    )
 
 
 def list_activity(task_id: UUID, cursor: str | None) -> ActivityEntryList:

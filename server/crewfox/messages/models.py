@@ -18,7 +18,11 @@ class MessageKind(StrEnum):
 
 
 class Message(Base):
-    """Every write holds the conversation's lock, which keeps the denormalized columns exact."""
+    """Every write holds the conversation's lock, which keeps the denormalized columns exact.
+
+    `append_message` inserts the rows. It applies no Python default or validator, so a new column
+    needs a `server_default` or a value there.
+    """
 
     __tablename__ = "messages"
     __table_args__ = (

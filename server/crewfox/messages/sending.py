@@ -24,7 +24,8 @@ def send_message(access: ConversationAccess, event: SendEvent) -> int:
     try:
         return _store_message(access, event)
     except ApiError:
-        # A replay fails on its id at the latest. The rollback discards its revision increments.
+        # A replay can fail any check (archived project, claimed attachment) before it conflicts
+        # on `event.client_id`. The rollback discards its revision increments.
         db.session.rollback()
         if revision := _find_stored_revision(access.user_id, event):
             return revision

@@ -23,7 +23,7 @@ _SELECT_STATUSES = (
 
 
 def preload_statuses(project: Project) -> None:
-    """Load `project.statuses` in half the time of its lazy load."""
+    """Load `project.statuses` in half the CPU time of a lazy load, to release the lock sooner."""
     statuses = db.session.scalars(_SELECT_STATUSES, {"project_id": project.id}).all()
     set_committed_value(project, "statuses", statuses)
 

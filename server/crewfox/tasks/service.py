@@ -33,7 +33,7 @@ _SELECT_TASK_COUNT = select(func.count()).where(
 
 
 def create_task(project: Project, values: TaskCreate, user_id: UUID) -> Task:
-    # Creates in one project run one at a time, so every query that can precedes the lock.
+    # Creates in one project run one at a time, so this query runs before the lock.
     was_participant = is_participant(project.id, user_id)
     _lock_project_for_new_task(project)
     preload_statuses(project)
