@@ -1,8 +1,11 @@
 const path = require('node:path');
 const { getDefaultConfig } = require('expo/metro-config');
 
+const nativeConfig = require('../metro.config');
+
 const config = getDefaultConfig(__dirname);
 // The app's source and node_modules are in the parent directory.
 config.watchFolders = [path.dirname(__dirname)];
+config.transformer.getTransformOptions = nativeConfig.transformer.getTransformOptions;
 
 module.exports = config;
