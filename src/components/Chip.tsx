@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { radius, sizes, spacing, useTheme } from '../theme';
+import { MAX_BAR_FONT_SCALE, radius, sizes, spacing, useTheme } from '../theme';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { Touchable, type TouchableProps } from './Touchable';
@@ -48,7 +48,7 @@ export function Chip({
           weight="semibold"
           color={foreground}
           numberOfLines={1}
-          maxFontSizeMultiplier={1.5}
+          maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
           style={styles.label}
         >
           {label}

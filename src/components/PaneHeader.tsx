@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
-import { sizes, spacing, useTheme } from '../theme';
+import { MAX_BAR_FONT_SCALE, sizes, spacing, useTheme } from '../theme';
 import { FocusHeading } from './accessibility/FocusScope';
 import { AppText, type AppTextProps } from './AppText';
 import { IconButton } from './IconButton';
@@ -43,7 +43,7 @@ export function PaneHeader({
           <FocusHeading
             variant={titleVariant}
             numberOfLines={1}
-            maxFontSizeMultiplier={1.5}
+            maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
             style={styles.title}
           >
             {title}
@@ -51,7 +51,7 @@ export function PaneHeader({
           {titleAccessory}
         </View>
         {subtitle ? (
-          <AppText variant="secondary" numberOfLines={1} maxFontSizeMultiplier={1.5}>
+          <AppText variant="secondary" numberOfLines={1} maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
             {subtitle}
           </AppText>
         ) : null}

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
-import { radius, spacing, useTheme, type Tone } from '../theme';
+import { MAX_BAR_FONT_SCALE, radius, spacing, useTheme, type Tone } from '../theme';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 
@@ -20,7 +20,7 @@ export function Pill({ label, tone = 'gray', icon, style }: PillProps): ReactNod
       <AppText
         variant="caption"
         numberOfLines={1}
-        maxFontSizeMultiplier={1.5}
+        maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
         style={[styles.label, { color }]}
       >
         {label}

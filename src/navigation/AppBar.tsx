@@ -12,7 +12,7 @@ import { useWorkspace } from '../contexts/WorkspaceContext';
 import { NotificationButton } from '../features/notifications/components/NotificationButton';
 import { ProfileButton } from '../features/profile/components/ProfileButton';
 import { WorkspaceSwitcher } from '../features/workspaces/components/WorkspaceSwitcher';
-import { radius, sizes, spacing, useLayout, useTheme } from '../theme';
+import { MAX_BAR_FONT_SCALE, radius, sizes, spacing, useLayout, useTheme } from '../theme';
 
 export function AppBar({ isSearchOpen = false }: { isSearchOpen?: boolean }): ReactNode {
   const { colors } = useTheme();
@@ -58,7 +58,7 @@ function SearchButton(): ReactNode {
       <AppText
         color="textMuted"
         numberOfLines={1}
-        maxFontSizeMultiplier={1.5}
+        maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
         style={styles.searchLabel}
       >
         {label}

@@ -2,6 +2,8 @@ import { Platform, type TextStyle } from 'react-native';
 
 /** The largest factor by which the system's text size enlarges text. */
 export const MAX_FONT_SCALE = 2;
+/** The largest factor for text with little room to wrap, as in a bar or a pill. */
+export const MAX_BAR_FONT_SCALE = 1.5;
 
 /** Each weight is its own family: Android ignores `fontWeight` on a font loaded at run time. */
 export const fontFamilies = {

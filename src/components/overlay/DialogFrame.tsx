@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 
-import { radius, sizes, spacing, useLayout, useTheme } from '../../theme';
+import { MAX_BAR_FONT_SCALE, radius, sizes, spacing, useLayout, useTheme } from '../../theme';
 import { FocusHeading } from '../accessibility/FocusScope';
 import { FormScrollView } from '../FormScrollView';
 import { IconButton } from '../IconButton';
@@ -36,7 +36,7 @@ export function DialogFrame({
       <FocusHeading
         variant="heading"
         numberOfLines={3}
-        maxFontSizeMultiplier={1.5}
+        maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
         style={styles.title}
       >
         {title}

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../components/AppText';
 import { Touchable } from '../../../components/Touchable';
 import type { LocalPage } from '../../../sync';
-import { sizes, spacing, useLayout, useTheme } from '../../../theme';
+import { MAX_BAR_FONT_SCALE, sizes, spacing, useLayout, useTheme } from '../../../theme';
 
 interface BreadcrumbBarProps {
   spaceName: string | undefined;
@@ -59,7 +59,7 @@ function Segment({ text }: { text: string | undefined }) {
       variant="callout"
       color="textMuted"
       numberOfLines={1}
-      maxFontSizeMultiplier={1.5}
+      maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
       style={styles.segment}
     >
       {text}

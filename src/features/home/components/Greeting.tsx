@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { AppText } from '../../../components/AppText';
+import { MAX_BAR_FONT_SCALE } from '../../../theme';
 import { useUser } from '../../../contexts/SessionContext';
 import { useCurrentHour } from '../hooks/useCurrentHour';
 
@@ -23,7 +24,12 @@ export function Greeting(): ReactNode {
   return (
     <View>
       <AppText color="textMuted">{format(now, 'EEEE d MMMM')}</AppText>
-      <AppText role="heading" variant="title" numberOfLines={2} maxFontSizeMultiplier={1.5}>
+      <AppText
+        role="heading"
+        variant="title"
+        numberOfLines={2}
+        maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+      >
         {t(`greeting.${getDayPeriod(now.getHours())}`, { name })}
       </AppText>
     </View>

@@ -13,7 +13,7 @@ import { Touchable } from '../../../components/Touchable';
 import { usePopover } from '../../../components/usePopover';
 import { useWorkspace, useWorkspaceSelection } from '../../../contexts/WorkspaceContext';
 import { useListQuery } from '../../../sync';
-import { sizes, spacing } from '../../../theme';
+import { MAX_BAR_FONT_SCALE, sizes, spacing } from '../../../theme';
 
 export function WorkspaceSwitcher(): ReactNode {
   const { t } = useTranslation('workspaces');
@@ -63,7 +63,7 @@ export function WorkspaceSwitcher(): ReactNode {
         <AppText
           variant="section"
           numberOfLines={1}
-          maxFontSizeMultiplier={1.5}
+          maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
           style={styles.name}
         >
           {workspace.name}

@@ -8,7 +8,15 @@ import type { IconName } from '../../../../components/Icon';
 import { IconButton } from '../../../../components/IconButton';
 import { useControlFillColor } from '../../../../components/SurfaceContext';
 import { usePopover } from '../../../../components/usePopover';
-import { MAX_FONT_SCALE, radius, sizes, spacing, typography, useTheme } from '../../../../theme';
+import {
+  MAX_BAR_FONT_SCALE,
+  MAX_FONT_SCALE,
+  radius,
+  sizes,
+  spacing,
+  typography,
+  useTheme,
+} from '../../../../theme';
 import { countCodePoints } from '../../../../utils/text';
 import { useRecipients } from '../../hooks/useRecipients';
 import { useTextEditing } from '../../hooks/useTextEditing';
@@ -87,7 +95,7 @@ export function ComposerInput(props: ComposerInputProps): ReactNode {
                 aria-hidden
                 color="textMuted"
                 numberOfLines={1}
-                maxFontSizeMultiplier={1.5}
+                maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
                 style={styles.placeholder}
               >
                 {label}

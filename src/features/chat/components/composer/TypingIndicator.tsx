@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { AppText } from '../../../../components/AppText';
-import { spacing } from '../../../../theme';
+import { MAX_BAR_FONT_SCALE, spacing } from '../../../../theme';
 import { useMemberName } from '../../hooks/useMemberName';
 import { useTypingUserIds } from '../../hooks/useTyping';
 
@@ -31,7 +31,7 @@ export function TypingIndicator({ conversationId, parentId }: TypingIndicatorPro
     <AppText
       variant="secondary"
       numberOfLines={1}
-      maxFontSizeMultiplier={1.5}
+      maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
       aria-hidden={names.length === 0}
       style={styles.text}
     >

@@ -6,7 +6,7 @@ import type { Message } from '../../../../api/generated';
 import { AppText } from '../../../../components/AppText';
 import { Pill } from '../../../../components/Pill';
 import { Touchable } from '../../../../components/Touchable';
-import { sizes, spacing } from '../../../../theme';
+import { MAX_BAR_FONT_SCALE, sizes, spacing } from '../../../../theme';
 import { formatDateTime, formatTime, getDayOffset } from '../../../../utils/dates';
 import { MemberAvatarStack } from '../../../members/components/MemberAvatarStack';
 
@@ -34,7 +34,7 @@ export function ThreadSummary({
         <AppText
           variant="secondary"
           numberOfLines={1}
-          maxFontSizeMultiplier={1.5}
+          maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
           style={styles.time}
         >
           {getDayOffset(lastReplyAt) === 0

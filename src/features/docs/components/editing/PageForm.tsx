@@ -12,7 +12,7 @@ import { IconButton } from '../../../../components/IconButton';
 import { InlineError } from '../../../../components/InlineError';
 import { Screen } from '../../../../components/Screen';
 import { useIsStorageFull } from '../../../../sync';
-import { MAX_FONT_SCALE, spacing, useTheme } from '../../../../theme';
+import { MAX_BAR_FONT_SCALE, MAX_FONT_SCALE, spacing, useTheme } from '../../../../theme';
 import { countCodePoints } from '../../../../utils/text';
 import { useReadImageDataUrl } from '../../../attachments/hooks/useReadImageDataUrl';
 import type { EditorHandle, ToolbarState } from '../../editor/editorProtocol';
@@ -131,7 +131,7 @@ function DraftStatus() {
   return (
     <View style={styles.status}>
       <Icon name="checkmark" size={14} color="textMuted" />
-      <AppText variant="secondary" maxFontSizeMultiplier={1.5}>
+      <AppText variant="secondary" maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
         {t('editor.draftKept')}
       </AppText>
     </View>

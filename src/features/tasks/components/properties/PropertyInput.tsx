@@ -4,7 +4,7 @@ import { Platform, StyleSheet, TextInput, View } from 'react-native';
 
 import type { Task } from '../../../../api/generated';
 import { InlineError } from '../../../../components/InlineError';
-import { radius, sizes, spacing, typography, useTheme } from '../../../../theme';
+import { MAX_FONT_SCALE, radius, sizes, spacing, typography, useTheme } from '../../../../theme';
 import { usePropertyInput } from '../../hooks/usePropertyInput';
 import type { TaskProperty } from '../../services/taskProperties';
 import { CellErrorContext } from './CellErrorContext';
@@ -49,7 +49,7 @@ export function PropertyInput({
         // A single-line input would drop a description's line breaks.
         multiline={property.id === 'description'}
         keyboardType={isNumber ? NUMBER_KEYBOARD_TYPE : 'default'}
-        maxFontSizeMultiplier={2}
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
         onChangeText={setText}
         onBlur={() => saveText() && onDone()}
         style={[
