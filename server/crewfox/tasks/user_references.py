@@ -3,10 +3,11 @@
 from collections.abc import Collection, Sequence, Set
 from uuid import UUID
 
-from sqlalchemy import Select, Text, cast, func, select, update
+from sqlalchemy import Text, cast, func, select, update
 
 from crewfox.extensions import db
 from crewfox.fields.models import FieldDef, FieldType
+from crewfox.models import select_id_parameter
 from crewfox.projects.members import lock_projects
 from crewfox.projects.models import Project, ProjectParticipant
 from crewfox.projects.permissions import select_readable_project_ids
@@ -16,7 +17,7 @@ from crewfox.realtime.publishing import notify_list_changed
 from crewfox.signals import member_access_changed, user_deleted
 from crewfox.tasks.models import Task
 
-ProjectIds = Collection[UUID] | Select[UUID]
+_PROJECT_IDS = select_id_parameter("project_ids")
 
 
 @project_member_removed.connect
@@ -33,8 +34,7 @@ def clear_revoked_person_values(project: Project, *, user_ids: Set[UUID]) -> Non
 @member_access_changed.connect
 def remove_from_unreadable_projects(workspace_id: UUID, *, user_id: UUID, **_: object) -> None:
     is_unreadable = Project.id.not_in(select_readable_project_ids(user_id))
-    if lock_projects(workspace_id, is_unreadable):
-        project_ids = select(Project.id).where(Project.workspace_id == workspace_id, is_unreadable)
+    if project_ids := lock_projects(workspace_id, is_unreadable):
         _remove_assignments(project_ids, user_id)
         _clear_person_values(project_ids, [user_id])
 
@@ -54,19 +54,22 @@ def clear_task_creator(user_id: UUID) -> None:
         )
 
 
-def _remove_assignments(project_ids: ProjectIds, user_id: UUID) -> None:
+def _remove_assignments(project_ids: Sequence[UUID], user_id: UUID) -> None:
     tasks = db.session.scalars(
-        select(Task).where(Task.project_id.in_(project_ids), Task.assignee_ids.contains([user_id]))
+        select(Task).where(
+            Task.project_id.in_(_PROJECT_IDS), Task.assignee_ids.contains([user_id])
+        ),
+        {"project_ids": project_ids},
     ).all()
     _set_new_revisions(tasks)
     for task in tasks:
         task.assignee_ids = [other_id for other_id in task.assignee_ids if other_id != user_id]
 
 
-def _clear_person_values(project_ids: ProjectIds, user_ids: Collection[UUID]) -> None:
+def _clear_person_values(project_ids: Sequence[UUID], user_ids: Collection[UUID]) -> None:
     # A person value makes its user a participant, so the tasks of other projects need no scan.
     participated_ids = select(ProjectParticipant.project_id).where(
-        ProjectParticipant.project_id.in_(project_ids), ProjectParticipant.user_id.in_(user_ids)
+        ProjectParticipant.project_id.in_(_PROJECT_IDS), ProjectParticipant.user_id.in_(user_ids)
     )
     person_id = func.jsonb_extract_path_text(Task.custom_values, cast(FieldDef.id, Text))
     rows = db.session.execute(
@@ -76,7 +79,8 @@ def _clear_person_values(project_ids: ProjectIds, user_ids: Collection[UUID]) ->
             FieldDef.project_id.in_(participated_ids),
             FieldDef.type == FieldType.PERSON,
             person_id.in_([str(user_id) for user_id in user_ids]),
-        )
+        ),
+        {"project_ids": project_ids},
     ).all()
     _set_new_revisions([task for task, _field_id in rows])
     for task, field_id in rows:
