@@ -13,7 +13,7 @@ from crewfox.realtime.registry import register_audience
 from crewfox.workspaces.models import Role
 from crewfox.workspaces.permissions import filter_member_ids
 
-_build_reader_audience = register_audience(filter_conversation_reader_ids)
+_build_reader_audience = register_audience("conversation_readers", filter_conversation_reader_ids)
 
 
 def open_direct_conversation(

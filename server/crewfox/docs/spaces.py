@@ -14,7 +14,7 @@ from crewfox.revisions import lock_scope
 from crewfox.scope_deletion import delete_scopes
 from crewfox.workspaces.models import Membership
 
-_build_reader_audience = register_audience(permissions.filter_doc_reader_ids)
+_build_reader_audience = register_audience("doc_readers", permissions.filter_doc_reader_ids)
 
 
 def serialize_space(space: DocSpace, membership: Membership) -> DocSpaceSchema:

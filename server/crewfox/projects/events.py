@@ -19,7 +19,7 @@ LISTS_WITH_PROJECT_DATA: tuple[ListName, ...] = (
     "notifications",
 )
 
-_build_reader_audience = register_audience(filter_project_reader_ids)
+_build_reader_audience = register_audience("project_readers", filter_project_reader_ids)
 
 
 def notify_project_readers(project: Project, *list_names: ListName) -> None:

@@ -75,7 +75,7 @@ def deliver_notifications(app: Flask, notifications: Iterable[Notify]) -> None:
         # In one snapshot, no row can have been written after one of its recipients lost access.
         db.session.connection(execution_options={"isolation_level": "REPEATABLE READ"})
         for audience, frames in frames_by_audience.items():
-            filter_user_ids = audience_filters[audience.filter_name]
+            filter_user_ids = audience_filters[audience.name]
             _send_frames(frames, filter_user_ids(audience.subject_id, connected_user_ids))
         # Last, because the state that it loads is newer than that of any event in the batch.
         _deliver_change_sets(since_revisions, connected_user_ids)

@@ -30,7 +30,7 @@ class Delivery:
 class Audience:
     """Recipients by rule, such as a project's readers. A write names it instead of listing them."""
 
-    filter_name: str
+    name: str
     # The id of a workspace or a scope.
     subject_id: UUID
 
@@ -87,11 +87,11 @@ def register_change_set_loader(*event_types: str) -> Callable[[ChangeSetLoader],
     return decorate
 
 
-def register_audience(filter_user_ids: AudienceFilter) -> Callable[[UUID], Audience]:
+def register_audience(name: str, filter_user_ids: AudienceFilter) -> Callable[[UUID], Audience]:
     """Return a function that builds the `Audience` of a subject id.
 
     After the commit, each process calls `filter_user_ids(subject_id, connected_user_ids)`. An
     audience therefore excludes the users whose access the write revoked.
     """
-    audience_filters[filter_user_ids.__name__] = filter_user_ids
-    return partial(Audience, filter_user_ids.__name__)
+    audience_filters[name] = filter_user_ids
+    return partial(Audience, name)

@@ -5,7 +5,7 @@ from crewfox.realtime.registry import register_audience
 from crewfox.realtime.schemas import ListName
 from crewfox.workspaces.permissions import filter_member_ids
 
-_build_member_audience = register_audience(filter_member_ids)
+_build_member_audience = register_audience("workspace_members", filter_member_ids)
 
 
 def notify_workspace_members(workspace_id: UUID, list_name: ListName) -> None:
