@@ -8,7 +8,7 @@ import time
 from datetime import timedelta
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, delete, func, select, update
+from sqlalchemy import ColumnElement, delete, exists, func, select, update
 
 from crewfox.conversations.models import Conversation
 from crewfox.docs.models import DocSpace
@@ -19,15 +19,18 @@ from crewfox.projects.models import Project
 from crewfox.revisions import Scope
 
 MESSAGE_BATCH_SIZE = 2000
-# A shutdown waits for the run.
+# No batch starts after this time, because a shutdown waits for the run.
 MAX_RUN_SECONDS = 8
 
+_HAS_CONVERSATION = exists().where(Conversation.project_id == Project.id)
 _TRY_ERASURE_LOCK = select(func.pg_try_advisory_xact_lock(func.hashtext("crewfox.scope_deletion")))
 
 
 def delete_scopes(model: type[Scope], condition: ColumnElement[bool]) -> None:
     """Lock and delete the scopes that match `condition`. See `increment_revision` for the order."""
-    locked_ids = select(model.id).where(condition).order_by(model.id).with_for_update()
+    locked_ids = (
+        select(model.id).where(condition).order_by(model.id).with_for_update(key_share=True)
+    )
     db.session.execute(
         update(model)
         .where(model.id.in_(locked_ids))
@@ -51,15 +54,21 @@ def erase_deleted_scopes() -> None:
 
 def _erase_batch() -> bool:
     """Erase some messages or one scope, and return whether there was anything to erase."""
-    # Conversations are first, because a project would cascade to all of its messages at once.
-    for model in (Conversation, Project, DocSpace):
-        scope_id = db.session.scalar(select(model.id).where(model.is_deleted).limit(1))
-        if scope_id is None:
-            continue
-        if model is not Conversation or _erase_newest_messages(scope_id) < MESSAGE_BATCH_SIZE:
-            db.session.execute(delete(model).where(model.id == scope_id))
-        return True
-    return False
+    if conversation_id := _find_deleted_id(Conversation):
+        if _erase_newest_messages(conversation_id) < MESSAGE_BATCH_SIZE:
+            db.session.execute(delete(Conversation).filter_by(id=conversation_id))
+    # A project waits for its conversation, because it would cascade to all messages at once.
+    elif project_id := _find_deleted_id(Project, ~_HAS_CONVERSATION):
+        db.session.execute(delete(Project).filter_by(id=project_id))
+    elif space_id := _find_deleted_id(DocSpace):
+        db.session.execute(delete(DocSpace).filter_by(id=space_id))
+    else:
+        return False
+    return True
+
+
+def _find_deleted_id(model: type[Scope], *conditions: ColumnElement[bool]) -> UUID | None:
+    return db.session.scalar(select(model.id).where(model.is_deleted, *conditions).limit(1))
 
 
 def _erase_newest_messages(conversation_id: UUID) -> int:

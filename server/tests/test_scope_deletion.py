@@ -1,5 +1,7 @@
 """A deletion ends all access at once, and a job erases the rows afterwards."""
 
+from concurrent.futures import ThreadPoolExecutor
+
 import pytest
 from sqlalchemy import event, select, text
 from sqlalchemy.exc import OperationalError
@@ -12,6 +14,7 @@ from crewfox.extensions import db
 from crewfox.messages.models import Message
 from crewfox.models import Base
 from crewfox.projects.models import Project
+from crewfox.projects.participants import record_participants
 from crewfox.projects.revisions import increment_project_revision
 from crewfox.revisions import lock_scope
 from crewfox.scope_deletion import erase_deleted_scopes
@@ -20,10 +23,13 @@ from tests.conversations.factories import (
     create_channel,
     create_message,
     create_messages,
+    get_project_conversation,
 )
 from tests.projects.factories import create_project
+from tests.support.api_client import build_authorization_header
 from tests.support.content import create_content
-from tests.support.database import count_rows, isolate_session, run_job
+from tests.support.database import count_rows, is_blocking_other_session, isolate_session, run_job
+from tests.support.live_server import wait_until
 
 
 @pytest.fixture
@@ -122,6 +128,22 @@ def test_write_authorized_before_deletion_fails_at_its_lock(owner_client, worksp
 
     with pytest.raises(NotFoundError):
         lock_project(project)
+
+
+def test_project_deletion_does_not_deadlock_with_first_send(app, owner_client, workspace, member):
+    project = create_project(workspace)
+    headers = build_authorization_header(owner_client.token)
+
+    # The locks of a first send: the conversation, then the project through a foreign key.
+    lock_scope(get_project_conversation(project))
+    with ThreadPoolExecutor() as executor:
+        path = f"/projects/{project.id}"
+        deletion = executor.submit(app.test_client().delete, path, headers=headers)
+        wait_until(lambda: is_blocking_other_session(db.session.connection()))
+        record_participants(project.id, [member.id])
+        db.session.commit()
+
+    assert deletion.result().status_code == 204
 
 
 @pytest.mark.usefixtures("content_paths")

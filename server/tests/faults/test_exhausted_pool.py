@@ -4,13 +4,9 @@ from sqlalchemy import text
 
 from crewfox.extensions import db
 from tests.projects.factories import create_task
+from tests.support.database import is_blocking_other_session
 from tests.support.factories import create_token
 from tests.support.live_server import receive_event, wait_until
-
-COUNT_LOCK_WAITERS = text("""
-    SELECT count(*) FROM pg_locks
-    WHERE NOT granted AND pg_backend_pid() = ANY (pg_blocking_pids(pid))
-""")
 
 
 def test_event_arrives_while_requests_hold_every_connection(run_server, owner, project):
@@ -23,7 +19,7 @@ def test_event_arrives_while_requests_hold_every_connection(run_server, owner, p
     ):
         locking_connection.execute(text("LOCK TABLE invites"))
         executor.submit(server.request, "GET", "/invites", token)
-        wait_until(lambda: locking_connection.scalar(COUNT_LOCK_WAITERS))
+        wait_until(lambda: is_blocking_other_session(locking_connection))
 
         create_task(project, title="Delivered")
 

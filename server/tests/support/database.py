@@ -54,6 +54,15 @@ def terminate_other_connections():
     db.session.commit()
 
 
+def is_blocking_other_session(connection):
+    """Return whether another session waits for a lock that `connection` holds."""
+    statement = text("""
+        SELECT count(*) > 0 FROM pg_locks
+        WHERE NOT granted AND pg_backend_pid() = ANY (pg_blocking_pids(pid))
+    """)
+    return connection.scalar(statement)
+
+
 def count_rows(model, *conditions):
     return db.session.scalar(select(func.count()).select_from(model).where(*conditions))
 
