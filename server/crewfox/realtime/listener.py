@@ -15,7 +15,13 @@ from psycopg import Notify
 from crewfox.config import DATABASE_KEEPALIVE_PARAMETERS
 from crewfox.extensions import db
 from crewfox.realtime.connections import connection_registry
-from crewfox.realtime.publishing import CHANNELS, EVENT_CHANNEL, EVENT_PAYLOAD, TOKEN_CHANNEL
+from crewfox.realtime.publishing import (
+    CHANNELS,
+    EVENT_CHANNEL,
+    EVENT_PAYLOAD,
+    SCOPE_CHANNEL,
+    TOKEN_CHANNEL,
+)
 from crewfox.realtime.registry import (
     Audience,
     ChangeSetLoader,
@@ -28,6 +34,9 @@ logger = logging.getLogger(__name__)
 
 RECONNECT_DELAY_SECONDS = 1
 CONNECT_TIMEOUT_SECONDS = 5
+# After a batch with this many scope changes, a delay lets more of them share the next queries.
+BUSY_CHANGE_COUNT = 5
+BUSY_DELAY_SECONDS = 0.02
 
 # An event type and a scope id.
 ChangeKey = tuple[str, UUID]
@@ -91,6 +100,8 @@ def _run_listener(app: Flask) -> None:
                 while True:
                     batch = [*connection.notifies(stop_after=1), *connection.notifies(timeout=0)]
                     deliver_notifications(app, batch)
+                    if sum(item.channel == SCOPE_CHANNEL for item in batch) >= BUSY_CHANGE_COUNT:
+                        time.sleep(BUSY_DELAY_SECONDS)
         except Exception:
             # Events may have been lost. Each client syncs again when it reconnects.
             logger.exception("The listener failed; closing all sockets and reconnecting")
