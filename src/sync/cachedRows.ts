@@ -2,7 +2,11 @@
 
 import type { OutboxEntry } from './outbox/Mutation';
 import { applyPendingMessageMutations, type LocalMessage } from './pending/pendingMessages';
-import { applyPendingPageMutations, type LocalPageContent } from './pending/pendingPages';
+import {
+  applyPendingPageMutations,
+  isEntryUnappliedToContent,
+  type LocalPageContent,
+} from './pending/pendingPages';
 import { isEntryUnapplied } from './pending/PendingRows';
 import { applyPendingTaskMutations, type LocalTask } from './pending/pendingTasks';
 import type { WorkspaceReplica } from './WorkspaceReplica';
@@ -39,13 +43,14 @@ export async function loadPages(
 ): Promise<LocalPageContent[]> {
   const tree = await workspace.pages.getReplica(spaceId).loadState();
   const contents = workspace.getPageContents(spaceId);
-  const pages = await Promise.all(
-    (tree?.items ?? []).map(
-      async ({ id }) => (await contents.getReplica(id).loadState())?.items ?? [],
-    ),
-  );
-  return applyPendingPageMutations<LocalPageContent>(
-    pages.flat(),
-    entries.filter((entry) => isEntryUnapplied(entry, spaceId, tree?.revision)),
-  );
+  const pageIds = (tree?.items ?? []).map(({ id }) => id);
+  const states = await Promise.all(pageIds.map((id) => contents.getReplica(id).loadState()));
+  const pendingEntries = entries.filter((entry) => {
+    const index = pageIds.indexOf(entry.mutation.targetId);
+    return index === -1
+      ? isEntryUnapplied(entry, spaceId, tree?.revision)
+      : isEntryUnappliedToContent(entry, states[index]?.revision);
+  });
+  const pages = states.flatMap((state) => state?.items ?? []);
+  return applyPendingPageMutations<LocalPageContent>(pages, pendingEntries);
 }

@@ -2,6 +2,7 @@ import { useMemo } from 'react';
 
 import {
   applyPendingPageMutations,
+  isEntryUnappliedToContent,
   type LocalPage,
   type LocalPageContent,
 } from '../pending/pendingPages';
@@ -46,12 +47,8 @@ export function usePageContent(
     isOnServer,
   );
   const data = useMemo(() => {
-    const cachedVersion = state?.revision ?? 0;
-    const unappliedEntries = entries.filter(
-      ({ mutation, status }) =>
-        status !== 'acknowledged' ||
-        mutation.type !== 'page.save' ||
-        mutation.version >= cachedVersion,
+    const unappliedEntries = entries.filter((entry) =>
+      isEntryUnappliedToContent(entry, state?.revision),
     );
     return applyPendingPageMutations<LocalPageContent>(state?.items ?? [], unappliedEntries)[0];
   }, [state, entries]);

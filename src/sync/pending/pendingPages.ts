@@ -10,6 +10,16 @@ interface PendingPageState extends PendingState {
 export type LocalPage = DocPageSummary & PendingPageState;
 export type LocalPageContent = DocPage & PendingPageState;
 
+/** A page's content is cached after its tree, so the tree's revision does not decide this. */
+export function isEntryUnappliedToContent(
+  { mutation, status }: OutboxEntry,
+  cachedVersion = 0,
+): boolean {
+  return (
+    status !== 'acknowledged' || mutation.type !== 'page.save' || mutation.version >= cachedVersion
+  );
+}
+
 /**
  * Predicts the pages after the server has applied `entries`. Each save raises `version` by one,
  * as on the server, so an edit of a queued save names the version that this save will create.
