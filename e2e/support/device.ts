@@ -1,7 +1,7 @@
 import { existsSync } from 'node:fs';
 import path from 'node:path';
 
-import type { Browser, BrowserContext, Page, Route } from '@playwright/test';
+import type { Browser, BrowserContext, Page, Request, Route } from '@playwright/test';
 
 import { buildDeviceStorage, type StorageOptions } from './deviceStorage';
 import { PREVIEW_DIRECTORY } from './environment';
@@ -24,15 +24,20 @@ export interface DeviceOptions extends StorageOptions {
   path?: string;
   locale?: string;
   timeZone?: string;
+  /** A server that has the preview's files. Without one, Playwright supplies them. */
+  previewUrl?: string;
   /** Intercepts requests from the app's first load on. */
   addRoutes?: (context: BrowserContext) => Promise<unknown>;
 }
 
-function servePreviewFile(route: Route): Promise<void> {
-  const { pathname } = new URL(route.request().url());
-  const isIndexRequest = pathname === '/' || route.request().isNavigationRequest();
-  const fileName = isIndexRequest ? 'index.html' : decodeURI(pathname);
-  const filePath = path.join(PREVIEW_DIRECTORY, fileName);
+export function resolvePreviewFile(url: string, isNavigation: boolean): string {
+  const { pathname } = new URL(url, PREVIEW_ORIGIN);
+  const fileName = pathname === '/' || isNavigation ? 'index.html' : decodeURI(pathname);
+  return path.join(PREVIEW_DIRECTORY, fileName);
+}
+
+function servePreviewFile(route: Route, request: Request): Promise<void> {
+  const filePath = resolvePreviewFile(request.url(), request.isNavigationRequest());
   return route.fulfill(existsSync(filePath) ? { path: filePath } : { status: 404 });
 }
 
@@ -49,7 +54,7 @@ export async function createDeviceContext(
   options: DeviceOptions,
 ): Promise<BrowserContext> {
   const context = await browser.newContext({
-    baseURL: PREVIEW_ORIGIN,
+    baseURL: options.previewUrl ?? PREVIEW_ORIGIN,
     viewport: VIEWPORTS[options.size ?? 'tablet'],
     locale: options.locale ?? 'en-GB',
     timezoneId: options.timeZone ?? 'UTC',
@@ -57,7 +62,7 @@ export async function createDeviceContext(
     permissions: ['clipboard-read', 'clipboard-write', 'local-network-access'],
   });
   await context.addInitScript(fillEmptyStorage, buildDeviceStorage(user, options));
-  await context.route(`${PREVIEW_ORIGIN}/**`, servePreviewFile);
+  if (!options.previewUrl) await context.route(`${PREVIEW_ORIGIN}/**`, servePreviewFile);
   await options.addRoutes?.(context);
   return context;
 }
