@@ -56,7 +56,7 @@ export function buildEditorCss(colors: Colors, fontScale: number): string {
     strong: `font-family: ${fontFamilies.bold}; font-weight: normal;`,
     em: `font-family: ${fontFamilies.italic}; font-style: normal;`,
     ':is(strong em, em strong)': `font-family: ${fontFamilies.boldItalic};`,
-    code: `background: ${colors.fill}; ${declareFont(CODE_FONT)}`,
+    code: `background: ${colors.fill}; ${declareFont(CODE_FONT)} line-height: inherit;`,
 
     pre: `padding: ${metrics.codePadding}px; border: 1px solid ${colors.divider};
       border-radius: ${radius.control}px; background: ${colors.surface}; ${declareFont(CODE_FONT)}`,
