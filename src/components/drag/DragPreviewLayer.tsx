@@ -100,7 +100,7 @@ function DragPreview({ drag, isSettling, targetPoint, translation, onSettled }: 
 
   return (
     <Animated.View
-      testID="drag-preview"
+      testID={isSettling ? 'settling-preview' : 'drag-preview'}
       style={[
         styles.preview,
         {
