@@ -1,47 +1,35 @@
 """The open sockets of this process."""
 
-import socket
 from collections.abc import Iterable
-from contextlib import suppress
 from itertools import chain
-from queue import SimpleQueue
+from socket import socket
 from threading import Event
+from typing import cast
 from uuid import UUID
 
 from simple_websocket import ConnectionClosed, Server
+from wsproto.utilities import LocalProtocolError
 
 from crewfox.caller import Caller
-
-MAX_QUEUED_FRAMES = 256
+from crewfox.realtime.buffered_socket import BufferedSocket
 
 
 class Connection:
-    """A socket with a bounded send queue, so that a client that stops reading delays nobody."""
-
-    def __init__(self, websocket: Server, caller: Caller) -> None:
+    def __init__(self, websocket: Server, caller: Caller, send_timeout_seconds: float) -> None:
         self.caller = caller
         self._websocket = websocket
-        # None ends `write_frames`.
-        self._frames: SimpleQueue[str | None] = SimpleQueue()
+        self._socket = BufferedSocket(websocket.sock, send_timeout_seconds)
+        websocket.sock = cast(socket, self._socket)
 
-    def enqueue_frame(self, frame: str) -> None:
-        if self._frames.qsize() < MAX_QUEUED_FRAMES:
-            self._frames.put(frame)
-        else:
+    def send_frame(self, frame: str) -> None:
+        """Send or queue `frame`, without yielding to the event loop."""
+        try:
+            self._websocket.send(frame)
+        except (ConnectionClosed, LocalProtocolError, OSError):
             self.close()
 
-    def write_frames(self) -> None:
-        """Send queued frames until the connection is closed or a send times out."""
-        with suppress(ConnectionClosed, OSError):
-            while (frame := self._frames.get()) is not None:
-                self._websocket.send(frame)
-        self.close()
-
     def close(self) -> None:
-        self._frames.put(None)
-        # A close frame could block on a full send buffer. A shutdown wakes reader and writer.
-        with suppress(OSError):
-            self._websocket.sock.shutdown(socket.SHUT_RDWR)
+        self._socket.abort()
 
 
 class ConnectionRegistry:
@@ -69,7 +57,7 @@ class ConnectionRegistry:
     def send_frame(self, frame: str, recipient_ids: Iterable[UUID]) -> None:
         for user_id in set(recipient_ids):
             for connection in self._connections_by_user.get(user_id, ()):
-                connection.enqueue_frame(frame)
+                connection.send_frame(frame)
 
     def close_token_connections(self, token_id: UUID) -> None:
         for connection in self._list_connections():

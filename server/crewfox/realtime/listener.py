@@ -124,5 +124,5 @@ def _deliver_change_sets(
 def _send_frames(frames: Iterable[str], recipient_ids: Collection[UUID]) -> None:
     for frame in frames:
         connection_registry.send_frame(frame, recipient_ids)
-        # Yield to the writers, so that a large batch does not overflow a healthy client's queue.
+        # Yield, so that a large batch neither delays requests nor overflows a slow client's queue.
         time.sleep(0)

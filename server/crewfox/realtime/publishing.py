@@ -1,10 +1,14 @@
 """Publishes to the sockets of all processes. PostgreSQL sends a notification at the commit."""
 
+from collections import defaultdict
 from collections.abc import Iterable
 from uuid import UUID
+from weakref import WeakKeyDictionary
 
 from pydantic import TypeAdapter
 from sqlalchemy import text
+from sqlalchemy.event import listens_for
+from sqlalchemy.orm import Session, SessionTransaction
 
 from crewfox.extensions import db
 from crewfox.realtime.registry import Audience
@@ -30,6 +34,9 @@ SEND_NOTIFICATIONS = text(
     "SELECT pg_notify(:channel, payload) FROM string_to_table(:payloads, chr(10)) AS payload"
 )
 
+# Each transaction's payloads by channel. A rollback ends the transaction, which discards them.
+_queued_payloads = WeakKeyDictionary[SessionTransaction, dict[str, list[str]]]()
+
 
 def publish_event(event: Schema, recipients: Recipients) -> None:
     """Send `event`, which holds only ids and numbers, to the sockets of `recipients`."""
@@ -52,14 +59,14 @@ def notify_lists_changed(
 
 def notify_token_revoked(token_id: UUID) -> None:
     """Close the sockets that were opened with the token `token_id`."""
-    _send_notifications(TOKEN_CHANNEL, [str(token_id)])
+    _queue_notifications(TOKEN_CHANNEL, [str(token_id)])
 
 
 def _publish_events(events: Iterable[Schema], recipients: Recipients) -> None:
     frames = [event.model_dump_json() for event in events]
     batches = [recipients] if isinstance(recipients, Audience) else _split_into_batches(recipients)
     if payloads := [EVENT_PAYLOAD.dump_json((batch, frames)).decode() for batch in batches]:
-        _send_notifications(EVENT_CHANNEL, payloads)
+        _queue_notifications(EVENT_CHANNEL, payloads)
 
 
 def _split_into_batches(recipient_ids: Iterable[UUID]) -> list[list[UUID]]:
@@ -71,5 +78,23 @@ def _split_into_batches(recipient_ids: Iterable[UUID]) -> list[list[UUID]]:
     ]
 
 
-def _send_notifications(channel: str, payloads: list[str]) -> None:
-    db.session.execute(SEND_NOTIFICATIONS, {"channel": channel, "payloads": "\n".join(payloads)})
+def _queue_notifications(channel: str, payloads: list[str]) -> None:
+    session = db.session()
+    if session.in_nested_transaction():
+        # PostgreSQL discards these if the savepoint is rolled back.
+        _send_notifications(session, channel, payloads)
+    else:
+        transaction = session.get_transaction() or session.begin()
+        _queued_payloads.setdefault(transaction, defaultdict(list))[channel] += payloads
+
+
+@listens_for(db.session, "before_commit")
+def _send_queued_notifications(session: Session) -> None:
+    """Take one round trip per channel, however many events the transaction has published."""
+    if not session.in_nested_transaction() and (transaction := session.get_transaction()):
+        for channel, payloads in _queued_payloads.pop(transaction, {}).items():
+            _send_notifications(session, channel, payloads)
+
+
+def _send_notifications(session: Session, channel: str, payloads: list[str]) -> None:
+    session.execute(SEND_NOTIFICATIONS, {"channel": channel, "payloads": "\n".join(payloads)})

@@ -1,7 +1,3 @@
-from socket import socket
-from threading import Thread
-from typing import cast
-
 from flask import Blueprint, Response, request
 from simple_websocket import Server
 from werkzeug.exceptions import BadRequest
@@ -15,7 +11,6 @@ from crewfox.errors import ServiceUnavailableError
 from crewfox.extensions import sock
 from crewfox.realtime.connections import Connection, connection_registry
 from crewfox.realtime.dispatch import dispatch_frame
-from crewfox.realtime.serialized_socket import SerializedSocket
 
 blueprint = Blueprint("realtime", __name__)
 
@@ -35,15 +30,12 @@ def handle_invalid_handshake(error: RemoteProtocolError) -> Response:
 
 def serve_socket(websocket: Server) -> None:
     caller = get_caller()
-    send_timeout_seconds = get_settings().socket_ping_interval_seconds
-    websocket.sock = cast(socket, SerializedSocket(websocket.sock, send_timeout_seconds))
-    connection = Connection(websocket, caller)
+    connection = Connection(websocket, caller, get_settings().socket_ping_interval_seconds)
     connection_registry.add_connection(connection)
     try:
-        Thread(target=connection.write_frames, daemon=True).start()
         while (frame := _receive_frame(websocket)) is not None:
             if reply := dispatch_frame(caller.user_id, frame):
-                connection.enqueue_frame(reply.model_dump_json())
+                connection.send_frame(reply.model_dump_json())
     finally:
         connection_registry.remove_connection(connection)
         connection.close()

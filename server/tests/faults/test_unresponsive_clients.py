@@ -6,7 +6,7 @@ from websockets.uri import parse_uri
 
 from crewfox.extensions import db
 from crewfox.fields.schemas import MAX_OPTION_COUNT
-from crewfox.realtime.connections import MAX_QUEUED_FRAMES
+from crewfox.realtime.buffered_socket import MAX_QUEUED_FRAMES
 from crewfox.realtime.publishing import notify_list_changed
 from tests.projects.factories import create_field, create_task
 from tests.support.api_client import build_authorization_header

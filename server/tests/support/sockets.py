@@ -20,7 +20,7 @@ class FakeConnection:
         self._listener = listener
         self._events = []
 
-    def enqueue_frame(self, frame):
+    def send_frame(self, frame):
         self._events.append(json.loads(frame))
 
     def send_event(self, event):
