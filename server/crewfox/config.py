@@ -68,7 +68,8 @@ def build_flask_config(settings: Settings) -> dict[str, object]:
                 **DATABASE_KEEPALIVE_PARAMETERS,
                 # JIT compilation pays off only for queries that run for seconds.
                 # psycopg loads a timestamp fastest when it needs no time zone conversion.
-                "options": "-c jit=off -c timezone=UTC",
+                # The default page cost models a spinning disk, and favors scans of whole tables.
+                "options": "-c jit=off -c timezone=UTC -c random_page_cost=1.1",
             },
         },
     }

@@ -9,9 +9,11 @@ from uuid import UUID, uuid4
 from sqlalchemy import (
     ARRAY,
     BindParameter,
+    ColumnElement,
     Computed,
     DateTime,
     Enum,
+    Exists,
     Index,
     MetaData,
     ScalarSelect,
@@ -21,7 +23,9 @@ from sqlalchemy import (
     Uuid,
     bindparam,
     func,
+    literal_column,
     select,
+    true,
 )
 from sqlalchemy.orm import DeclarativeBase, MappedColumn, mapped_column, registry
 from sqlalchemy.types import TypeEngine
@@ -79,6 +83,15 @@ def select_id_parameter(name: str) -> Select[UUID]:
     With `= ANY`, a generic plan would compare each row with each id.
     """
     return select(func.unnest(bind_array(name, Uuid)))
+
+
+def build_row_lookup(model: type[Base], *conditions: ColumnElement[bool]) -> Exists:
+    """Return a correlated EXISTS that searches the index of `model` for each outer row.
+
+    Without the OFFSET, PostgreSQL prefers to hash the whole table, for all workspaces.
+    """
+    rows = select(true()).select_from(model).where(*conditions)
+    return rows.correlate_except(model).offset(literal_column("0")).exists()
 
 
 def build_search_column(*column_names: str) -> MappedColumn[str]:

@@ -11,6 +11,7 @@ from crewfox.attachments.models import IS_UNATTACHED, OWNER_COLUMNS, Attachment,
 from crewfox.attachments.schemas import AttachmentSchema
 from crewfox.errors import ValidationFailedError
 from crewfox.extensions import db
+from crewfox.rows import Row
 
 MAX_ATTACHMENTS_PER_OWNER = 100
 
@@ -85,16 +86,20 @@ def detach_attachments(
     return list(db.session.scalars(statement.returning(Attachment.name)))
 
 
+def add_attachments(kind: OwnerKind, rows: Sequence[Row]) -> None:
+    """Set `attachments` in each of `rows`, which have the columns `id` and `has_attachments`."""
+    attachments = load_attachments(kind, [row["id"] for row in rows if row["has_attachments"]])
+    for row in rows:
+        row["attachments"] = attachments.get(row["id"], []) if row["has_attachments"] else []
+
+
 def load_attachments(
-    kind: OwnerKind, owner_ids: Collection[UUID] | Select[UUID]
+    kind: OwnerKind, owner_ids: Collection[UUID]
 ) -> dict[UUID, list[AttachmentSchema]]:
     """Return the attachments of those `owner_ids` that have any, in at most one query."""
-    if isinstance(owner_ids, Select):
-        rows = db.session.execute(_select_by_kind(kind).where(OWNER_COLUMNS[kind].in_(owner_ids)))
-    elif owner_ids:
-        rows = db.session.execute(_select_by_owner_ids(kind), {"owner_ids": list(owner_ids)})
-    else:
+    if not owner_ids:
         return {}
+    rows = db.session.execute(_select_by_owner_ids(kind), {"owner_ids": list(owner_ids)})
     attachments_by_owner: dict[UUID, list[AttachmentSchema]] = {}
     for owner_id, attachment in rows:
         schema = AttachmentSchema.from_attachment(attachment)
@@ -103,20 +108,13 @@ def load_attachments(
 
 
 @cache
-def _select_by_kind(kind: OwnerKind) -> Select[Any, Attachment]:
+def _select_by_owner_ids(kind: OwnerKind) -> Select[Any, Attachment]:
     owner_column = OWNER_COLUMNS[kind]
     return (
         select(owner_column, Attachment)
-        # The null test lets PostgreSQL skip the attachments of other kinds by index.
-        .where(owner_column.is_not(None))
+        .where(owner_column == any_(bindparam("owner_ids", type_=ARRAY(Uuid))))
         .order_by(Attachment.position)
     )
-
-
-@cache
-def _select_by_owner_ids(kind: OwnerKind) -> Select[Any, Attachment]:
-    owner_ids = bindparam("owner_ids", type_=ARRAY(Uuid))
-    return _select_by_kind(kind).where(OWNER_COLUMNS[kind] == any_(owner_ids))
 
 
 def _parse_handle(handle: str) -> UUID:

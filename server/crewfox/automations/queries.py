@@ -6,6 +6,7 @@ from sqlalchemy import ColumnElement, and_, bindparam, select
 from crewfox.automations.models import Automation
 from crewfox.automations.schemas import TriggerType
 from crewfox.extensions import db
+from crewfox.projects.models import Project
 
 _SELECT_AUTOMATIONS = (
     select(Automation)
@@ -21,8 +22,10 @@ def list_automations(project_id: UUID, *conditions: ColumnElement[bool]) -> Sequ
     return db.session.scalars(statement, {"project_id": project_id}).all()
 
 
-def list_enabled_automations(project_id: UUID) -> Sequence[Automation]:
-    return db.session.scalars(_SELECT_ENABLED_AUTOMATIONS, {"project_id": project_id}).all()
+def list_enabled_automations(project: Project) -> Sequence[Automation]:
+    if not project.has_enabled_automations:
+        return []
+    return db.session.scalars(_SELECT_ENABLED_AUTOMATIONS, {"project_id": project.id}).all()
 
 
 def build_trigger_condition(trigger_type: TriggerType) -> ColumnElement[bool]:

@@ -27,7 +27,7 @@ MAX_CONSECUTIVE_FAILURE_COUNT = 3
 def run_creation_automations(task: Task, *, project: Project) -> None:
     automations = [
         automation
-        for automation in list_enabled_automations(project.id)
+        for automation in list_enabled_automations(project)
         if read_rule(automation).trigger.type is TriggerType.TASK_CREATED
     ]
     run_automations(project, task, automations)
@@ -39,7 +39,7 @@ def run_change_automations(
 ) -> None:
     automations = [
         automation
-        for automation in list_enabled_automations(project.id)
+        for automation in list_enabled_automations(project)
         if is_triggered_by_changes(read_rule(automation).trigger, changes)
     ]
     run_automations(project, task, automations)

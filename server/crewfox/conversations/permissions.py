@@ -5,12 +5,14 @@ from dataclasses import dataclass
 from uuid import UUID
 
 from sqlalchemy import (
+    ARRAY,
     Select,
+    Uuid,
     and_,
     any_,
     bindparam,
     case,
-    exists,
+    cast,
     func,
     or_,
     outerjoin,
@@ -20,7 +22,7 @@ from sqlalchemy import (
 from crewfox.conversations.models import ChannelMember, Conversation, ConversationKind
 from crewfox.errors import ConflictError, ForbiddenError, NotFoundError
 from crewfox.extensions import db
-from crewfox.models import UuidOrParameter, select_id_parameter
+from crewfox.models import UuidOrParameter, bind_array, build_row_lookup
 from crewfox.projects.models import Project
 from crewfox.projects.permissions import IS_PROJECT_MEMBER, PROJECT_READ_CONDITION
 from crewfox.workspaces.models import ADMIN_ROLES, Membership, Role
@@ -29,14 +31,13 @@ from crewfox.workspaces.permissions import IS_IN_USER_IDS, build_role_condition
 IS_CHANNEL = Conversation.kind == ConversationKind.CHANNEL
 IS_PROJECT = Conversation.kind == ConversationKind.PROJECT
 
+_IS_CHANNEL_MEMBER = build_row_lookup(
+    ChannelMember,
+    ChannelMember.conversation_id == Conversation.id,
+    ChannelMember.user_id == Membership.user_id,
+)
 _IS_LISTED = case(
-    (
-        IS_CHANNEL,
-        exists()
-        .where(ChannelMember.conversation_id == Conversation.id)
-        .where(ChannelMember.user_id == Membership.user_id)
-        .correlate_except(ChannelMember),
-    ),
+    (IS_CHANNEL, _IS_CHANNEL_MEMBER),
     (IS_PROJECT, IS_PROJECT_MEMBER),
     else_=Membership.user_id == any_(Conversation.participant_ids),
 )
@@ -62,7 +63,10 @@ CAN_MANAGE = and_(
     ),
 ).is_(True)
 
-IS_IN_CONVERSATION_IDS = Conversation.id.in_(select_id_parameter("conversation_ids"))
+# With `IN`, a plan could join every conversation to its readers before it applies this condition.
+IS_IN_CONVERSATION_IDS = Conversation.id == any_(
+    cast(bind_array("conversation_ids", Uuid), ARRAY(Uuid))
+)
 
 _IS_IN_WORKSPACE = Membership.workspace_id == Conversation.workspace_id
 _CONVERSATION_WITH_PROJECT = outerjoin(Conversation, Project)

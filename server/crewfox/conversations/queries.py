@@ -28,7 +28,7 @@ from crewfox.mentions import build_excerpt
 from crewfox.messages.models import Message
 from crewfox.projects.models import Project, ProjectMember
 from crewfox.projects.queries import PROJECT_MEMBER_IDS
-from crewfox.rows import Row, load_rows
+from crewfox.rows import Row, convert_ids_to_text, load_rows
 from crewfox.workspaces.models import Membership, Role
 
 _CHANNEL_MEMBER_IDS = (
@@ -75,7 +75,7 @@ _SELECT_CONVERSATIONS = (
         func.coalesce(Project.name, Conversation.name).label("name"),
         func.coalesce(Project.is_private, ~Conversation.is_public_channel).label("is_private"),
         ConversationUserState.is_muted.is_(True).label("is_muted"),
-        func.to_json(_MEMBER_IDS).label("member_ids"),
+        convert_ids_to_text(_MEMBER_IDS).label("member_ids"),
         _HAS_GUESTS.label("has_guests"),
         IS_MEMBER.label("is_member"),
         CAN_POST.label("can_post"),

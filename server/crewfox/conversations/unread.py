@@ -8,9 +8,9 @@ from sqlalchemy import and_, exists, func, literal, literal_column, or_, select
 from crewfox.conversations.models import Conversation, ConversationUserState
 from crewfox.conversations.permissions import IS_IN_CONVERSATION_IDS, IS_MEMBER, READER_JOIN
 from crewfox.conversations.schemas import UnreadEvent
-from crewfox.extensions import db
 from crewfox.messages.models import Message, MessageKind, ThreadReadMarker
 from crewfox.realtime.registry import Delivery
+from crewfox.rows import load_rows
 from crewfox.workspaces.models import Membership
 from crewfox.workspaces.permissions import IS_IN_USER_IDS
 
@@ -76,6 +76,8 @@ def load_unread_deliveries(
     conversation_ids: Collection[UUID], user_ids: Collection[UUID]
 ) -> Iterator[Delivery]:
     """Yield each conversation's `unread` events for those of `user_ids` who may read it."""
-    parameters = {"conversation_ids": list(conversation_ids), "user_ids": list(user_ids)}
-    for row in db.session.execute(_SELECT_UNREAD_EVENTS, parameters).all():
-        yield Delivery(row.recipient_ids, UnreadEvent.model_validate(row))
+    rows = load_rows(
+        _SELECT_UNREAD_EVENTS, conversation_ids=list(conversation_ids), user_ids=list(user_ids)
+    )
+    for row in rows:
+        yield Delivery(row["recipient_ids"], UnreadEvent.model_validate(row))

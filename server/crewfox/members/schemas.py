@@ -1,12 +1,13 @@
 from datetime import datetime
 from uuid import UUID
 
+from crewfox.rows import Rows, RowSchema
 from crewfox.schemas import Schema
 from crewfox.workspaces.models import Role
 from crewfox.workspaces.schemas import AssignableRole
 
 
-class MemberSchema(Schema):
+class MemberSchema(RowSchema):
     user_id: UUID
     display_name: str
     email: str | None
@@ -16,7 +17,7 @@ class MemberSchema(Schema):
 
 
 class MemberList(Schema):
-    items: list[MemberSchema]
+    items: Rows[MemberSchema]
 
 
 class MemberPatch(Schema):

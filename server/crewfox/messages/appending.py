@@ -24,10 +24,10 @@ from sqlalchemy.orm.attributes import set_committed_value
 from crewfox.clock import get_current_time
 from crewfox.conversations.models import Conversation
 from crewfox.errors import ConflictError
-from crewfox.extensions import db
 from crewfox.mentions import find_mentioned_user_ids
 from crewfox.messages.models import Message, MessageKind
 from crewfox.revisions import build_revision_increment, lock_scope
+from crewfox.rows import execute_statement
 from crewfox.tasks.models import Task
 
 
@@ -51,13 +51,11 @@ def append_message(conversation: Conversation, message: NewMessage) -> int:
         "mentioned_user_ids": sorted(find_mentioned_user_ids(message.text)),
         "sent_at": get_current_time(),
     }
-    inserted_row = db.session.execute(
+    inserted_row = execute_statement(
         _build_append_statement(*values),
-        {
-            "scope_id": conversation.id,
-            "event_type": "message.new",
-            **{f"message_{name}": value for name, value in values.items()},
-        },
+        scope_id=conversation.id,
+        event_type="message.new",
+        **{f"message_{name}": value for name, value in values.items()},
     ).one_or_none()
     if inserted_row is None:
         # This raises `NotFoundError` if the conversation has been deleted since it was loaded.

@@ -2,10 +2,10 @@ from collections.abc import Sequence
 from functools import cache
 from uuid import UUID
 
-from sqlalchemy import Executable, Integer, Uuid, bindparam, func, select
+from sqlalchemy import Executable, Integer, Uuid, bindparam, func, select, union_all
 
 from crewfox.attachments.models import OwnerKind
-from crewfox.attachments.service import load_attachments
+from crewfox.attachments.service import add_attachments
 from crewfox.conversations.models import Conversation
 from crewfox.messages.models import Message
 from crewfox.messages.schemas import (
@@ -80,15 +80,17 @@ def load_history_page(conversation: Conversation, query: MessageHistoryQuery) ->
     """Return top-level messages, or one thread's replies, in ascending `sequence`."""
     boundary, older_limit = _resolve_cursor(query, conversation.last_sequence)
     newer_limit = PAGE_SIZE - older_limit
-    select_older, select_newer = _build_page_statements(is_thread=query.parent_id is not None)
-    parameters = {
-        "conversation_id": conversation.id,
-        "parent_id": query.parent_id,
-        "sequence": boundary,
-    }
-    # The extra row on each side tells whether more follow.
-    older = _load_messages(select_older, **parameters, limit=older_limit + 1)
-    newer = _load_messages(select_newer, **parameters, limit=newer_limit + 1)
+    messages = _load_messages(
+        _build_page_statement(is_thread=query.parent_id is not None),
+        conversation_id=conversation.id,
+        parent_id=query.parent_id,
+        sequence=boundary,
+        # The extra row on each side tells whether more follow.
+        older_limit=older_limit + 1,
+        newer_limit=newer_limit + 1,
+    )
+    older = [message for message in reversed(messages) if message.sequence <= boundary]
+    newer = messages[len(older) :]
     return MessagePage(
         items=[*reversed(older[:older_limit]), *newer[:newer_limit]],
         has_older=len(older) > older_limit,
@@ -128,12 +130,12 @@ def _resolve_cursor(query: MessageHistoryQuery, last_sequence: int) -> tuple[int
 
 
 @cache
-def _build_page_statements(*, is_thread: bool) -> list[Executable]:
+def _build_page_statement(*, is_thread: bool) -> Executable:
     parent_condition = Message.parent_id == (bindparam("parent_id") if is_thread else None)
-    return [
-        statement.where(parent_condition).limit(bindparam("limit"))
-        for statement in (_SELECT_UP_TO_SEQUENCE, _SELECT_AFTER_SEQUENCE)
-    ]
+    return union_all(
+        _SELECT_UP_TO_SEQUENCE.where(parent_condition).limit(bindparam("older_limit")),
+        _SELECT_AFTER_SEQUENCE.where(parent_condition).limit(bindparam("newer_limit")),
+    ).order_by("sequence")
 
 
 def _load_messages(statement: Executable, **parameters: object) -> list[MessageSchema]:
@@ -141,9 +143,5 @@ def _load_messages(statement: Executable, **parameters: object) -> list[MessageS
 
 
 def _build_messages(rows: Sequence[Row]) -> list[MessageSchema]:
-    owner_ids = [row["id"] for row in rows if row["has_attachments"]]
-    attachments = load_attachments(OwnerKind.MESSAGE, owner_ids)
-    return [
-        MessageSchema.model_validate({**row, "attachments": attachments.get(row["id"], [])})
-        for row in rows
-    ]
+    add_attachments(OwnerKind.MESSAGE, rows)
+    return [MessageSchema.model_validate(row) for row in rows]

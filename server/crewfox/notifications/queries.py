@@ -47,7 +47,7 @@ _SELECT_VISIBLE_NOTIFICATIONS = (
         func.coalesce(Message.text, "").label("message_text"),
         Task.id.label("task_id"),
         Task.title.label("task_title"),
-        Membership,
+        Membership.role,
     )
     .select_from(READER_JOIN)
     .join(
@@ -78,10 +78,15 @@ def load_notification_page(
         .offset(offset)
         .limit(PAGE_SIZE + 1)
     )
-    viewers = {row["Membership"] for row in rows}
-    names_by_viewer = {viewer: _load_display_names(viewer, rows) for viewer in viewers}
+    roles = {row["workspace_id"]: row["role"] for row in rows}
+    display_names = {
+        workspace_id: _load_display_names(
+            Membership(workspace_id=workspace_id, user_id=user_id, role=role), rows
+        )
+        for workspace_id, role in roles.items()
+    }
     return NotificationPage(
-        items=[_build_schema(row, names_by_viewer[row["Membership"]]) for row in rows[:PAGE_SIZE]],
+        items=[_build_schema(row, display_names[row["workspace_id"]]) for row in rows[:PAGE_SIZE]],
         next_cursor=offset + PAGE_SIZE if len(rows) > PAGE_SIZE else None,
     )
 

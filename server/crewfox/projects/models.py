@@ -1,9 +1,10 @@
 from enum import StrEnum
 from uuid import UUID, uuid4
 
-from sqlalchemy import ForeignKey
-from sqlalchemy.orm import Mapped, mapped_column, relationship
+from sqlalchemy import ForeignKey, exists
+from sqlalchemy.orm import Mapped, column_property, declared_attr, mapped_column, relationship
 
+from crewfox.automations.models import Automation
 from crewfox.clock import get_current_time
 from crewfox.fields.models import FieldDef
 from crewfox.models import Base, Timestamp, UuidPrimaryKey, build_search_column
@@ -63,6 +64,13 @@ class Project(Scope):
     fields: Mapped[list[FieldDef]] = relationship(
         order_by=FieldDef.order, cascade="all, delete-orphan", passive_deletes=True
     )
+
+    @declared_attr
+    @classmethod
+    def has_enabled_automations(cls) -> Mapped[bool]:
+        """Loaded with the project, which spares most task writes a query under its lock."""
+        automations = exists().where(Automation.project_id == cls.id, Automation.enabled)
+        return column_property(automations.correlate_except(Automation))
 
     @property
     def completed_status(self) -> Status:

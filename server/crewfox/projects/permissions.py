@@ -8,14 +8,13 @@ from sqlalchemy import (
     Select,
     and_,
     bindparam,
-    exists,
     or_,
     select,
 )
 
 from crewfox.errors import ConflictError, ForbiddenError, NotFoundError, ValidationFailedError
 from crewfox.extensions import db
-from crewfox.models import Base, UuidOrParameter
+from crewfox.models import Base, UuidOrParameter, build_row_lookup
 from crewfox.projects.models import Project, ProjectMember
 from crewfox.workspaces.models import ADMIN_ROLES, Membership, Role
 from crewfox.workspaces.permissions import IS_IN_USER_IDS, build_role_condition
@@ -30,10 +29,10 @@ class ProjectResource(NamedTuple):
 
 ProjectId = UUID | ProjectResource
 
-IS_PROJECT_MEMBER = (
-    exists()
-    .where(ProjectMember.project_id == Project.id, ProjectMember.user_id == Membership.user_id)
-    .correlate_except(ProjectMember)
+IS_PROJECT_MEMBER = build_row_lookup(
+    ProjectMember,
+    ProjectMember.project_id == Project.id,
+    ProjectMember.user_id == Membership.user_id,
 )
 # Joins each project to the memberships of the users who may read it.
 PROJECT_READ_CONDITION = and_(

@@ -1,11 +1,11 @@
 from uuid import UUID
 
-from sqlalchemy import Executable, bindparam, column, func, select, true
+from sqlalchemy import Executable, bindparam, func, select, true
 
 from crewfox.projects.models import Project, ProjectMember, Status
 from crewfox.projects.permissions import PROJECT_READ_CONDITION, can_manage_project
 from crewfox.projects.schemas import ProjectList, ProjectSchema
-from crewfox.rows import Row, UuidText, load_rows
+from crewfox.rows import Row, UuidText, convert_ids_to_text, load_rows, select_json_rows
 from crewfox.tasks.models import Task
 from crewfox.workspaces.models import Membership, Role
 from crewfox.workspaces.permissions import list_member_ids, load_membership
@@ -16,11 +16,8 @@ PROJECT_MEMBER_IDS = func.array(
     .order_by(ProjectMember.added_at, ProjectMember.user_id)
     .scalar_subquery()
 )
-# As JSON, which loads several times faster than the entities of `Project.statuses`.
 STATUSES = (
-    select(func.json_agg(column(Status.__tablename__)).aggregate_order_by(Status.order))
-    .where(Status.project_id == Project.id)
-    .scalar_subquery()
+    select_json_rows(Status, Status.order).where(Status.project_id == Project.id).label("statuses")
 )
 TASK_COUNTS = (
     select(
@@ -33,8 +30,8 @@ TASK_COUNTS = (
 _SELECT_PROJECTS = (
     select(
         *(column for column in Project.__table__.c if column.name in ProjectSchema.model_fields),
-        func.to_json(PROJECT_MEMBER_IDS).label("member_ids"),
-        STATUSES.label("statuses"),
+        convert_ids_to_text(PROJECT_MEMBER_IDS).label("member_ids"),
+        STATUSES,
         TASK_COUNTS,
     )
     .join_from(Project, Membership, PROJECT_READ_CONDITION)

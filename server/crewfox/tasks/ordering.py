@@ -5,6 +5,7 @@ from uuid import UUID
 from sqlalchemy import ColumnElement, and_, bindparam, func, select, update
 
 from crewfox.extensions import db
+from crewfox.rows import execute_statement
 from crewfox.tasks.models import Task
 from crewfox.tasks.schemas import TaskPosition
 
@@ -67,19 +68,19 @@ def _find_order_bounds(parameters: dict[str, UUID], position: TaskPosition) -> t
     """
     if position.previous_task_id:
         neighbor = {"neighbor_id": position.previous_task_id}
-        match db.session.scalars(_SELECT_FROM_NEIGHBOR, parameters | neighbor).all():
+        match execute_statement(_SELECT_FROM_NEIGHBOR, **parameters, **neighbor).scalars().all():
             case [previous_order, next_order]:
                 return previous_order, next_order
             case [last_order]:
                 return last_order, last_order + 2 * ORDER_STEP
     if position.next_task_id:
         neighbor = {"neighbor_id": position.next_task_id}
-        match db.session.scalars(_SELECT_UP_TO_NEIGHBOR, parameters | neighbor).all():
+        match execute_statement(_SELECT_UP_TO_NEIGHBOR, **parameters, **neighbor).scalars().all():
             case [next_order, previous_order]:
                 return previous_order, next_order
             case [first_order]:
                 return first_order - 2 * ORDER_STEP, first_order
-    last_order = db.session.scalar(_SELECT_LAST_ORDER, parameters) or 0
+    last_order = execute_statement(_SELECT_LAST_ORDER, **parameters).scalar() or 0
     return last_order, last_order + 2 * ORDER_STEP
 
 

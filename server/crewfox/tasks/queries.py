@@ -1,17 +1,19 @@
 from collections.abc import Iterator, Sequence, Set
 from uuid import UUID
 
-from sqlalchemy import Select, bindparam, select
+from sqlalchemy import Executable, bindparam, exists, select
 
-from crewfox.attachments.models import OwnerKind
-from crewfox.attachments.service import load_attachments
+from crewfox.attachments.models import Attachment, OwnerKind
+from crewfox.attachments.service import add_attachments
 from crewfox.clock import get_current_time
 from crewfox.extensions import db
+from crewfox.fields.models import FieldDef
 from crewfox.projects.models import Project
 from crewfox.projects.permissions import filter_project_reader_ids, select_readable_project_ids
+from crewfox.projects.queries import STATUSES
 from crewfox.projects.revisions import TASK_UPDATED_EVENT_TYPE
 from crewfox.realtime.registry import Delivery, ScopeChange, register_change_set_loader
-from crewfox.rows import Row, load_rows
+from crewfox.rows import Row, load_rows, select_json_rows
 from crewfox.tasks.models import DELETED_TASK_RETENTION, Task
 from crewfox.tasks.schemas import (
     DeletedTaskList,
@@ -21,30 +23,50 @@ from crewfox.tasks.schemas import (
     TaskUpdatedEvent,
 )
 
-COLUMNS = [column for column in Task.__table__.c if column.name in DeletedTaskSchema.model_fields]
-# Each process with a connected reader runs this after each task write, so it is built once.
-_SELECT_CHANGED_TASKS = select(*COLUMNS).where(
-    Task.project_id == bindparam("project_id"), Task.revision > bindparam("revision")
+COLUMNS = [
+    column for column in Task.__table__.c if column.name in DeletedTaskSchema.__annotations__
+]
+
+# The null test lets PostgreSQL skip the attachments of other kinds by index.
+_HAS_ATTACHMENTS = exists().where(Attachment.task_id == Task.id, Attachment.task_id.is_not(None))
+_SELECT_TASKS = select(*COLUMNS, _HAS_ATTACHMENTS.label("has_attachments"))
+_SELECT_BY_PROJECT = _SELECT_TASKS.where(Task.project_id == bindparam("project_id"))
+_SELECT_EXISTING = _SELECT_BY_PROJECT.where(Task.deleted_at.is_(None))
+_SELECT_CHANGED = _SELECT_BY_PROJECT.where(Task.revision > bindparam("revision"))
+_SELECT_DELETED = _SELECT_BY_PROJECT.where(Task.deleted_at > bindparam("deleted_after")).order_by(
+    Task.deleted_at.desc()
+)
+_ACTIVE_PROJECT_IDS = select_readable_project_ids(bindparam("user_id")).where(
+    Project.workspace_id == bindparam("workspace_id"), ~Project.archived
+)
+_SELECT_ASSIGNED = _SELECT_TASKS.where(
+    Task.project_id.in_(_ACTIVE_PROJECT_IDS),
+    Task.assignee_ids.contains(bindparam("assignee_ids")),
+    Task.completed_at.is_(None),
+    Task.deleted_at.is_(None),
+).order_by(Task.due_date, Task.created_at)
+
+_FIELDS = select_json_rows(FieldDef, FieldDef.order).where(FieldDef.project_id == Project.id)
+_SELECT_STATUSES_AND_FIELDS = select(STATUSES, _FIELDS.label("fields")).where(
+    Project.id == bindparam("project_id")
 )
 
 
 def load_change_set(project: Project, since_revision: int) -> TaskChangeSet:
     """Return the changes after `since_revision`. `project` must be loaded before this call."""
-    if since_revision:
-        tasks = load_rows(_SELECT_CHANGED_TASKS, project_id=project.id, revision=since_revision)
-        _add_attachments(tasks, [task["id"] for task in tasks])
-    else:
-        # A client at revision 0 has no task to remove.
-        tasks = _load_task_rows(select(Task.id).filter_by(project_id=project.id, deleted_at=None))
+    # A client at revision 0 has no task to remove.
+    statement = _SELECT_CHANGED if since_revision else _SELECT_EXISTING
+    tasks = _load_task_rows(statement, project_id=project.id, revision=since_revision)
+    # These load after the tasks, so that a task never arrives before its status.
+    (definitions,) = load_rows(_SELECT_STATUSES_AND_FIELDS, project_id=project.id)
     return TaskChangeSet(
         scope_id=project.id,
         since_revision=since_revision,
         revision=project.revision,
         items=[task for task in tasks if not task["deleted_at"]],
         deleted_ids=[task["id"] for task in tasks if task["deleted_at"]],
-        # These load after the tasks, so that a task never arrives before its status.
-        statuses=project.statuses,
-        fields=project.fields,
+        statuses=definitions["statuses"],
+        fields=definitions["fields"],
     )
 
 
@@ -61,33 +83,19 @@ def load_task_deliveries(
 
 def list_assigned_tasks(user_id: UUID, workspace_id: UUID) -> TaskList:
     """Return the user's open tasks in active projects, the earliest due date first."""
-    project_ids = select_readable_project_ids(user_id).where(
-        Project.workspace_id == workspace_id, ~Project.archived
+    tasks = _load_task_rows(
+        _SELECT_ASSIGNED, user_id=user_id, assignee_ids=[user_id], workspace_id=workspace_id
     )
-    task_ids = select(Task.id).where(
-        Task.project_id.in_(project_ids),
-        Task.assignee_ids.contains([user_id]),
-        Task.completed_at.is_(None),
-        Task.deleted_at.is_(None),
-    )
-    return TaskList(items=_load_task_rows(task_ids.order_by(Task.due_date, Task.created_at)))
+    return TaskList(items=tasks)
 
 
 def list_deleted_tasks(project: Project) -> DeletedTaskList:
-    task_ids = select(Task.id).where(
-        Task.project_id == project.id,
-        Task.deleted_at > get_current_time() - DELETED_TASK_RETENTION,
-    )
-    return DeletedTaskList(items=_load_task_rows(task_ids.order_by(Task.deleted_at.desc())))
+    deleted_after = get_current_time() - DELETED_TASK_RETENTION
+    tasks = _load_task_rows(_SELECT_DELETED, project_id=project.id, deleted_after=deleted_after)
+    return DeletedTaskList(items=tasks)
 
 
-def _load_task_rows(task_ids: Select[UUID]) -> list[Row]:
-    tasks = load_rows(task_ids.with_only_columns(*COLUMNS))
-    _add_attachments(tasks, task_ids)
+def _load_task_rows(statement: Executable, **parameters: object) -> list[Row]:
+    tasks = load_rows(statement, **parameters)
+    add_attachments(OwnerKind.TASK, tasks)
     return tasks
-
-
-def _add_attachments(tasks: list[Row], task_ids: list[UUID] | Select[UUID]) -> None:
-    attachments = load_attachments(OwnerKind.TASK, task_ids)
-    for task in tasks:
-        task["attachments"] = attachments.get(task["id"], [])

@@ -9,6 +9,7 @@ from crewfox.fields.models import CustomValue
 from crewfox.fields.schemas import CustomValueInput, FieldDefSchema
 from crewfox.projects.schemas import ProjectQuery, StatusSchema, UserIds
 from crewfox.realtime.registry import register_server_event
+from crewfox.rows import Rows, RowSchema
 from crewfox.schemas import Counter, Schema, Text, TrimmedText
 from crewfox.tasks.models import Priority
 
@@ -16,7 +17,7 @@ TaskTitle = Annotated[TrimmedText, Field(min_length=1, max_length=200)]
 TaskDescription = Annotated[Text, Field(max_length=20_000)]
 
 
-class TaskSchema(Schema):
+class TaskSchema(RowSchema):
     id: UUID
     project_id: UUID
     title: str
@@ -38,7 +39,7 @@ class TaskSchema(Schema):
 
 
 class TaskList(Schema):
-    items: list[TaskSchema]
+    items: Rows[TaskSchema]
 
 
 class DeletedTaskSchema(TaskSchema):
@@ -46,14 +47,14 @@ class DeletedTaskSchema(TaskSchema):
 
 
 class DeletedTaskList(Schema):
-    items: list[DeletedTaskSchema]
+    items: Rows[DeletedTaskSchema]
 
 
 class TaskChangeSet(Schema):
     scope_id: UUID
     since_revision: int
     revision: int
-    items: list[TaskSchema]
+    items: Rows[TaskSchema]
     deleted_ids: list[UUID]
     statuses: list[StatusSchema]
     fields: list[FieldDefSchema]
