@@ -78,7 +78,7 @@ api = spectree.SpecTree(
 
 
 def operation(*, status: int = HTTPStatus.OK, is_public: bool = False) -> Callable[[Handler], View]:
-    """Turn a handler into an API operation that runs in one transaction.
+    """Turn a handler into an API operation. A write runs in one transaction; a GET must not write.
 
     The handler's `query`, `json` and `form` parameters are validated against their annotations.
     Its return annotation is a schema, `None` (status 204) or `Response` (a file).
@@ -90,8 +90,14 @@ def operation(*, status: int = HTTPStatus.OK, is_public: bool = False) -> Callab
             def create_response() -> Response:
                 return _build_response(handler(**arguments), status)
 
+            if request.method in ("GET", "HEAD"):
+                # Each statement has its own snapshot in a transaction too, so BEGIN and COMMIT
+                # would only add two round trips.
+                db.session.connection(execution_options={"isolation_level": "AUTOCOMMIT"})
+                return create_response()
+
             key = request.headers.get(IDEMPOTENCY_HEADER)
-            if key and not is_public and request.method not in ("GET", "HEAD"):
+            if key and not is_public:
                 response = run_idempotently(key, create_response)
             else:
                 response = create_response()
