@@ -68,8 +68,7 @@ def build_flask_config(settings: Settings) -> dict[str, object]:
                 **DATABASE_KEEPALIVE_PARAMETERS,
                 # JIT compilation pays off only for queries that run for seconds.
                 # psycopg loads a timestamp fastest when it needs no time zone conversion.
-                # The default page cost models a spinning disk, and favors scans of whole tables.
-                "options": "-c jit=off -c timezone=UTC -c random_page_cost=1.1",
+                "options": "-c jit=off -c timezone=UTC",
             },
         },
     }

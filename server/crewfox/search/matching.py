@@ -3,6 +3,7 @@
 import re
 from collections.abc import Sequence
 from dataclasses import dataclass
+from typing import Self
 from uuid import UUID
 
 from sqlalchemy import (
@@ -26,6 +27,7 @@ LIKE_METACHARACTER_PATTERN = re.compile(r"[\\%_]")
 # Normalization can change a text's length, so a match's offset in the original is approximate.
 # The app finds the match within this many characters, and crops the excerpt around it.
 EXCERPT_RADIUS = 400
+TRIGRAM_LENGTH = 3
 
 TextColumn = SQLColumnExpression[str]
 
@@ -36,6 +38,12 @@ class TermParameters:
 
     index: int
     is_mention: bool
+    has_trigram: bool
+
+    @classmethod
+    def from_text(cls, index: int, text: str) -> Self:
+        has_trigram = len(text) >= TRIGRAM_LENGTH and any(map(str.isalnum, text))
+        return cls(index, is_mention=text.startswith("@"), has_trigram=has_trigram)
 
     @property
     def text(self) -> BindParameter[str]:
@@ -70,7 +78,7 @@ def build_like_pattern(text: str) -> str:
 
 
 def build_match_condition(search_text: TextColumn, terms: Terms) -> ColumnElement[bool]:
-    return and_(*(search_text.like(term.like_pattern) for term in terms))
+    return and_(*(_build_term_condition(search_text, term) for term in terms))
 
 
 def build_excerpt(
@@ -82,3 +90,10 @@ def build_excerpt(
         *(func.nullif(func.strpos(normalized_body, term.text), 0) for term in terms)
     )
     return func.substr(body, func.greatest(match_offset - EXCERPT_RADIUS, 1), 2 * EXCERPT_RADIUS)
+
+
+def _build_term_condition(search_text: TextColumn, term: TermParameters) -> ColumnElement[bool]:
+    is_match = search_text.like(term.like_pattern)
+    # IS TRUE rules out a scan of the whole trigram index, which takes ten times as long as one of
+    # the table. PostgreSQL would choose it when `random_page_cost` is low.
+    return is_match if term.has_trigram else is_match.is_(True)

@@ -21,7 +21,7 @@ def search_workspace(viewer: Membership, query: SearchQuery) -> SearchResultList
     """Return one page of `query.type`, or without it the first matches of every type."""
     results = SearchResultList(items=[], truncated_types=[], next_cursor=None)
     texts_by_term = {
-        TermParameters(index, is_mention=term_text.startswith("@")): term_text
+        TermParameters.from_text(index, term_text): term_text
         for index, term_text in enumerate(parse_terms(query.query))
     }
     if not texts_by_term:
