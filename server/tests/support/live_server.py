@@ -73,25 +73,19 @@ def receive_event(websocket, event_type):
             return event
 
 
+def start_server_process(settings, arguments, **popen_options):
+    variables = {name.upper(): str(value) for name, value in settings if value is not None}
+    command = [sys.executable, "-m", "crewfox", "serve", *arguments]
+    return subprocess.Popen(command, env=os.environ | variables, **popen_options)
+
+
 @contextmanager
 def run_live_server(settings, worker_count=2, **popen_options):
     """Run the production gunicorn configuration on a free loopback port."""
-    variables = {name.upper(): str(value) for name, value in settings if value is not None}
     with socket.create_server(("127.0.0.1", 0), backlog=LISTEN_BACKLOG) as server_socket:
         descriptor = server_socket.fileno()
-        process = subprocess.Popen(
-            [
-                sys.executable,
-                "-m",
-                "crewfox",
-                "serve",
-                f"--bind=fd://{descriptor}",
-                f"--workers={worker_count}",
-            ],
-            env=os.environ | variables,
-            pass_fds=[descriptor],
-            **popen_options,
-        )
+        arguments = [f"--bind=fd://{descriptor}", f"--workers={worker_count}"]
+        process = start_server_process(settings, arguments, pass_fds=[descriptor], **popen_options)
         server = LiveServer(process, server_socket.getsockname()[1])
     try:
         server.request("GET", "/health").raise_for_status()
