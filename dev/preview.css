@@ -12,3 +12,12 @@ textarea {
 * {
   font-variant-emoji: unicode !important;
 }
+
+/*
+ * A covered screen keeps its layout, as on a device. With React Navigation's `display: none`, a
+ * virtualized list would measure rows of no height, and mount all of them.
+ */
+[aria-hidden='true'][style*='display: none'] {
+  display: flex !important;
+  visibility: hidden;
+}
