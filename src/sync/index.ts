@@ -16,6 +16,7 @@ export type { LocalQueryResult } from './hooks/useScopeQuery';
 export { useSendSocketEvent, useSocketEvent } from './hooks/useSocket';
 export {
   type LocalTaskScope,
+  usePreloadedTasks,
   useProjectSchema,
   useScopedTask,
   useTaskScope,

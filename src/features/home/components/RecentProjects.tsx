@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import type { Project } from '../../../api/generated';
+import { usePreloadedTasks } from '../../../sync';
 import { spacing, useLayout } from '../../../theme';
 import { ProjectListItem } from '../../projects/components/ProjectListItem';
 import { SectionHeading } from './SectionHeading';
@@ -49,7 +50,7 @@ function ProjectColumns({
     <View style={styles.columns}>
       {range(columnCount).map((index) => (
         <View key={index} style={styles.column}>
-          {projects[index] && <ProjectListItem project={projects[index]} />}
+          {projects[index] && <RecentProject project={projects[index]} />}
         </View>
       ))}
     </View>
@@ -69,11 +70,16 @@ function ProjectCarousel({ projects }: RecentProjectsProps): ReactNode {
     >
       {projects.map((project) => (
         <View key={project.id} style={styles.carouselItem}>
-          <ProjectListItem project={project} />
+          <RecentProject project={project} />
         </View>
       ))}
     </ScrollView>
   );
+}
+
+function RecentProject({ project }: { project: Project }): ReactNode {
+  usePreloadedTasks(project.id);
+  return <ProjectListItem project={project} />;
 }
 
 const styles = StyleSheet.create({
