@@ -6,6 +6,7 @@ import { useReducedMotion } from 'react-native-reanimated';
 import { useStore } from 'zustand';
 
 import { useRequiredContext } from '../../utils/useRequiredContext';
+import { LIST_OVERRIDES } from '../listOverrides';
 import { DragContext } from './DragContext';
 import { DropListCell, DropSlotContext, ITEM_GAP } from './DropListCell';
 import { DropPlaceholder } from './DropPlaceholder';
@@ -58,6 +59,9 @@ export function DropList<Item extends { id: string }>({
   const [hoveredSlot, setHoveredSlot] = useState<DropSlot | null>(null);
   // The store's update renders synchronously with the dropped item; `hoveredSlot` follows later.
   const slot = payload ? hoveredSlot : null;
+  // The cells of a list that the drag has not entered do not render when it starts or ends.
+  const [enteredPayload, setEnteredPayload] = useState<DragPayload | null>(null);
+  const isAnimated = payload === enteredPayload && !isMotionReduced;
 
   const measureContentOrigin = (): Point => {
     const { x, y } = measureView(viewportRef) ?? { x: 0, y: 0 };
@@ -82,7 +86,9 @@ export function DropList<Item extends { id: string }>({
     accepts: () => !isDropDisabled,
     onHover: (frame) => {
       const nextSlot = computeSlot(frame);
-      if (!isEqual(nextSlot, hoveredSlot)) setHoveredSlot(nextSlot);
+      if (isEqual(nextSlot, hoveredSlot)) return;
+      setHoveredSlot(nextSlot);
+      setEnteredPayload(frame.session.payload);
     },
     onLeave: () => setHoveredSlot(null),
     getDropPoint: (frame) => {
@@ -103,11 +109,12 @@ export function DropList<Item extends { id: string }>({
     <View {...viewProps} ref={zoneRef} role="group" collapsable={false}>
       {header}
       <View ref={viewportRef} collapsable={false} style={styles.viewport}>
-        <DropSlotContext value={{ slot, isAnimated: payload !== undefined && !isMotionReduced }}>
+        <DropSlotContext value={{ slot, isAnimated }}>
           <FlashList
             {...autoScrollProps}
             ref={listRef}
             data={items}
+            overrideProps={LIST_OVERRIDES}
             keyExtractor={(item) => item.id}
             renderItem={renderItem}
             refreshControl={refreshControl}

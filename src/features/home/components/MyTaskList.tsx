@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { CardSegment } from '../../../components/CardSegment';
+import { LIST_OVERRIDES } from '../../../components/listOverrides';
 import { useRefreshControl } from '../../../components/useRefreshControl';
 import type { LocalTask } from '../../../sync';
 import { sizes, spacing, useLayout } from '../../../theme';
@@ -46,6 +47,7 @@ export function MyTaskList({ tasks, onRefresh }: MyTaskListProps): ReactNode {
       // The key renews the rows' relative due dates at midnight.
       key={now.getDate()}
       data={groups.flatMap((group) => [group.name, ...group.tasks])}
+      overrideProps={LIST_OVERRIDES}
       keyExtractor={(item) => (typeof item === 'string' ? item : item.id)}
       getItemType={(item) => typeof item}
       renderItem={renderItem}

@@ -6,6 +6,7 @@ import { StyleSheet } from 'react-native';
 import type { SearchResultType } from '../../../api/generated';
 import { Button } from '../../../components/Button';
 import { EmptyView } from '../../../components/EmptyView';
+import { LIST_OVERRIDES } from '../../../components/listOverrides';
 import { SectionLabel } from '../../../components/SectionLabel';
 import { useRefreshControl } from '../../../components/useRefreshControl';
 import { spacing } from '../../../theme';
@@ -85,6 +86,7 @@ export function MatchList({
       // A new query starts at the top.
       key={query}
       data={type ? matches : insertHeadings(matches)}
+      overrideProps={LIST_OVERRIDES}
       keyExtractor={(row) => (typeof row === 'string' ? row : row.type + row.id)}
       getItemType={(row) => (typeof row === 'string' ? 'heading' : row.type)}
       renderItem={({ item: row }) =>

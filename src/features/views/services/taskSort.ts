@@ -41,6 +41,7 @@ export function sortTasksByProperty<Row extends Task>(
 
 /** Returns `tasks` in the order of `previousTasks`. A task that is new keeps its index. */
 export function preserveTaskOrder<Row extends Task>(previousTasks: Row[], tasks: Row[]): Row[] {
+  if (previousTasks.length === 0) return tasks;
   const taskById = new Map(tasks.map((task) => [task.id, task]));
   const retainedTasks = previousTasks.flatMap(({ id }) => taskById.get(id) ?? []);
   const retainedTaskSet = new Set(retainedTasks);

@@ -3,6 +3,7 @@ import { useState, type ReactElement, type ReactNode, type RefObject } from 'rea
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, type View } from 'react-native';
 
+import { LIST_OVERRIDES } from '../../../../components/listOverrides';
 import { Skeleton } from '../../../../components/Skeleton';
 import { useRefreshControl } from '../../../../components/useRefreshControl';
 import { useRefreshList, type LocalPage } from '../../../../sync';
@@ -114,6 +115,7 @@ export function PageTreeList({
     <>
       <FlashList
         data={spaceTrees.flatMap((result) => buildRows(result, expandedIds))}
+        overrideProps={LIST_OVERRIDES}
         keyExtractor={(row) => row.key}
         getItemType={(row) => row.type}
         renderItem={({ item }) => renderRow(item)}

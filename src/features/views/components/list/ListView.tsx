@@ -3,6 +3,7 @@ import { xor } from 'es-toolkit';
 import { useRef, useState, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
+import { LIST_OVERRIDES } from '../../../../components/listOverrides';
 import { SurfaceContext } from '../../../../components/SurfaceContext';
 import { useRefreshControl } from '../../../../components/useRefreshControl';
 import { usePreference } from '../../../../sync';
@@ -77,6 +78,7 @@ export function ListView({
         <FlashList
           ref={listRef}
           data={items}
+          overrideProps={LIST_OVERRIDES}
           keyExtractor={(item) => item.id}
           getItemType={(item) => (isGroupItem(item) ? item.itemType : 'task')}
           renderItem={renderItem}

@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import Animated from 'react-native-reanimated';
 
 import { EmptyView } from '../../../../components/EmptyView';
+import { LIST_OVERRIDES } from '../../../../components/listOverrides';
 import { useRefreshControl } from '../../../../components/useRefreshControl';
 import { usePreference, type LocalTask } from '../../../../sync';
 import { radius, spacing, useLayout, useTheme } from '../../../../theme';
@@ -114,6 +115,7 @@ function Table({ tasks, selectedTaskId, width, onRefresh, onAddTask }: TableView
                 <FlashList
                   ref={listRef}
                   data={rows}
+                  overrideProps={LIST_OVERRIDES}
                   keyExtractor={(task) => task.id}
                   renderItem={renderRow}
                   refreshControl={refreshControl}
