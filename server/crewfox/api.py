@@ -86,7 +86,7 @@ def operation(*, status: int = HTTPStatus.OK, is_public: bool = False) -> Callab
 
     def decorate(handler: Handler) -> View:
         @wraps(handler)
-        def run_transaction(**arguments: object) -> Response:
+        def run_operation(**arguments: object) -> Response:
             def create_response() -> Response:
                 return _build_response(handler(**arguments), status)
 
@@ -107,7 +107,7 @@ def operation(*, status: int = HTTPStatus.OK, is_public: bool = False) -> Callab
         view: View = api.validate(
             resp=_describe_response(get_type_hints(handler)["return"], status),
             security={} if is_public else None,
-        )(run_transaction)
+        )(run_operation)
         return allow_anonymous(view) if is_public else view
 
     return decorate

@@ -9,7 +9,7 @@ from crewfox.auth.models import User
 from crewfox.conversations.models import Conversation
 from crewfox.conversations.permissions import READER_JOIN
 from crewfox.extensions import db
-from crewfox.members.visibility import build_viewer_parameters, build_visibility_condition
+from crewfox.members.visibility import VIEWER_ID, VIEWER_WORKSPACE_ID, build_visibility_condition
 from crewfox.mentions import build_excerpt, find_mentioned_user_ids, replace_mentions
 from crewfox.messages.models import Message
 from crewfox.notifications.models import Notification, NotificationKind
@@ -17,7 +17,7 @@ from crewfox.notifications.schemas import NotificationPage, NotificationSchema
 from crewfox.projects.models import Project
 from crewfox.rows import Row, load_rows
 from crewfox.tasks.models import Task
-from crewfox.workspaces.models import Membership
+from crewfox.workspaces.models import Membership, Role
 
 PAGE_SIZE = 100
 
@@ -80,9 +80,7 @@ def load_notification_page(
     )
     roles = {row["workspace_id"]: row["role"] for row in rows}
     display_names = {
-        workspace_id: _load_display_names(
-            Membership(workspace_id=workspace_id, user_id=user_id, role=role), rows
-        )
+        workspace_id: _load_display_names(user_id, workspace_id, role, rows)
         for workspace_id, role in roles.items()
     }
     return NotificationPage(
@@ -103,16 +101,18 @@ def count_by_workspace(user_id: UUID, condition: ColumnElement[bool]) -> dict[UU
     return {row.workspace_id: row.row_count for row in rows}
 
 
-def _load_display_names(viewer: Membership, rows: Sequence[Row]) -> dict[UUID, str]:
-    """Return the names of the actors and mentioned users in `rows` whom `viewer` may see."""
+def _load_display_names(
+    viewer_id: UUID, workspace_id: UUID, role: Role, rows: Sequence[Row]
+) -> dict[UUID, str]:
+    """Return the names of the actors and mentioned users in `rows` whom `viewer_id` may see."""
     user_ids = {row["actor_id"] for row in rows if row["actor_id"]}
     for row in rows:
         user_ids |= find_mentioned_user_ids(build_excerpt(row["message_text"]))
     members = db.session.execute(
         select(Membership.user_id, User.display_name)
         .join(User)
-        .where(build_visibility_condition(viewer.role), User.id.in_(user_ids)),
-        build_viewer_parameters(viewer),
+        .where(build_visibility_condition(role), User.id.in_(user_ids)),
+        {VIEWER_ID.key: viewer_id, VIEWER_WORKSPACE_ID.key: workspace_id},
     )
     return {member.user_id: member.display_name for member in members}
 

@@ -68,7 +68,10 @@ class Project(Scope):
     @declared_attr
     @classmethod
     def has_enabled_automations(cls) -> Mapped[bool]:
-        """Loaded with the project, which spares most task writes a query under its lock."""
+        """Loaded with the project, which spares most task writes a query under its lock.
+
+        A write that already waits for that lock when an automation is enabled does not trigger it.
+        """
         automations = exists().where(Automation.project_id == cls.id, Automation.enabled)
         return column_property(automations.correlate_except(Automation))
 

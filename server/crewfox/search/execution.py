@@ -1,7 +1,7 @@
 """Searches the result types concurrently, each on a connection of its own."""
 
 from collections.abc import Iterable, Iterator, Mapping, Sequence
-from concurrent.futures import ThreadPoolExecutor
+from concurrent.futures import ThreadPoolExecutor, wait
 from contextlib import contextmanager
 from contextvars import copy_context
 from typing import cast
@@ -9,13 +9,15 @@ from typing import cast
 import psycopg
 from sqlalchemy import Connection
 
+from crewfox.errors import ServiceUnavailableError
 from crewfox.extensions import db
 from crewfox.rows import Row, fetch_rows
 from crewfox.search.schemas import SearchResultType
 from crewfox.search.statements import ResultStatement, SearchShape, build_statements
 
-# For all searches of a process together, so that slow ones leave connections for other requests.
+# For all searches of a process together, so that slow ones cannot occupy a pool of default size.
 MAX_CONNECTION_COUNT = 4
+TIMEOUT_SECONDS = 30
 
 _executor = ThreadPoolExecutor(MAX_CONNECTION_COUNT)
 
@@ -31,6 +33,10 @@ def load_matches(
         )
         for result_type in result_types
     }
+    if unfinished_futures := wait(futures.values(), TIMEOUT_SECONDS).not_done:
+        for future in unfinished_futures:
+            future.cancel()
+        raise ServiceUnavailableError(f"The search did not finish in {TIMEOUT_SECONDS} s.")
     return {result_type: future.result() for result_type, future in futures.items()}
 
 

@@ -27,7 +27,8 @@ LIKE_METACHARACTER_PATTERN = re.compile(r"[\\%_]")
 # Normalization can change a text's length, so a match's offset in the original is approximate.
 # The app finds the match within this many characters, and crops the excerpt around it.
 EXCERPT_RADIUS = 400
-TRIGRAM_LENGTH = 3
+# pg_trgm indexes two letters or digits with the character after them, and the start of a word.
+TRIGRAM_PATTERN = re.compile(r"[^\W_]{2}.|[\W_][^\W_]")
 
 TextColumn = SQLColumnExpression[str]
 
@@ -42,7 +43,7 @@ class TermParameters:
 
     @classmethod
     def from_text(cls, index: int, text: str) -> Self:
-        has_trigram = len(text) >= TRIGRAM_LENGTH and any(map(str.isalnum, text))
+        has_trigram = TRIGRAM_PATTERN.search(text) is not None
         return cls(index, is_mention=text.startswith("@"), has_trigram=has_trigram)
 
     @property

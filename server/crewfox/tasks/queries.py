@@ -8,9 +8,8 @@ from crewfox.attachments.service import add_attachments
 from crewfox.clock import get_current_time
 from crewfox.extensions import db
 from crewfox.fields.models import FieldDef
-from crewfox.projects.models import Project
+from crewfox.projects.models import Project, Status
 from crewfox.projects.permissions import filter_project_reader_ids, select_readable_project_ids
-from crewfox.projects.queries import STATUSES
 from crewfox.projects.revisions import TASK_UPDATED_EVENT_TYPE
 from crewfox.realtime.registry import Delivery, ScopeChange, register_change_set_loader
 from crewfox.rows import Row, load_rows, select_json_rows
@@ -46,10 +45,9 @@ _SELECT_ASSIGNED = _SELECT_TASKS.where(
     Task.deleted_at.is_(None),
 ).order_by(Task.due_date, Task.created_at)
 
-_FIELDS = select_json_rows(FieldDef, FieldDef.order).where(FieldDef.project_id == Project.id)
-_SELECT_STATUSES_AND_FIELDS = select(STATUSES, _FIELDS.label("fields")).where(
-    Project.id == bindparam("project_id")
-)
+_STATUSES = select_json_rows(Status, Status.order).filter_by(project_id=bindparam("project_id"))
+_FIELDS = select_json_rows(FieldDef, FieldDef.order).filter_by(project_id=bindparam("project_id"))
+_SELECT_STATUSES_AND_FIELDS = select(_STATUSES.label("statuses"), _FIELDS.label("fields"))
 
 
 def load_change_set(project: Project, since_revision: int) -> TaskChangeSet:

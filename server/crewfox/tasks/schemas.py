@@ -2,7 +2,7 @@ from datetime import date, datetime
 from typing import Annotated, Literal
 from uuid import UUID, uuid4
 
-from pydantic import MISSING, Field
+from pydantic import MISSING, Field, SerializeAsAny
 
 from crewfox.attachments.schemas import AttachmentHandles, AttachmentSchema
 from crewfox.fields.models import CustomValue
@@ -26,7 +26,8 @@ class TaskSchema(RowSchema):
     assignee_ids: list[UUID]
     due_date: date | None
     priority: Priority
-    custom_values: dict[str, CustomValue]
+    # JSONB returns a large float as an int, for which the typed serializer would log a warning.
+    custom_values: SerializeAsAny[dict[str, CustomValue]]
     order: float
     attachments: list[AttachmentSchema]
     reply_count: int

@@ -17,11 +17,13 @@ def create_typed_field(project, field_type):
         ("text", "5"),
         ("number", 0),
         ("number", -2.5),
+        ("number", 1e20),
         ("date", "2027-03-12"),
         ("select", "Web"),
         ("checkbox", True),
     ],
 )
+@pytest.mark.filterwarnings("error:Pydantic serializer")
 def test_valid_value_is_stored(client, project, task, fetch_change_set, field_type, value):
     field = create_typed_field(project, field_type)
 

@@ -1,7 +1,10 @@
 import pytest
+from sqlalchemy import text
 
 from crewfox.app import create_app
 from crewfox.extensions import db
+from crewfox.search import execution
+from crewfox.search.matching import TermParameters
 from tests.support.api_client import ApiClient
 from tests.support.factories import create_token
 
@@ -36,3 +39,23 @@ def test_connection_prepares_statements_again_after_search(single_connection_app
     search_owner_name(single_connection_app, workspace, owner)
 
     assert get_prepare_threshold(single_connection_app) == expected_threshold
+
+
+def test_search_that_exceeds_timeout_returns_503(monkeypatch, owner_client, workspace):
+    monkeypatch.setattr(execution, "TIMEOUT_SECONDS", 0)
+    query = {"workspaceId": workspace.id, "query": "launch", "type": "message"}
+    db.session.commit()
+
+    with db.engine.begin() as connection:
+        connection.execute(text("LOCK TABLE messages"))
+        response = owner_client.get("/search", query=query)
+
+    assert response.status_code == 503
+
+
+@pytest.mark.parametrize(
+    ("term_text", "has_trigram"),
+    [("abc", True), ("ok!", True), ("#1", True), ("qx", False), ("c++", False), ("🎉🎉🎉", False)],
+)
+def test_only_term_with_trigram_uses_index(term_text, has_trigram):
+    assert TermParameters.from_text(0, term_text).has_trigram is has_trigram

@@ -1,15 +1,12 @@
-import { attemptAsync } from 'es-toolkit';
-import { useEffect, useMemo } from 'react';
+import { useMemo } from 'react';
 
 import type { FieldDef, Status } from '../../api/generated';
 import { isEntryUnapplied } from '../pending/PendingRows';
 import { applyPendingTaskMutations, type LocalTask } from '../pending/pendingTasks';
 import { getScopeQueryKey } from '../queryKeys';
 import type { TaskScopeState } from '../scopes/taskScope';
-import { useSyncClient } from './SyncContext';
 import { useOutboxEntries } from './useOutbox';
 import { type LocalQueryResult, useScopeQuery } from './useScopeQuery';
-import { useSelectedWorkspaceId } from './useSelectedWorkspaceId';
 
 interface ProjectSchema {
   statuses: Status[];
@@ -35,16 +32,9 @@ function useServerTasks(projectId: string): LocalQueryResult<TaskScopeState> {
   );
 }
 
-/** Reads a project's tasks from storage ahead of its screen. It sends no request. */
+/** Keeps a project's tasks in memory, so that its screen opens without reading storage. */
 export function usePreloadedTasks(projectId: string): void {
-  const { account } = useSyncClient();
-  const [workspaceId] = useSelectedWorkspaceId();
-  useEffect(() => {
-    // This fails when the user has just lost the workspace, which the navigator handles.
-    void attemptAsync(() =>
-      account.getWorkspaceReplica(workspaceId).tasks.getReplica(projectId).loadState(),
-    );
-  }, [account, workspaceId, projectId]);
+  useServerTasks(projectId);
 }
 
 export function useTaskScope(projectId: string): LocalQueryResult<LocalTaskScope> {

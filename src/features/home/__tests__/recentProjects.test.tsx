@@ -12,6 +12,7 @@ it('opens a recent project without waiting for storage', async () => {
   // Leaving the foreground writes the cache.
   await setAppState('background');
   await setAppState('active');
+  // A copy, because the original is the AsyncStorage mock that the whole app uses.
   device.cacheStore = { ...device.cacheStore };
   await restartApp();
   device.cacheStore.getItem = () => new Promise(() => {});
