@@ -8,7 +8,9 @@ import time
 from datetime import timedelta
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, delete, exists, func, select, update
+from psycopg.errors import LockNotAvailable
+from sqlalchemy import ColumnElement, delete, exists, func, select, text, update
+from sqlalchemy.exc import OperationalError
 
 from crewfox.conversations.models import Conversation
 from crewfox.docs.models import DocSpace
@@ -24,6 +26,9 @@ MAX_RUN_SECONDS = 8
 
 _HAS_CONVERSATION = exists().where(Conversation.project_id == Project.id)
 _TRY_ERASURE_LOCK = select(func.pg_try_advisory_xact_lock(func.hashtext("crewfox.scope_deletion")))
+# Deleting a workspace or an account cascades to a batch's rows in another order. The batch gives up
+# before PostgreSQL's `deadlock_timeout` of 1 s, which could fail the request instead.
+_SET_LOCK_TIMEOUT = text("SET LOCAL lock_timeout = '100ms'")
 
 
 def delete_scopes(model: type[Scope], condition: ColumnElement[bool]) -> None:
@@ -48,8 +53,20 @@ def delete_workspace_scopes(workspace_id: UUID) -> None:
 def erase_deleted_scopes() -> None:
     """Commit one batch at a time. Only one process erases, which limits the database's load."""
     deadline = time.monotonic() + MAX_RUN_SECONDS
-    while time.monotonic() < deadline and db.session.scalar(_TRY_ERASURE_LOCK) and _erase_batch():
-        db.session.commit()
+    try:
+        while time.monotonic() < deadline and _begin_batch() and _erase_batch():
+            db.session.commit()
+    except OperationalError as error:
+        if not isinstance(error.orig, LockNotAvailable):
+            raise
+        # The next run repeats the batch.
+        db.session.rollback()
+
+
+def _begin_batch() -> bool:
+    """Return whether this process may erase."""
+    db.session.execute(_SET_LOCK_TIMEOUT)
+    return bool(db.session.scalar(_TRY_ERASURE_LOCK))
 
 
 def _erase_batch() -> bool:
