@@ -38,8 +38,7 @@ def change_task_values(
     changes = diff_property_values(previous_values, get_property_values(task))
     for change in changes:
         record_activity(task.id, actor, describe_change(project, change))
-    if changes:
-        sync_assignees(project, task, previous_assignee_ids, actor)
+    sync_assignees(project, task, previous_assignee_ids, actor)
     return changes
 
 

@@ -66,6 +66,15 @@ def test_move_with_neighbors_of_another_project_lands_last(client, workspace, ta
     assert join_titles_in_order(tasks) == "BCDA"
 
 
+def test_reorder_refreshes_task_list_of_assignee(client, connect_socket, owner, tasks):
+    tasks[3].assignee_ids = [owner.id]
+    socket = connect_socket(owner)
+
+    move_task(client, tasks[3], tasks[0], tasks[1])
+
+    assert "myTasks" in socket.receive_changed_lists()
+
+
 def test_gap_below_minimum_renumbers_column(client, tasks):
     tasks[1].order = tasks[0].order + 9e-7
 
